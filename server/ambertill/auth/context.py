@@ -1,0 +1,62 @@
+"""The context of a signed-in request, and the lookup that scopes records to its caller."""
+
+from dataclasses import dataclass
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import OAuth2PasswordBearer
+from sqlalchemy import select
+
+from ambertill.auth.caller import Caller, Membership
+from ambertill.auth.permissions import Permission
+from ambertill.auth.sessions import load_caller
+from ambertill.dependencies import PublicContext, PublicContextDep
+from ambertill.errors import NotFoundError
+from ambertill.models.base import BrandRecord, StoreRecord
+
+RecordT = TypeVar("RecordT", bound=BrandRecord)
+
+read_bearer_token = OAuth2PasswordBearer(tokenUrl="auth/login")
+
+
+@dataclass(frozen=True)
+class Context(PublicContext):
+    caller: Caller
+
+    async def get_authorized(
+        self, model: type[RecordT], record_id: UUID, permission: Permission
+    ) -> tuple[RecordT, Membership]:
+        """Load the record that a request's path names, if the caller has `permission` on it."""
+        record = await self._get_in_brands(model, record_id, list(self.caller.memberships))
+        if isinstance(record, StoreRecord):
+            return record, self.caller.authorize_store(record.store_id, permission)
+        return record, self.caller.authorize_brand(record.brand_id, permission)
+
+    async def get_in_brand(self, model: type[RecordT], record_id: UUID, brand_id: UUID) -> RecordT:
+        """Load a record that a request's body or query names, within an authorized brand."""
+        return await self._get_in_brands(model, record_id, [brand_id])
+
+    async def lock(self, record: BrandRecord) -> None:
+        """Lock the row of `record` until the transaction ends, and reload its columns."""
+        await self.session.flush()
+        await self.session.refresh(record, with_for_update={"key_share": True})
+
+    async def _get_in_brands(
+        self, model: type[RecordT], record_id: UUID, brand_ids: list[UUID]
+    ) -> RecordT:
+        record = await self.session.scalar(
+            select(model).where(model.id == record_id, model.brand_id.in_(brand_ids))
+        )
+        if record is None or getattr(record, "deleted_at", None):
+            raise NotFoundError(model.__name__, record_id)
+        return record
+
+
+async def build_context(
+    token: Annotated[str, Depends(read_bearer_token)], public: PublicContextDep
+) -> Context:
+    return Context(public.resources, public.session, public.now, await load_caller(public, token))
+
+
+ContextDep = Annotated[Context, Depends(build_context)]

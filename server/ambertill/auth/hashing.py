@@ -1,0 +1,28 @@
+"""Password hashing with Argon2id, off the event loop."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
+from argon2 import PasswordHasher
+from argon2.exceptions import VerifyMismatchError
+
+# OWASP's parameters for 19 MiB. Two threads bound a worker's memory during a burst of sign-ins.
+hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+
+
+async def hash_password(password: str) -> str:
+    return await asyncio.get_running_loop().run_in_executor(executor, hasher.hash, password)
+
+
+async def verify_password(password_hash: str | None, password: str) -> bool:
+    """Check `password`. With no `password_hash` it fails, after the same amount of work."""
+    if password_hash is None:
+        await hash_password(password)
+        return False
+    try:
+        return await asyncio.get_running_loop().run_in_executor(
+            executor, hasher.verify, password_hash, password
+        )
+    except VerifyMismatchError:
+        return False

@@ -1,0 +1,20 @@
+"""The currencies that a brand can use."""
+
+from functools import cache
+
+from babel.core import get_global
+from babel.numbers import get_currency_precision, get_territory_currencies
+
+
+@cache
+def get_currency_codes() -> frozenset[str]:
+    """Return the ISO 4217 codes that are legal tender somewhere."""
+    territories = get_global("territory_currencies")
+    return frozenset(
+        code for territory in territories for code in get_territory_currencies(territory)
+    )
+
+
+def get_currency_exponent(currency: str) -> int:
+    """Return the number of decimals in `currency`: 2 for USD, 0 for JPY, 3 for KWD."""
+    return get_currency_precision(currency)

@@ -1,0 +1,42 @@
+"""FastAPI dependencies that need no signed-in user."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.clock import Clock
+from ambertill.config import Settings
+from ambertill.database import SessionFactory
+
+
+@dataclass(frozen=True)
+class Resources:
+    """What one process shares between its requests, background tasks and scheduled jobs."""
+
+    settings: Settings
+    clock: Clock
+    session_factory: SessionFactory
+
+
+@dataclass(frozen=True)
+class PublicContext:
+    """One request's transaction and time."""
+
+    resources: Resources
+    session: AsyncSession
+    now: datetime
+
+
+async def open_public_context(request: Request) -> AsyncIterator[PublicContext]:
+    resources: Resources = request.app.state.resources
+    async with resources.session_factory() as session:
+        yield PublicContext(resources, session, resources.clock())
+        await session.commit()
+
+
+# The "function" scope commits before the response is sent, so a failed commit is not a 200.
+PublicContextDep = Annotated[PublicContext, Depends(open_public_context, scope="function")]

@@ -1,0 +1,59 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ambertill.models.base import BrandRecord, Money
+
+
+class PointsReason(StrEnum):
+    EARN = "earn"
+    REDEEM = "redeem"
+    ADJUST = "adjust"
+    REVERSAL = "reversal"
+
+
+class Member(BrandRecord):
+    """A loyalty member. The level is derived from `total_spend` when it is read."""
+
+    __tablename__ = "members"
+    __table_args__ = (UniqueConstraint("brand_id", "phone_digits"),)
+
+    # The name and both phone columns are None once the member is erased.
+    name: Mapped[str | None]
+    phone: Mapped[str | None]
+    phone_digits: Mapped[str | None]
+    points: Mapped[int] = mapped_column(BigInteger, default=0)
+    total_spend: Mapped[Money] = mapped_column(default=0)
+    visits: Mapped[int] = mapped_column(default=0)
+    # The `created_at` and `local_date` of the first and the last Completed order.
+    first_visit_at: Mapped[datetime | None]
+    last_visit_at: Mapped[datetime | None]
+    first_visit_date: Mapped[date | None]
+    last_visit_date: Mapped[date | None]
+    created_at: Mapped[datetime]
+    erased_at: Mapped[datetime | None]
+
+
+class Level(BrandRecord):
+    __tablename__ = "levels"
+    __table_args__ = (UniqueConstraint("brand_id", "min_spend"),)
+
+    name: Mapped[str]
+    min_spend: Mapped[Money]
+    points_multiplier: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+
+
+class PointsEntry(BrandRecord):
+    __tablename__ = "points_entries"
+    __table_args__ = (Index(None, "member_id", "at", "id"),)
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    delta: Mapped[int] = mapped_column(BigInteger)
+    reason: Mapped[PointsReason]
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
+    note: Mapped[str] = mapped_column(default="")
+    at: Mapped[datetime]

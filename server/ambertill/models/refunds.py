@@ -1,0 +1,39 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from ambertill.models.base import BrandRecord, Money, StoreRecord
+from ambertill.models.stores import PaymentMethod
+
+
+class RefundLine(BrandRecord):
+    __tablename__ = "refund_lines"
+
+    refund_id: Mapped[UUID] = mapped_column(ForeignKey("refunds.id"), index=True)
+    order_line_id: Mapped[UUID] = mapped_column(ForeignKey("order_lines.id"), index=True)
+    qty: Mapped[int]
+    # The discounted price of the units, and their inclusive or exclusive tax.
+    total: Mapped[Money]
+    tax: Mapped[Money]
+
+
+class Refund(StoreRecord):
+    __tablename__ = "refunds"
+    __table_args__ = (Index(None, "store_id", "local_date"),)
+
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
+    shift_id: Mapped[UUID | None] = mapped_column(ForeignKey("shifts.id"), index=True)
+    method: Mapped[PaymentMethod]
+    reason: Mapped[str]
+    # `total` is what comes off revenue. `amount`, the money returned, adds exclusive tax and tip.
+    total: Mapped[Money]
+    tax_total: Mapped[Money]
+    tip: Mapped[Money]
+    amount: Mapped[Money]
+    local_date: Mapped[date]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    created_at: Mapped[datetime]
+
+    lines: Mapped[list[RefundLine]] = relationship(lazy="raise", order_by=RefundLine.id)

@@ -1,0 +1,1 @@
+"""Sums of Completed orders, from which reports read."""

@@ -1,0 +1,36 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, UniqueConstraint, Uuid
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ambertill.models.base import BrandRecord
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    MANAGER = "manager"
+    CASHIER = "cashier"
+    KITCHEN = "kitchen"
+
+
+class StaffStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REVOKED = "revoked"
+
+
+class StaffMember(BrandRecord):
+    __tablename__ = "staff_members"
+    __table_args__ = (UniqueConstraint("brand_id", "email"),)
+
+    # None until the invitation is accepted.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    email: Mapped[str]
+    role: Mapped[Role]
+    # Empty for the owner, who has every store.
+    store_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    can_see_profit: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[StaffStatus]
+    created_at: Mapped[datetime]

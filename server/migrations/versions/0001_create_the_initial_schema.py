@@ -1,0 +1,774 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "idempotency_records",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "sign_in_failures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_failures")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_failures_email_at"), "sign_in_failures", ["email", "at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "brands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("catalog_revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_brands_owner_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_categories_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+    )
+    op.create_index(op.f("ix_categories_brand_id"), "categories", ["brand_id"], unique=False)
+    op.create_table(
+        "coupons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("amount", "percent", name="couponkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("value", sa.BigInteger(), nullable=False),
+        sa.Column("min_spend", sa.BigInteger(), nullable=False),
+        sa.Column("valid_from", sa.Date(), nullable=False),
+        sa.Column("valid_to", sa.Date(), nullable=False),
+        sa.Column("max_issue", sa.Integer(), nullable=True),
+        sa.Column("issued_count", sa.Integer(), nullable=False),
+        sa.Column("points_cost", sa.Integer(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("issued_count <= max_issue", name=op.f("ck_coupons_issue_limit")),
+        sa.CheckConstraint("valid_to >= valid_from", name=op.f("ck_coupons_date_order")),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_coupons_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupons")),
+    )
+    op.create_index(op.f("ix_coupons_brand_id"), "coupons", ["brand_id"], unique=False)
+    op.create_table(
+        "imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_imports_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
+    )
+    op.create_table(
+        "levels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("min_spend", sa.BigInteger(), nullable=False),
+        sa.Column("points_multiplier", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_levels_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_levels")),
+        sa.UniqueConstraint("brand_id", "min_spend", name=op.f("uq_levels_brand_id_min_spend")),
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("phone_digits", sa.Text(), nullable=True),
+        sa.Column("points", sa.BigInteger(), nullable=False),
+        sa.Column("total_spend", sa.BigInteger(), nullable=False),
+        sa.Column("visits", sa.Integer(), nullable=False),
+        sa.Column("first_visit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_visit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_visit_date", sa.Date(), nullable=True),
+        sa.Column("last_visit_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_members_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint(
+            "brand_id", "phone_digits", name=op.f("uq_members_brand_id_phone_digits")
+        ),
+    )
+    op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "manager", "cashier", "kitchen", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("store_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("can_see_profit", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited", "active", "revoked", name="staffstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_staff_members_brand_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_members_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("brand_id", "email", name=op.f("uq_staff_members_brand_id_email")),
+    )
+    op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("contact_line", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("opening_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("periods", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("payment_methods", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "tax_mode",
+            sa.Enum("none", "inclusive", "exclusive", name="taxmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("category_tax_rates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=False),
+        sa.Column("tips_enabled", sa.Boolean(), nullable=False),
+        sa.Column("tip_percentages", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("pickup_date", sa.Date(), nullable=True),
+        sa.Column("next_daily_sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_stores_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+    )
+    op.create_index(op.f("ix_stores_brand_id"), "stores", ["brand_id"], unique=False)
+    op.create_table(
+        "coupon_issues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("coupon_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("used_order_id", sa.Uuid(), nullable=True),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_coupon_issues_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["coupon_id"], ["coupons.id"], name=op.f("fk_coupon_issues_coupon_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_coupon_issues_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupon_issues")),
+    )
+    op.create_index(
+        op.f("ix_coupon_issues_coupon_id_member_id"),
+        "coupon_issues",
+        ["coupon_id", "member_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_coupon_issues_member_id"), "coupon_issues", ["member_id"], unique=False
+    )
+    op.create_table(
+        "dining_tables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("seats", sa.SmallInteger(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_dining_tables_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_dining_tables_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dining_tables")),
+    )
+    op.create_index(op.f("ix_dining_tables_store_id"), "dining_tables", ["store_id"], unique=False)
+    op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("listed", sa.Boolean(), nullable=False),
+        sa.Column("featured", sa.Boolean(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("option_groups", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_menu_items_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_menu_items_category_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+    )
+    op.create_index(op.f("ix_menu_items_brand_id"), "menu_items", ["brand_id"], unique=False)
+    op.create_index(op.f("ix_menu_items_category_id"), "menu_items", ["category_id"], unique=False)
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("opening_cash", sa.BigInteger(), nullable=False),
+        sa.Column("opened_by", sa.Uuid(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_shifts_brand_id")),
+        sa.ForeignKeyConstraint(["opened_by"], ["users.id"], name=op.f("fk_shifts_opened_by")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_shifts_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        "uq_shifts_open_store",
+        "shifts",
+        ["store_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(collation="C"), nullable=False),
+        sa.Column("daily_sequence", sa.Integer(), nullable=True),
+        sa.Column("pickup_number", sa.SmallInteger(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=True),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum("dine_in", "takeout", "pickup", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("table_id", sa.Uuid(), nullable=True),
+        sa.Column("table_label", sa.Text(), nullable=True),
+        sa.Column("customer_name", sa.Text(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("coupon_issue_id", sa.Uuid(), nullable=True),
+        sa.Column("coupon_title", sa.Text(), nullable=True),
+        sa.Column("subtotal", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("cost_total", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "tax_mode",
+            sa.Enum("none", "inclusive", "exclusive", name="taxmode", native_enum=False, length=32),
+            server_default="none",
+            nullable=False,
+        ),
+        sa.Column("tax_total", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("tip", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("amount_due", sa.BigInteger(), nullable=False),
+        sa.Column("points_earned", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("points_multiplier", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("local_minute", sa.SmallInteger(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "total = subtotal - discount AND total >= 0", name=op.f("ck_orders_total")
+        ),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_orders_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["coupon_issue_id"], ["coupon_issues.id"], name=op.f("fk_orders_coupon_issue_id")
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_orders_created_by")),
+        sa.ForeignKeyConstraint(["import_id"], ["imports.id"], name=op.f("fk_orders_import_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_orders_member_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_orders_store_id")),
+        sa.ForeignKeyConstraint(
+            ["table_id"], ["dining_tables.id"], name=op.f("fk_orders_table_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(
+        op.f("ix_orders_import_id"),
+        "orders",
+        ["import_id"],
+        unique=False,
+        postgresql_where=sa.text("import_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_member_id_created_at"),
+        "orders",
+        ["member_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("member_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_orders_open_store",
+        "orders",
+        ["store_id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_completed_at"),
+        "orders",
+        ["store_id", "completed_at"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_created_at_id"),
+        "orders",
+        ["store_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_local_date_daily_sequence"),
+        "orders",
+        ["store_id", "local_date", "daily_sequence"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_number"), "orders", ["store_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_pickup_number"),
+        "orders",
+        ["store_id", "pickup_number"],
+        unique=False,
+        postgresql_where=sa.text("import_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_store_id_revision"),
+        "orders",
+        ["store_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_orders_live_coupon_issue",
+        "orders",
+        ["coupon_issue_id"],
+        unique=True,
+        postgresql_where=sa.text("coupon_issue_id IS NOT NULL AND status <> 'cancelled'"),
+    )
+    op.create_index(
+        "uq_orders_open_table",
+        "orders",
+        ["table_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.create_table(
+        "sold_out_marks",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_sold_out_marks_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["menu_item_id"], ["menu_items.id"], name=op.f("fk_sold_out_marks_menu_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_sold_out_marks_store_id")
+        ),
+        sa.PrimaryKeyConstraint("store_id", "menu_item_id", name=op.f("pk_sold_out_marks")),
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "created",
+                "started",
+                "completed",
+                "cancelled",
+                "refunded",
+                "tender_corrected",
+                name="ordereventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_order_events_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_order_events_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+    )
+    op.create_index(op.f("ix_order_events_order_id"), "order_events", ["order_id"], unique=False)
+    op.create_table(
+        "order_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id_snapshot", sa.Uuid(), nullable=False),
+        sa.Column("name_snapshot", sa.Text(), nullable=False),
+        sa.Column("unit_price", sa.BigInteger(), nullable=False),
+        sa.Column("unit_cost", sa.BigInteger(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column(
+            "options", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column("subtotal", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), server_default="0", nullable=False),
+        sa.Column("tax", sa.BigInteger(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_order_lines_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["menu_item_id"], ["menu_items.id"], name=op.f("fk_order_lines_menu_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_lines")),
+    )
+    op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
+    op.create_table(
+        "points_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "earn",
+                "redeem",
+                "adjust",
+                "reversal",
+                name="pointsreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_points_entries_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_points_entries_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_points_entries_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_entries")),
+    )
+    op.create_index(
+        op.f("ix_points_entries_member_id_at_id"),
+        "points_entries",
+        ["member_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_points_entries_order_id"), "points_entries", ["order_id"], unique=False
+    )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card_terminal",
+                "qr_wallet",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("tax_total", sa.BigInteger(), nullable=False),
+        sa.Column("tip", sa.BigInteger(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_refunds_brand_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_refunds_created_by")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_refunds_order_id")),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_refunds_shift_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_refunds_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    op.create_index(op.f("ix_refunds_order_id"), "refunds", ["order_id"], unique=False)
+    op.create_index(op.f("ix_refunds_shift_id"), "refunds", ["shift_id"], unique=False)
+    op.create_index(
+        op.f("ix_refunds_store_id_local_date"), "refunds", ["store_id", "local_date"], unique=False
+    )
+    op.create_table(
+        "tenders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card_terminal",
+                "qr_wallet",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("tendered", sa.BigInteger(), nullable=False),
+        sa.Column("change", sa.BigInteger(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("repaid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("repayment_shift_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "amount > 0 AND change = tendered - amount AND change >= 0",
+            name=op.f("ck_tenders_amounts"),
+        ),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_tenders_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_tenders_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["repayment_shift_id"], ["shifts.id"], name=op.f("fk_tenders_repayment_shift_id")
+        ),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_tenders_shift_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tenders")),
+    )
+    op.create_index(op.f("ix_tenders_order_id"), "tenders", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_tenders_repayment_shift_id"),
+        "tenders",
+        ["repayment_shift_id"],
+        unique=False,
+        postgresql_where=sa.text("repayment_shift_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tenders_shift_id"),
+        "tenders",
+        ["shift_id"],
+        unique=False,
+        postgresql_where=sa.text("shift_id IS NOT NULL"),
+    )
+    op.create_table(
+        "refund_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("refund_id", sa.Uuid(), nullable=False),
+        sa.Column("order_line_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("tax", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_refund_lines_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["order_line_id"], ["order_lines.id"], name=op.f("fk_refund_lines_order_line_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["refund_id"], ["refunds.id"], name=op.f("fk_refund_lines_refund_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refund_lines")),
+    )
+    op.create_index(
+        op.f("ix_refund_lines_order_line_id"), "refund_lines", ["order_line_id"], unique=False
+    )
+    op.create_index(op.f("ix_refund_lines_refund_id"), "refund_lines", ["refund_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_refund_lines_refund_id"), table_name="refund_lines")
+    op.drop_index(op.f("ix_refund_lines_order_line_id"), table_name="refund_lines")
+    op.drop_table("refund_lines")
+    op.drop_index(
+        op.f("ix_tenders_shift_id"),
+        table_name="tenders",
+        postgresql_where=sa.text("shift_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_tenders_repayment_shift_id"),
+        table_name="tenders",
+        postgresql_where=sa.text("repayment_shift_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_tenders_order_id"), table_name="tenders")
+    op.drop_table("tenders")
+    op.drop_index(op.f("ix_refunds_store_id_local_date"), table_name="refunds")
+    op.drop_index(op.f("ix_refunds_shift_id"), table_name="refunds")
+    op.drop_index(op.f("ix_refunds_order_id"), table_name="refunds")
+    op.drop_table("refunds")
+    op.drop_index(op.f("ix_points_entries_order_id"), table_name="points_entries")
+    op.drop_index(op.f("ix_points_entries_member_id_at_id"), table_name="points_entries")
+    op.drop_table("points_entries")
+    op.drop_index(op.f("ix_order_lines_order_id"), table_name="order_lines")
+    op.drop_table("order_lines")
+    op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
+    op.drop_table("order_events")
+    op.drop_table("sold_out_marks")
+    op.drop_index(
+        "uq_orders_open_table",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.drop_index(
+        "uq_orders_live_coupon_issue",
+        table_name="orders",
+        postgresql_where=sa.text("coupon_issue_id IS NOT NULL AND status <> 'cancelled'"),
+    )
+    op.drop_index(
+        op.f("ix_orders_store_id_revision"),
+        table_name="orders",
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_orders_store_id_pickup_number"),
+        table_name="orders",
+        postgresql_where=sa.text("import_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_orders_store_id_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_store_id_local_date_daily_sequence"), table_name="orders")
+    op.drop_index(op.f("ix_orders_store_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_store_id_completed_at"),
+        table_name="orders",
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_orders_open_store",
+        table_name="orders",
+        postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.drop_index(
+        op.f("ix_orders_member_id_created_at"),
+        table_name="orders",
+        postgresql_where=sa.text("member_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_orders_import_id"),
+        table_name="orders",
+        postgresql_where=sa.text("import_id IS NOT NULL"),
+    )
+    op.drop_table("orders")
+    op.drop_index(
+        "uq_shifts_open_store", table_name="shifts", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_table("shifts")
+    op.drop_index(op.f("ix_menu_items_category_id"), table_name="menu_items")
+    op.drop_index(op.f("ix_menu_items_brand_id"), table_name="menu_items")
+    op.drop_table("menu_items")
+    op.drop_index(op.f("ix_dining_tables_store_id"), table_name="dining_tables")
+    op.drop_table("dining_tables")
+    op.drop_index(op.f("ix_coupon_issues_member_id"), table_name="coupon_issues")
+    op.drop_index(op.f("ix_coupon_issues_coupon_id_member_id"), table_name="coupon_issues")
+    op.drop_table("coupon_issues")
+    op.drop_index(op.f("ix_stores_brand_id"), table_name="stores")
+    op.drop_table("stores")
+    op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
+    op.drop_table("staff_members")
+    op.drop_table("members")
+    op.drop_table("levels")
+    op.drop_table("imports")
+    op.drop_index(op.f("ix_coupons_brand_id"), table_name="coupons")
+    op.drop_table("coupons")
+    op.drop_index(op.f("ix_categories_brand_id"), table_name="categories")
+    op.drop_table("categories")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_table("brands")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_failures_email_at"), table_name="sign_in_failures")
+    op.drop_table("sign_in_failures")
+    op.drop_table("idempotency_records")
