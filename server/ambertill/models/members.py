@@ -3,10 +3,13 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, Numeric, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ambertill.models.base import BrandRecord, Money
+
+# SQL that lowers the case of a text expression and drops its accents: `José` -> `jose`.
+FOLD_TEXT_SQL = r"lower(regexp_replace(normalize({}, NFKD), '[\u0300-\u036f]', '', 'g'))"
 
 
 class PointsReason(StrEnum):
@@ -20,10 +23,16 @@ class Member(BrandRecord):
     """A loyalty member. The level is derived from `total_spend` when it is read."""
 
     __tablename__ = "members"
-    __table_args__ = (UniqueConstraint("brand_id", "phone_digits"),)
+    __table_args__ = (
+        UniqueConstraint("brand_id", "phone_digits"),
+        Index(None, "brand_id", "folded_name", "id"),
+    )
 
     # The name and both phone columns are None once the member is erased.
     name: Mapped[str | None]
+    folded_name: Mapped[str | None] = mapped_column(
+        Text(collation="C"), Computed(FOLD_TEXT_SQL.format("name"), persisted=True)
+    )
     phone: Mapped[str | None]
     phone_digits: Mapped[str | None]
     points: Mapped[int] = mapped_column(BigInteger, default=0)
@@ -56,4 +65,6 @@ class PointsEntry(BrandRecord):
     reason: Mapped[PointsReason]
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
     note: Mapped[str] = mapped_column(default="")
+    # The staff member who adjusted or redeemed. None for an entry that an order or import made.
+    user_name: Mapped[str | None]
     at: Mapped[datetime]
