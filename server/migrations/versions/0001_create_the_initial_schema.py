@@ -121,6 +121,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=True),
+        sa.Column(
+            "folded_name",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("phone_digits", sa.Text(), nullable=True),
         sa.Column("points", sa.BigInteger(), nullable=False),
@@ -137,6 +146,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "brand_id", "phone_digits", name=op.f("uq_members_brand_id_phone_digits")
         ),
+    )
+    op.create_index(
+        op.f("ix_members_brand_id_folded_name_id"),
+        "members",
+        ["brand_id", "folded_name", "id"],
+        unique=False,
     )
     op.create_table(
         "staff_members",
@@ -532,6 +547,7 @@ def upgrade() -> None:
         ),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=True),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["brand_id"], ["brands.id"], name=op.f("fk_points_entries_brand_id")
@@ -758,6 +774,7 @@ def downgrade() -> None:
     op.drop_table("stores")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
+    op.drop_index(op.f("ix_members_brand_id_folded_name_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("levels")
     op.drop_table("imports")
