@@ -15,3 +15,8 @@ export function recordServerTime(serverTime) {
 export function getServerNow() {
 	return Date.now() + offsetMs;
 }
+
+/** Converts `deviceTime`, in epoch milliseconds, to the server's clock. */
+export function toServerTime(deviceTime) {
+	return deviceTime + offsetMs;
+}
