@@ -30,3 +30,21 @@ class SignInFailure(Record):
     email: Mapped[str]
     client_address: Mapped[str]
     at: Mapped[datetime]
+
+
+class PasswordReset(Record):
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+
+
+class RateLimitEvent(Record):
+    """One request, which counts against the rate limit of `key` until `expires_at`."""
+
+    __tablename__ = "rate_limit_events"
+    __table_args__ = (Index(None, "key", "expires_at"),)
+
+    key: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -6,6 +6,7 @@ from sqlalchemy import ARRAY, ForeignKey, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ambertill.models.base import BrandRecord
+from ambertill.models.mail import Language
 
 
 class Role(StrEnum):
@@ -34,3 +35,7 @@ class StaffMember(BrandRecord):
     can_see_profit: Mapped[bool] = mapped_column(default=False)
     status: Mapped[StaffStatus]
     created_at: Mapped[datetime]
+    invitation_token_hash: Mapped[str | None] = mapped_column(unique=True)
+    # Outlives the token, so that the staff list can show the invitation as expired.
+    invitation_expires_at: Mapped[datetime | None]
+    invitation_language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
