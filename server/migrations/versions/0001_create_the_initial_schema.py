@@ -19,6 +19,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("scope_id", "key", name=op.f("pk_idempotency_records")),
     )
     op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_outbox_messages_topic"), "outbox_messages", ["topic"], unique=False)
+    op.create_table(
+        "rate_limit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_events")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_events_key_expires_at"),
+        "rate_limit_events",
+        ["key", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "sign_in_failures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -51,6 +85,19 @@ def upgrade() -> None:
             ["owner_user_id"], ["users.id"], name=op.f("fk_brands_owner_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_resets")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
     )
     op.create_table(
         "user_sessions",
@@ -176,12 +223,22 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invitation_token_hash", sa.Text(), nullable=True),
+        sa.Column("invitation_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "invitation_language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["brand_id"], ["brands.id"], name=op.f("fk_staff_members_brand_id")
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_members_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
         sa.UniqueConstraint("brand_id", "email", name=op.f("uq_staff_members_brand_id_email")),
+        sa.UniqueConstraint(
+            "invitation_token_hash", name=op.f("uq_staff_members_invitation_token_hash")
+        ),
     )
     op.create_index(op.f("ix_staff_members_user_id"), "staff_members", ["user_id"], unique=False)
     op.create_table(
@@ -784,8 +841,15 @@ def downgrade() -> None:
     op.drop_table("categories")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
+    op.drop_table("password_resets")
     op.drop_table("brands")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_failures_email_at"), table_name="sign_in_failures")
     op.drop_table("sign_in_failures")
+    op.drop_index(op.f("ix_rate_limit_events_key_expires_at"), table_name="rate_limit_events")
+    op.drop_table("rate_limit_events")
+    op.drop_index(op.f("ix_outbox_messages_topic"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
     op.drop_table("idempotency_records")
