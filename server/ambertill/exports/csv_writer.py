@@ -1,0 +1,92 @@
+"""Writes CSV that spreadsheets open correctly and never evaluate."""
+
+import codecs
+import csv
+import io
+import re
+from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from fastapi.responses import StreamingResponse
+
+Cell = str | int | Decimal | date | UUID | None
+Rows = Iterable[Sequence[Cell]]
+
+# Leading apostrophes match too, so that `unescape_text` restores every text exactly.
+FORMULA_PREFIX = re.compile(r"'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])")
+
+
+class DecimalMark(StrEnum):
+    """Where decimals follow a comma, Excel expects a semicolon between cells."""
+
+    POINT = "point"
+    COMMA = "comma"
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+def escape_text(text: str) -> str:
+    """Put an apostrophe before `text` if a spreadsheet could read it as a formula."""
+    return f"'{text}" if FORMULA_PREFIX.match(text) else text
+
+
+def unescape_text(text: str) -> str:
+    """Invert `escape_text`."""
+    return text[1:] if text.startswith("'") and FORMULA_PREFIX.match(text) else text
+
+
+def convert_to_major_units(amount: int, currency_exponent: int) -> Decimal:
+    """Return 450 as 4.50 for an exponent of 2."""
+    return Decimal(amount).scaleb(-currency_exponent)
+
+
+@dataclass(frozen=True)
+class CsvEncoder:
+    decimal_mark: DecimalMark
+
+    def encode_rows(self, rows: Rows) -> bytes:
+        buffer = io.StringIO()
+        delimiter = ";" if self.decimal_mark is DecimalMark.COMMA else ","
+        writer = csv.writer(buffer, delimiter=delimiter)
+        writer.writerows([self._format_cell(cell) for cell in row] for row in rows)
+        return buffer.getvalue().encode()
+
+    def _format_cell(self, cell: Cell) -> Any:
+        if isinstance(cell, str):
+            return escape_text(cell)
+        if isinstance(cell, Decimal):
+            number = f"{cell:f}"
+            return number.replace(".", ",") if self.decimal_mark is DecimalMark.COMMA else number
+        return cell
+
+
+def build_csv_response(
+    file_name: str,
+    header: Sequence[str],
+    rows: Rows | AsyncIterable[Rows],
+    decimal_mark: DecimalMark = DecimalMark.POINT,
+) -> CsvResponse:
+    """Stream `rows`, or batches of rows, as the attachment `file_name`, which must be ASCII.
+
+    The request's session is closed by the time that batches are read, so they open their own.
+    """
+    encoder = CsvEncoder(decimal_mark)
+
+    async def generate_chunks() -> AsyncIterator[bytes]:
+        # Without the byte-order mark, Excel reads the file in a legacy encoding.
+        yield codecs.BOM_UTF8 + encoder.encode_rows([header])
+        if isinstance(rows, AsyncIterable):
+            async for batch in rows:
+                yield encoder.encode_rows(batch)
+        else:
+            yield encoder.encode_rows(rows)
+
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return CsvResponse(generate_chunks(), headers=headers)
