@@ -10,6 +10,48 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "category_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("inclusive_tax", sa.BigInteger(), nullable=False),
+        sa.Column("uncosted_qty", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "local_date", "category_id", name=op.f("pk_category_rollups")
+        ),
+    )
+    op.create_table(
+        "day_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("inclusive_tax", sa.BigInteger(), nullable=False),
+        sa.Column("tax_total", sa.BigInteger(), nullable=False),
+        sa.Column("tip_total", sa.BigInteger(), nullable=False),
+        sa.Column("member_order_count", sa.Integer(), nullable=False),
+        sa.Column("member_revenue", sa.BigInteger(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "local_date", name=op.f("pk_day_rollups")),
+    )
+    op.create_table(
+        "hour_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("hour", sa.SmallInteger(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "local_date", "hour", name=op.f("pk_hour_rollups")),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -17,6 +59,54 @@ def upgrade() -> None:
         sa.Column("resource_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("scope_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "item_month_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("inclusive_tax", sa.BigInteger(), nullable=False),
+        sa.Column("uncosted_qty", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "local_date", "menu_item_id", name=op.f("pk_item_month_rollups")
+        ),
+    )
+    op.create_table(
+        "item_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("inclusive_tax", sa.BigInteger(), nullable=False),
+        sa.Column("uncosted_qty", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "local_date", "menu_item_id", name=op.f("pk_item_rollups")
+        ),
+    )
+    op.create_table(
+        "order_type_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "order_type",
+            sa.Enum("dine_in", "takeout", "pickup", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "local_date", "order_type", name=op.f("pk_order_type_rollups")
+        ),
     )
     op.create_table(
         "outbox_messages",
@@ -40,6 +130,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_outbox_messages_topic"), "outbox_messages", ["topic"], unique=False)
     op.create_table(
+        "payment_method_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card_terminal",
+                "qr_wallet",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tender_count", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "local_date", "method", name=op.f("pk_payment_method_rollups")
+        ),
+    )
+    op.create_table(
+        "period_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "breakfast",
+                "lunch",
+                "afternoon_tea",
+                "dinner",
+                "late_night",
+                name="periodname",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("revenue", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("scope_id", "local_date", "period", name=op.f("pk_period_rollups")),
+    )
+    op.create_table(
         "rate_limit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -62,6 +199,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sign_in_failures_email_at"), "sign_in_failures", ["email", "at"], unique=False
+    )
+    op.create_table(
+        "tax_rate_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("taxable_amount", sa.BigInteger(), nullable=False),
+        sa.Column("tax", sa.BigInteger(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "local_date", "tax_rate", name=op.f("pk_tax_rate_rollups")
+        ),
     )
     op.create_table(
         "users",
@@ -845,11 +995,20 @@ def downgrade() -> None:
     op.drop_table("password_resets")
     op.drop_table("brands")
     op.drop_table("users")
+    op.drop_table("tax_rate_rollups")
     op.drop_index(op.f("ix_sign_in_failures_email_at"), table_name="sign_in_failures")
     op.drop_table("sign_in_failures")
     op.drop_index(op.f("ix_rate_limit_events_key_expires_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
+    op.drop_table("period_rollups")
+    op.drop_table("payment_method_rollups")
     op.drop_index(op.f("ix_outbox_messages_topic"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
     op.drop_table("outbox_messages")
+    op.drop_table("order_type_rollups")
+    op.drop_table("item_rollups")
+    op.drop_table("item_month_rollups")
     op.drop_table("idempotency_records")
+    op.drop_table("hour_rollups")
+    op.drop_table("day_rollups")
+    op.drop_table("category_rollups")
