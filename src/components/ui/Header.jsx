@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import useIsTabScreen from "../../hooks/useIsTabScreen";
+import useLayout from "../../hooks/useLayout";
+import { sizes } from "../../styles/tokens";
+import IconButton from "./IconButton";
+import IconTile from "./IconTile";
+import Row from "./Row";
+import Text from "./Text";
+
+/** A screen's title row. A pushed screen gets a back button in place of `icon`. */
+export default function Header({ title, subtitle, icon, actions, onBack }) {
+	const { t } = useTranslation("ui");
+	const navigation = useNavigation();
+	const isTabScreen = useIsTabScreen();
+	const { isCompact } = useLayout();
+	const hasBackButton = Boolean(onBack) || (!isTabScreen && navigation.canGoBack());
+
+	return (
+		<Row gap="md" style={styles.header}>
+			{hasBackButton && (
+				<IconButton icon="chevron-back" label={t("back")} onPress={onBack ?? navigation.goBack} />
+			)}
+			{!hasBackButton && icon && !isCompact && <IconTile icon={icon} />}
+			<View style={styles.texts}>
+				<Text
+					variant="title"
+					size={isCompact ? 17 : undefined}
+					role="heading"
+					aria-level={1}
+					numberOfLines={2}
+				>
+					{title}
+				</Text>
+				{subtitle ? (
+					<Text variant="caption" tone="secondary" numberOfLines={2}>
+						{subtitle}
+					</Text>
+				) : null}
+			</View>
+			{actions ? <Row style={styles.actions}>{actions}</Row> : null}
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { minHeight: sizes.touchTarget },
+	texts: { flex: 1 },
+	actions: { maxWidth: "60%" },
+});

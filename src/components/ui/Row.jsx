@@ -1,0 +1,22 @@
+import { View } from "react-native";
+
+import { spacing } from "../../styles/tokens";
+
+/** A horizontal flex container. `gap` is a key of `spacing`. */
+export default function Row({
+	gap = "sm",
+	align = "center",
+	justify,
+	wrap = false,
+	style,
+	...viewProps
+}) {
+	const rowStyle = {
+		flexDirection: "row",
+		flexWrap: wrap ? "wrap" : "nowrap",
+		alignItems: align,
+		justifyContent: justify,
+		gap: spacing[gap],
+	};
+	return <View style={[rowStyle, style]} {...viewProps} />;
+}

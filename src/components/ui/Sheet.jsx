@@ -1,0 +1,209 @@
+import { BottomSheetModal, BottomSheetView } from "@gorhom/bottom-sheet";
+import { useCallback, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import useBackButton from "../../hooks/useBackButton";
+import useLayout from "../../hooks/useLayout";
+import useStyles from "../../hooks/useStyles";
+import { confirmDiscard } from "../../stores/useDialogStore";
+import { spacing } from "../../styles/tokens";
+import IconButton from "./IconButton";
+import Row from "./Row";
+import SheetBackdrop from "./SheetBackdrop";
+import Text from "./Text";
+
+const HANDLE_HEIGHT = 24;
+const MAX_WIDTH = 560;
+const ANIMATION = { duration: 240 };
+
+/**
+ * A bottom sheet as tall as its content, which is mounted only while `visible`. The body scrolls
+ * between the header and `footer`, above the keyboard. For a list of its own, pass
+ * `scroll={false} fullHeight`. With `isDirty`, closing asks before it discards the edits.
+ *
+ * The content is rendered through a portal at the root: it does not see contexts of the screen,
+ * and the state of a text input must live inside it (FormField's does).
+ */
+export default function Sheet({ visible = true, ...sheetProps }) {
+	return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
+	const { t } = useTranslation("ui");
+	const insets = useSafeAreaInsets();
+	const { width } = useLayout();
+	const modal = useRef(null);
+	const isMounted = useRef(false);
+	const latestRequestClose = useRef(null);
+
+	async function requestClose() {
+		if (!isDirty || (await confirmDiscard(t))) {
+			onClose();
+		}
+	}
+
+	useBackButton(requestClose);
+
+	useEffect(() => {
+		latestRequestClose.current = requestClose;
+	});
+
+	// Unmounting the modal slides it out, after which it still calls onDismiss.
+	useEffect(() => {
+		isMounted.current = true;
+		Keyboard.dismiss();
+		modal.current.present();
+		return () => {
+			isMounted.current = false;
+			Keyboard.dismiss();
+		};
+	}, []);
+
+	const renderBackdrop = useCallback(
+		({ animatedIndex }) => (
+			<SheetBackdrop
+				animatedIndex={animatedIndex}
+				onPress={() => isMounted.current && latestRequestClose.current()}
+			/>
+		),
+		[],
+	);
+
+	return (
+		<BottomSheetModal
+			ref={modal}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+			stackBehavior="push"
+			topInset={insets.top}
+			animationConfigs={ANIMATION}
+			enablePanDownToClose={!isDirty}
+			enableContentPanningGesture={false}
+			backdropComponent={renderBackdrop}
+			backgroundComponent={Background}
+			handleComponent={Handle}
+			containerComponent={ModalContainer}
+			style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+			onDismiss={() => isMounted.current && onClose()}
+		>
+			<BottomSheetView>
+				<SheetContent {...contentProps} onClose={requestClose} />
+			</BottomSheetView>
+		</BottomSheetModal>
+	);
+}
+
+function SheetContent({
+	title,
+	subtitle,
+	leading,
+	actions,
+	footer,
+	scroll = true,
+	fullHeight = false,
+	onClose,
+	children,
+}) {
+	const { t } = useTranslation("ui");
+	const styles = useStyles(createStyles);
+	const insets = useSafeAreaInsets();
+	const { height, isCompact } = useLayout();
+	const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+	const maxHeight = height - insets.top - HANDLE_HEIGHT - spacing.xxl;
+	const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.lg;
+
+	return (
+		<View
+			role="dialog"
+			aria-label={title}
+			style={[styles.content, { maxHeight, paddingBottom }, fullHeight && { height: maxHeight }]}
+		>
+			<Row gap="md" style={styles.padded}>
+				{leading}
+				<View style={styles.fill}>
+					<Text
+						variant="title"
+						size={isCompact ? 17 : undefined}
+						role="heading"
+						aria-level={2}
+						numberOfLines={3}
+					>
+						{title}
+					</Text>
+					{subtitle ? (
+						<Text variant="caption" tone="secondary">
+							{subtitle}
+						</Text>
+					) : null}
+				</View>
+				<Row>
+					{actions}
+					<IconButton icon="close" label={t("close")} onPress={onClose} />
+				</Row>
+			</Row>
+			{scroll ? (
+				<ScrollView
+					tabIndex={0}
+					keyboardShouldPersistTaps="handled"
+					style={styles.scrollView}
+					contentContainerStyle={[styles.padded, styles.body]}
+				>
+					{children}
+				</ScrollView>
+			) : (
+				<View style={[styles.padded, styles.body, fullHeight && styles.fill]}>{children}</View>
+			)}
+			{footer ? <View style={[styles.padded, styles.footer]}>{footer}</View> : null}
+		</View>
+	);
+}
+
+function ModalContainer({ children }) {
+	const styles = useStyles(createStyles);
+	return (
+		<View accessibilityViewIsModal style={styles.container}>
+			{children}
+		</View>
+	);
+}
+
+function Background({ style }) {
+	const styles = useStyles(createStyles);
+	return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+	const styles = useStyles(createStyles);
+	return (
+		<View style={styles.handle}>
+			<View style={styles.handleBar} />
+		</View>
+	);
+}
+
+const createStyles = ({ colors, radius }) => ({
+	container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+	background: {
+		borderTopLeftRadius: radius.sheet,
+		borderTopRightRadius: radius.sheet,
+		backgroundColor: colors.card,
+	},
+	handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+	handleBar: {
+		width: 40,
+		height: 4,
+		borderRadius: radius.pill,
+		opacity: 0.5,
+		backgroundColor: colors.textSecondary,
+	},
+	content: { gap: spacing.md },
+	padded: { paddingHorizontal: spacing.lg },
+	fill: { flex: 1 },
+	scrollView: { flexGrow: 1, flexShrink: 1 },
+	body: { gap: spacing.md },
+	footer: { gap: spacing.sm },
+});

@@ -1,0 +1,41 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated, {
+	useAnimatedStyle,
+	useSharedValue,
+	withRepeat,
+	withTiming,
+} from "react-native-reanimated";
+
+import useTheme from "../../hooks/useTheme";
+
+const PULSE_DURATION_MS = 800;
+
+/** Pulsing blocks shown while data loads: `count` blocks of `height`, or one per `heights`. */
+export default function Skeleton({ count = 1, height = 68, heights, style }) {
+	const { t } = useTranslation("ui");
+	const { colors, radius, spacing } = useTheme();
+	const opacity = useSharedValue(1);
+	const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+	useEffect(() => {
+		opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
+	}, [opacity]);
+
+	return (
+		<Animated.View
+			accessible
+			role="progressbar"
+			aria-label={t("loading")}
+			style={[{ gap: spacing.md }, animatedStyle, style]}
+		>
+			{(heights ?? Array(count).fill(height)).map((blockHeight, index) => (
+				<View
+					key={index}
+					style={{ height: blockHeight, borderRadius: radius.card, backgroundColor: colors.border }}
+				/>
+			))}
+		</Animated.View>
+	);
+}
