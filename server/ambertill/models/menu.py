@@ -1,7 +1,7 @@
 """The menu. Deleted categories and items keep their rows, because past orders refer to them."""
 
 from datetime import date, datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
@@ -18,6 +18,16 @@ class Category(BrandRecord):
     deleted_at: Mapped[datetime | None]
 
 
+class MenuPhoto(BrandRecord):
+    """A WebP image. Its content never changes: a new upload is a new row."""
+
+    __tablename__ = "menu_photos"
+
+    # Random rather than time-ordered, because the id alone grants access to the image.
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-3)
+    content: Mapped[bytes]
+
+
 class MenuItem(BrandRecord):
     __tablename__ = "menu_items"
     __table_args__ = (Index(None, "brand_id"),)
@@ -32,8 +42,13 @@ class MenuItem(BrandRecord):
     options: Mapped[list[JsonObject]] = mapped_column(default=list)
     # [{"name", "min_selections", "max_selections"}], one for each group in `options`.
     option_groups: Mapped[list[JsonObject]] = mapped_column(default=list)
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("menu_photos.id"), index=True)
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+
+    @property
+    def photo_url(self) -> str | None:
+        return f"/photos/{self.photo_id}.webp" if self.photo_id else None
 
 
 class SoldOutMark(Base):
