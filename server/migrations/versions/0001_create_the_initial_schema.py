@@ -351,6 +351,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "menu_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_menu_photos_brand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_photos")),
+    )
+    op.create_table(
         "staff_members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
@@ -477,16 +485,21 @@ def upgrade() -> None:
         sa.Column("featured", sa.Boolean(), nullable=False),
         sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("option_groups", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_menu_items_brand_id")),
         sa.ForeignKeyConstraint(
             ["category_id"], ["categories.id"], name=op.f("fk_menu_items_category_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["menu_photos.id"], name=op.f("fk_menu_items_photo_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
     )
     op.create_index(op.f("ix_menu_items_brand_id"), "menu_items", ["brand_id"], unique=False)
     op.create_index(op.f("ix_menu_items_category_id"), "menu_items", ["category_id"], unique=False)
+    op.create_index(op.f("ix_menu_items_photo_id"), "menu_items", ["photo_id"], unique=False)
     op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -969,6 +982,7 @@ def downgrade() -> None:
         "uq_shifts_open_store", table_name="shifts", postgresql_where=sa.text("closed_at IS NULL")
     )
     op.drop_table("shifts")
+    op.drop_index(op.f("ix_menu_items_photo_id"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_category_id"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_brand_id"), table_name="menu_items")
     op.drop_table("menu_items")
@@ -981,6 +995,7 @@ def downgrade() -> None:
     op.drop_table("stores")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
+    op.drop_table("menu_photos")
     op.drop_index(op.f("ix_members_brand_id_folded_name_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("levels")
