@@ -57,7 +57,7 @@ async def invite_staff_member(context: Context, body: InvitationCreate) -> Staff
         "status": StaffStatus.INVITED,
         "invitation_language": body.language,
     }
-    staff_member = await context.session.scalar(
+    staff_member: StaffMember | None = await context.session.scalar(
         insert(StaffMember)
         .values(brand_id=body.brand_id, email=body.email, created_at=context.now, **values)
         .on_conflict_do_update(
