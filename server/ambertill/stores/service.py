@@ -9,6 +9,7 @@ from ambertill.errors import NotFoundError
 from ambertill.models.base import JsonObject
 from ambertill.models.menu import Category
 from ambertill.models.stores import Store
+from ambertill.rollups.service import regroup_store_periods
 from ambertill.schemas import format_decimal
 from ambertill.stores.locking import lock_store
 from ambertill.stores.schemas import StoreCreate, StoreUpdate
@@ -37,11 +38,14 @@ async def serialize_category_tax_rates(
 
 async def update_store(context: Context, store_id: UUID, body: StoreUpdate) -> Store:
     store = await lock_store(context.session, store_id)
+    previous_periods = store.periods
     if body.category_tax_rates is not None:
         store.category_tax_rates = await serialize_category_tax_rates(
             context, store.brand_id, body.category_tax_rates
         )
     body.apply_to(store, exclude={"category_tax_rates"})
     await context.session.flush()
+    if store.periods != previous_periods:
+        await regroup_store_periods(context.session, store)
     await mark_catalog_changed(context.session, store.brand_id)
     return store
