@@ -28,7 +28,11 @@ export default function ConfirmationDialog() {
 				label={confirmLabel}
 				onPress={() => resolveConfirmation(true)}
 			/>
-			<Button variant="secondary" label={cancelLabel ?? t("cancel")} onPress={cancel} />
+			<Button
+				variant="secondary"
+				label={cancelLabel ?? t("common:actions.cancel")}
+				onPress={cancel}
+			/>
 		</Dialog>
 	);
 }

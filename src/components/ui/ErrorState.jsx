@@ -17,7 +17,7 @@ export default function ErrorState({ error, onRetry, isRetrying = false, compact
 			message={error ? getErrorMessage(error) : t("offline.message")}
 			secondaryAction={
 				onRetry && {
-					label: t("retry"),
+					label: t("common:actions.retry"),
 					icon: "refresh",
 					loading: isRetrying,
 					onPress: () => {

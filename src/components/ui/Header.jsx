@@ -21,7 +21,11 @@ export default function Header({ title, subtitle, icon, actions, onBack }) {
 	return (
 		<Row gap="md" style={styles.header}>
 			{hasBackButton && (
-				<IconButton icon="chevron-back" label={t("back")} onPress={onBack ?? navigation.goBack} />
+				<IconButton
+					icon="chevron-back"
+					label={t("common:actions.back")}
+					onPress={onBack ?? navigation.goBack}
+				/>
 			)}
 			{!hasBackButton && icon && !isCompact && <IconTile icon={icon} />}
 			<View style={styles.texts}>

@@ -68,7 +68,7 @@ function SearchableList({ options, renderOption }) {
 
 	return (
 		<>
-			<SearchField label={t("search")} value={search} onChange={setSearch} />
+			<SearchField label={t("common:actions.search")} value={search} onChange={setSearch} />
 			<FlashList
 				data={matches}
 				keyExtractor={(option) => String(option.value)}

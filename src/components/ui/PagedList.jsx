@@ -48,7 +48,7 @@ export default function PagedList({ query, items, header, empty, skeleton, ...li
 				<Notice
 					tone="danger"
 					message={getErrorMessage(query.error)}
-					action={{ label: t("retry"), onPress: query.fetchNextPage }}
+					action={{ label: t("common:actions.retry"), onPress: query.fetchNextPage }}
 					style={styles.footer}
 				/>
 			);

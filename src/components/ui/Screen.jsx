@@ -50,7 +50,7 @@ export default function Screen({
 			<LinearGradient colors={gradients.glow} {...GLOW} style={styles.glow} />
 			<View style={[column, styles.header, { paddingTop: insets.top + spacing.md }]}>
 				{showOfflineBanner && !isOnline && (
-					<Notice tone="danger" icon="cloud-offline-outline" message={t("offline.banner")} />
+					<Notice tone="danger" icon="cloud-offline-outline" message={t("common:offline")} />
 				)}
 				{header}
 			</View>

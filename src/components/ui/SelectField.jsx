@@ -69,7 +69,7 @@ export default function SelectField({
 					title={label}
 					scroll={false}
 					onClose={() => setIsOpen(false)}
-					footer={<Button label={t("done")} onPress={() => setIsOpen(false)} />}
+					footer={<Button label={t("common:actions.done")} onPress={() => setIsOpen(false)} />}
 				>
 					{renderPicker({ itemStyle: { color: colors.text, fontFamily: fonts.regular } })}
 				</Sheet>

@@ -142,7 +142,7 @@ function SheetContent({
 				</View>
 				<Row>
 					{actions}
-					<IconButton icon="close" label={t("close")} onPress={onClose} />
+					<IconButton icon="close" label={t("common:actions.close")} onPress={onClose} />
 				</Row>
 			</Row>
 			{scroll ? (
