@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, computed_field
 
 from ambertill.brands.currencies import get_currency_codes, get_currency_exponent
-from ambertill.schemas import Name, RequestSchema, Schema
+from ambertill.schemas import Name, PatchSchema, RequestSchema, Schema
 from ambertill.stores.schemas import StoreCreate, StoreRead
 
 
@@ -24,6 +24,11 @@ class BrandCreate(RequestSchema):
     store: StoreCreate
 
 
+class BrandUpdate(PatchSchema):
+    name: Name | None = None
+    currency: CurrencyCode | None = None
+
+
 class BrandRead(Schema):
     id: UUID
     name: str
@@ -39,6 +44,10 @@ class BrandRead(Schema):
 
 class BrandWithStoresRead(BrandRead):
     stores: list[StoreRead] = []
+
+
+class BrandSettingsRead(BrandRead):
+    currency_locked: bool = False
 
 
 class CurrencyRead(Schema):
