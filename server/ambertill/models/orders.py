@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Numeric, Text, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Numeric, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ambertill.models.base import BrandRecord, JsonObject, Money, SmallInt, StoreRecord
@@ -51,13 +51,10 @@ class OrderLine(BrandRecord):
     # Amounts of the whole line. `discount` and `tax` are its shares of the order's.
     subtotal: Mapped[Money]
     discount: Mapped[Money]
+    total: Mapped[Money] = mapped_column(Computed("subtotal - discount"))
     cost: Mapped[Money]
     tax_rate: Mapped[Decimal] = mapped_column(Numeric(6, 3), default=Decimal(0), server_default="0")
     tax: Mapped[Money] = mapped_column(default=0, server_default="0")
-
-    @property
-    def total(self) -> int:
-        return self.subtotal - self.discount
 
 
 class Tender(BrandRecord):

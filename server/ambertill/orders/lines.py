@@ -1,0 +1,125 @@
+"""Turns a cart's lines into order lines, at the menu's current prices."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, any_, bindparam, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
+from ambertill.models.base import JsonObject
+from ambertill.models.menu import MenuItem, SoldOutMark
+from ambertill.models.orders import OrderLine
+from ambertill.models.stores import Store, TaxMode
+from ambertill.orders.pricing import calculate_unit_price
+from ambertill.orders.schemas import OptionSelection, OrderLineCreate
+
+ItemRow = Row[*tuple[Any, ...]]
+
+IS_SOLD_OUT = exists().where(
+    SoldOutMark.menu_item_id == MenuItem.id,
+    SoldOutMark.store_id == bindparam("store_id"),
+    SoldOutMark.local_date == bindparam("local_date"),
+)
+SELECT_ITEMS = select(
+    MenuItem.id,
+    MenuItem.category_id,
+    MenuItem.name,
+    MenuItem.price,
+    MenuItem.cost,
+    MenuItem.options,
+    MenuItem.option_groups,
+    (MenuItem.listed & MenuItem.deleted_at.is_(None) & ~IS_SOLD_OUT).label("is_available"),
+).where(MenuItem.brand_id == bindparam("brand_id"), MenuItem.id == any_(bindparam("item_ids")))
+
+
+async def load_available_items(
+    session: AsyncSession, store: Store, local_date: date, item_ids: set[UUID]
+) -> dict[UUID, ItemRow]:
+    connection = await session.connection()
+    rows = await connection.execute(
+        SELECT_ITEMS,
+        {
+            "brand_id": store.brand_id,
+            "store_id": store.id,
+            "local_date": local_date,
+            "item_ids": list(item_ids),
+        },
+    )
+    items = {item.id: item for item in rows}
+    if missing_ids := item_ids - items.keys():
+        raise NotFoundError("MenuItem", min(missing_ids))
+    if unavailable_items := [item for item in items.values() if not item.is_available]:
+        names = ", ".join(item.name for item in unavailable_items)
+        raise ConflictError(
+            "item_unavailable",
+            f"Delisted or sold out: {names}",
+            names=names,
+            menuItemIds=[item.id for item in unavailable_items],
+        )
+    return items
+
+
+def select_options(
+    item: ItemRow, selections: Sequence[OptionSelection], field_path: str
+) -> list[JsonObject]:
+    """Return the options of `item` that `selections` name, in the menu's sequence."""
+    keys = {(selection.group, selection.choice) for selection in selections}
+    options = [option for option in item.options if (option["group"], option["choice"]) in keys]
+    if len(options) != len(selections):
+        message = f"An option is repeated or is not an option of {item.name}"
+        raise InvalidFieldError(field_path, "unknown_option", message, name=item.name)
+
+    selection_counts = Counter(option["group"] for option in options)
+    for group in item.option_groups:
+        minimum, maximum = group["min_selections"], group["max_selections"]
+        if not minimum <= selection_counts[group["name"]] <= maximum:
+            raise InvalidFieldError(
+                field_path,
+                "option_count",
+                f"Option group {group['name']} takes {minimum} to {maximum} selections",
+                name=item.name,
+                group=group["name"],
+            )
+    return options
+
+
+def get_tax_rate(store: Store, category_id: UUID) -> Decimal:
+    if store.tax_mode is TaxMode.NONE:
+        return Decimal(0)
+    return Decimal(store.category_tax_rates.get(str(category_id), store.tax_rate))
+
+
+async def build_lines(
+    session: AsyncSession, store: Store, local_date: date, cart_lines: Sequence[OrderLineCreate]
+) -> list[OrderLine]:
+    """Return the order's lines, without their shares of the discount and the tax."""
+    item_ids = {cart_line.menu_item_id for cart_line in cart_lines}
+    items = await load_available_items(session, store, local_date, item_ids)
+    lines = []
+    for position, cart_line in enumerate(cart_lines):
+        item = items[cart_line.menu_item_id]
+        options = select_options(item, cart_line.options, f"lines.{position}.options")
+        unit_price = calculate_unit_price(item.price, [option["price_delta"] for option in options])
+        lines.append(
+            OrderLine(
+                brand_id=store.brand_id,
+                position=position,
+                menu_item_id=item.id,
+                category_id_snapshot=item.category_id,
+                name_snapshot=item.name,
+                unit_price=unit_price,
+                unit_cost=item.cost,
+                qty=cart_line.qty,
+                options=options,
+                note=cart_line.note or "",
+                subtotal=unit_price * cart_line.qty,
+                cost=item.cost * cart_line.qty,
+                tax_rate=get_tax_rate(store, item.category_id),
+            )
+        )
+    return lines
