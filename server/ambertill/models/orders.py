@@ -51,7 +51,7 @@ class OrderLine(BrandRecord):
     # Amounts of the whole line. `discount` and `tax` are its shares of the order's.
     subtotal: Mapped[Money]
     discount: Mapped[Money]
-    total: Mapped[Money] = mapped_column(Computed("subtotal - discount"))
+    total: Mapped[Money] = mapped_column(Computed("subtotal - discount", persisted=True))
     cost: Mapped[Money]
     tax_rate: Mapped[Decimal] = mapped_column(Numeric(6, 3), default=Decimal(0), server_default="0")
     tax: Mapped[Money] = mapped_column(default=0, server_default="0")

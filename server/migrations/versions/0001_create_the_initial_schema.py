@@ -733,6 +733,14 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), server_default="", nullable=False),
         sa.Column("subtotal", sa.BigInteger(), nullable=False),
         sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "total",
+            sa.BigInteger(),
+            sa.Computed(
+                "subtotal - discount",
+            ),
+            nullable=False,
+        ),
         sa.Column("cost", sa.BigInteger(), nullable=False),
         sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), server_default="0", nullable=False),
         sa.Column("tax", sa.BigInteger(), server_default="0", nullable=False),

@@ -25,7 +25,9 @@ weight_lists = st.lists(st.integers(0, 10**10), min_size=1, max_size=20).filter(
 
 def price_case(case):
     lines, coupon = case["lines"], case["coupon"]
-    subtotals = [calculate_unit_price(line["price"], line["priceDeltas"]) * line["qty"] for line in lines]
+    subtotals = [
+        calculate_unit_price(line["price"], line["priceDeltas"]) * line["qty"] for line in lines
+    ]
     rates = [Decimal(line["taxRate"]) for line in lines]
     discount = 0
     if coupon:

@@ -39,7 +39,9 @@ CASES = [
     RouteCase(
         "POST /orders/{order_id}/cancel",
         COUNTER_STAFF,
-        lambda cafe: Request(f"/orders/{cafe.check_out()['id']}/cancel", json={"reason": "Mistake"}),
+        lambda cafe: Request(
+            f"/orders/{cafe.check_out()['id']}/cancel", json={"reason": "Mistake"}
+        ),
         store_scoped=True,
     ),
 ]
