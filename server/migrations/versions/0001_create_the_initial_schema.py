@@ -736,9 +736,7 @@ def upgrade() -> None:
         sa.Column(
             "total",
             sa.BigInteger(),
-            sa.Computed(
-                "subtotal - discount",
-            ),
+            sa.Computed("subtotal - discount", persisted=True),
             nullable=False,
         ),
         sa.Column("cost", sa.BigInteger(), nullable=False),
