@@ -37,7 +37,7 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(resources)
+        scheduler = app.state.scheduler = create_scheduler(resources)
         scheduler.start()
         yield
         scheduler.shutdown(wait=False)

@@ -44,9 +44,12 @@ def drop_database(database_url: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
 
+def build_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
 def migrate_database(database_url: str) -> None:
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
+    command.upgrade(build_alembic_config(database_url), "head")
 
 
 def recreate_database(database_url: str) -> None:

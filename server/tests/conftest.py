@@ -45,6 +45,8 @@ def shared_server(database_url):
     )
     engine = create_engine(build_driver_url(database_url))
     with TestClient(create_app(settings, clock)) as http:
+        # Tests run the jobs themselves.
+        http.app.state.scheduler.pause()
         yield Server(http, clock, sessionmaker(engine, expire_on_commit=False))
     engine.dispose()
 
