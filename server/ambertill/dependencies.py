@@ -40,3 +40,7 @@ async def open_public_context(request: Request) -> AsyncIterator[PublicContext]:
 
 # The "function" scope commits before the response is sent, so a failed commit is not a 200.
 PublicContextDep = Annotated[PublicContext, Depends(open_public_context, scope="function")]
+
+
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else ""

@@ -21,6 +21,8 @@ from pydantic_core import PydanticCustomError
 
 MAX_NAME_LENGTH = 60
 MAX_NOTE_LENGTH = 200
+MAX_LINE_COUNT = 200
+MAX_LINE_QTY = 999
 MAX_PRICE = 9_999_999
 # Above the largest possible order, and below JavaScript's largest safe integer.
 MAX_AMOUNT = 10**15

@@ -4,7 +4,7 @@ from ambertill.auth import service
 from ambertill.auth.context import ContextDep
 from ambertill.auth.schemas import AccountRead, SignInRequest, SignUpRequest, TokenRead
 from ambertill.auth.sessions import end_session
-from ambertill.dependencies import PublicContextDep
+from ambertill.dependencies import PublicContextDep, get_client_address
 from ambertill.errors import UnauthorizedError
 from ambertill.exception_handlers import build_error_response
 
@@ -20,7 +20,7 @@ async def sign_up(context: PublicContextDep, body: SignUpRequest) -> TokenRead:
 async def sign_in(
     context: PublicContextDep, request: Request, body: SignInRequest
 ) -> TokenRead | Response:
-    token = await service.sign_in(context, body, request.client.host if request.client else "")
+    token = await service.sign_in(context, body, get_client_address(request))
     if token is None:
         # Returned and not raised, so that the transaction commits the recorded failure.
         error = UnauthorizedError("invalid_credentials", "email or password is wrong")

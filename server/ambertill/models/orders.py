@@ -110,6 +110,13 @@ class Order(StoreRecord):
         Index(None, "store_id", "completed_at", postgresql_where=text("revision IS NOT NULL")),
         Index(None, "member_id", "created_at", postgresql_where=text("member_id IS NOT NULL")),
         Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
+        Index(
+            "ix_orders_member_sales",
+            "store_id",
+            "local_date",
+            postgresql_include=["member_id", "total"],
+            postgresql_where=text("status = 'completed' AND member_id IS NOT NULL"),
+        ),
         Index("ix_orders_open_store", "store_id", postgresql_where=IS_OPEN),
         Index("uq_orders_open_table", "table_id", unique=True, postgresql_where=IS_OPEN),
         Index(

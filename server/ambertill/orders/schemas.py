@@ -11,6 +11,8 @@ from ambertill.pagination import PageQuery
 from ambertill.refunds.schemas import RefundRead
 from ambertill.schemas import (
     MAX_AMOUNT,
+    MAX_LINE_COUNT,
+    MAX_LINE_QTY,
     MAX_NAME_LENGTH,
     Amount,
     DecimalText,
@@ -27,8 +29,6 @@ from ambertill.schemas import (
     TrimmedText,
 )
 
-MAX_LINE_COUNT = 200
-MAX_LINE_QTY = 999
 MAX_TENDER_COUNT = 20
 MAX_SELECTED_OPTION_COUNT = 200
 

@@ -9,11 +9,14 @@ from ambertill.models.stores import PaymentMethod, Store
 from ambertill.orders.schemas import TenderCreate
 
 
-def build_tender(store: Store, payment: TenderCreate, index: int, shift_id: UUID | None) -> Tender:
-    if payment.method not in store.payment_methods:
-        message = f"Payment method {payment.method} is not enabled in this store"
-        raise InvalidFieldError(f"tenders.{index}.method", "payment_method_disabled", message)
+def check_method_enabled(store: Store, method: PaymentMethod, field_path: str) -> None:
+    if method not in store.payment_methods:
+        message = f"Payment method {method} is not enabled in this store"
+        raise InvalidFieldError(field_path, "payment_method_disabled", message)
 
+
+def build_tender(store: Store, payment: TenderCreate, index: int, shift_id: UUID | None) -> Tender:
+    check_method_enabled(store, payment.method, f"tenders.{index}.method")
     tendered = payment.amount if payment.tendered is None else payment.tendered
     tendered_path = f"tenders.{index}.tendered"
     if tendered < payment.amount:
