@@ -609,6 +609,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("member_id IS NOT NULL"),
     )
     op.create_index(
+        "ix_orders_member_sales",
+        "orders",
+        ["store_id", "local_date"],
+        unique=False,
+        postgresql_include=["member_id", "total"],
+        postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_orders_open_store",
         "orders",
         ["store_id"],
@@ -972,6 +980,12 @@ def downgrade() -> None:
         "ix_orders_open_store",
         table_name="orders",
         postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.drop_index(
+        "ix_orders_member_sales",
+        table_name="orders",
+        postgresql_include=["member_id", "total"],
+        postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.drop_index(
         op.f("ix_orders_member_id_created_at"),
