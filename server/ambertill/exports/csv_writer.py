@@ -12,6 +12,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
 Cell = str | int | Decimal | date | UUID | None
@@ -69,7 +70,7 @@ class CsvEncoder:
 
 def build_csv_response(
     file_name: str,
-    header: Sequence[str],
+    header: Sequence[Cell],
     rows: Rows | AsyncIterable[Rows],
     decimal_mark: DecimalMark = DecimalMark.POINT,
 ) -> CsvResponse:
@@ -84,7 +85,7 @@ def build_csv_response(
         yield codecs.BOM_UTF8 + encoder.encode_rows([header])
         if isinstance(rows, AsyncIterable):
             async for batch in rows:
-                yield encoder.encode_rows(batch)
+                yield await run_in_threadpool(encoder.encode_rows, batch)
         else:
             yield encoder.encode_rows(rows)
 

@@ -34,9 +34,8 @@ SELECTED_LINES = build_text_cte(
     "selected_lines",
     """
     SELECT o.brand_id, o.store_id, o.local_date, o.tax_mode,
-        l.menu_item_id, l.category_id_snapshot, l.qty, l.discount, l.cost, l.tax_rate, l.tax,
-        l.subtotal - l.discount AS total,
-        CASE WHEN o.tax_mode = 'inclusive' THEN l.tax ELSE 0 END AS inclusive_tax
+        l.menu_item_id, l.category_id_snapshot, l.qty, l.total, l.discount, l.cost, l.tax_rate,
+        l.tax, CASE WHEN o.tax_mode = 'inclusive' THEN l.tax ELSE 0 END AS inclusive_tax
     FROM selected_orders o JOIN order_lines l ON l.order_id = o.id
     """,
 )

@@ -1,0 +1,111 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.members.segments import Segment, build_segment_filter, get_brand_today
+from ambertill.models.members import Member
+from ambertill.models.orders import Order
+from ambertill.models.rollups import DayRollup
+from ambertill.reports.ratios import calculate_average_order_value, calculate_ratio
+from ambertill.reports.schemas import (
+    MemberActivity,
+    MembersReport,
+    PreviousRange,
+    SegmentCounts,
+    TopSpender,
+)
+from ambertill.reports.scope import ReportScope
+from ambertill.reports.sources import RowQuery, SumRow, build_sum, load_sums
+
+TOP_SPENDER_COUNT = 20
+
+
+async def build_members(session: AsyncSession, scope: ReportScope) -> MembersReport:
+    spenders = await load_top_spenders(session, scope)
+    member_counts = (spenders[0].member_count, spenders[0].repeat_count) if spenders else (0, 0)
+    previous_scope = scope.get_previous()
+    previous_counts = await count_members(session, previous_scope)
+    return MembersReport(
+        **await load_activity_fields(session, scope, *member_counts),
+        previous_range=PreviousRange.from_scope(scope),
+        previous=MemberActivity(
+            **await load_activity_fields(session, previous_scope, *previous_counts)
+        ),
+        segments=await count_segments(session, scope),
+        top_spenders=[TopSpender.model_validate(spender) for spender in spenders],
+    )
+
+
+def select_member_sales(scope: ReportScope) -> RowQuery:
+    return (
+        select(
+            Order.member_id, func.count().label("order_count"), build_sum(Order.total, "revenue")
+        )
+        .where(scope.build_order_filter(), Order.member_id.is_not(None))
+        .group_by(Order.member_id)
+    )
+
+
+async def count_members(session: AsyncSession, scope: ReportScope) -> tuple[int, int]:
+    """Count the members with at least one order, and those with at least two."""
+    sales = select_member_sales(scope).subquery()
+    query = select(func.count(), func.count().filter(sales.c.order_count > 1)).select_from(sales)
+    member_count, repeat_count = (await session.execute(query)).one()
+    return member_count, repeat_count
+
+
+async def load_top_spenders(session: AsyncSession, scope: ReportScope) -> Sequence[SumRow]:
+    """Each row also has the figures of `count_members`, so that the orders are read once."""
+    sales = select_member_sales(scope).subquery()
+    ranked = (
+        select(
+            sales,
+            func.count().over().label("member_count"),
+            func.count().filter(sales.c.order_count > 1).over().label("repeat_count"),
+        )
+        .order_by(sales.c.revenue.desc())
+        .fetch(TOP_SPENDER_COUNT, with_ties=True)
+        .subquery()
+    )
+    rows = await session.execute(
+        select(Member.id, Member.name, ranked)
+        .join(ranked, ranked.c.member_id == Member.id)
+        .order_by(ranked.c.revenue.desc(), Member.folded_name, Member.id)
+        .limit(TOP_SPENDER_COUNT)
+    )
+    return rows.all()
+
+
+async def load_activity_fields(
+    session: AsyncSession, scope: ReportScope, member_count: int, repeat_count: int
+) -> dict[str, Any]:
+    """Return the fields of `MemberActivity`."""
+    [sales] = await load_sums(session, scope, DayRollup)
+    return {
+        "purchasing_member_count": member_count,
+        "repeat_member_count": repeat_count,
+        "repurchase_rate": calculate_ratio(repeat_count, member_count),
+        "revenue": sales.revenue,
+        "member_revenue": sales.member_revenue,
+        "member_revenue_share": calculate_ratio(sales.member_revenue, sales.revenue),
+        "member_average_order_value": calculate_average_order_value(
+            sales.member_revenue, sales.member_order_count
+        ),
+        "guest_average_order_value": calculate_average_order_value(
+            sales.revenue - sales.member_revenue, sales.order_count - sales.member_order_count
+        ),
+    }
+
+
+async def count_segments(session: AsyncSession, scope: ReportScope) -> SegmentCounts:
+    """Count the whole brand's members as of today. Only `new` depends on the range."""
+    today = await get_brand_today(session, scope.brand_id, scope.now)
+    conditions = {segment: build_segment_filter(segment, today) for segment in Segment}
+    conditions[Segment.NEW] = Member.erased_at.is_(None) & Member.first_visit_date.between(
+        scope.start_date, scope.end_date
+    )
+    counts = [func.count().filter(value).label(name.value) for name, value in conditions.items()]
+    result = await session.execute(select(*counts).where(Member.brand_id == scope.brand_id))
+    return SegmentCounts.model_validate(result.one())
