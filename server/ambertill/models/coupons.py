@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ambertill.models.base import BrandRecord, Money
@@ -34,12 +34,24 @@ class Coupon(BrandRecord):
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
 
+    @property
+    def remaining_count(self) -> int | None:
+        return None if self.max_issue is None else self.max_issue - self.issued_count
+
+    def has_expired(self, today: date) -> bool:
+        return self.valid_to < today
+
 
 class CouponIssue(BrandRecord):
     """One member's copy of a coupon. Its status derives from `used_order_id` and the dates."""
 
     __tablename__ = "coupon_issues"
-    __table_args__ = (Index(None, "coupon_id", "member_id"),)
+    __table_args__ = (
+        Index(None, "coupon_id", "member_id"),
+        Index(
+            None, "coupon_id", "used_order_id", postgresql_where=text("used_order_id IS NOT NULL")
+        ),
+    )
 
     coupon_id: Mapped[UUID] = mapped_column(ForeignKey("coupons.id"))
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)

@@ -1,0 +1,77 @@
+"""The spending figures of a member's profile."""
+
+from collections import Counter
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.auth.context import Context
+from ambertill.members.schemas import FavoriteItemRead, MemberAnalyticsRead, MonthlySpendRead
+from ambertill.members.segments import Segment, build_segment_filter, get_brand_today
+from ambertill.models.members import Member
+from ambertill.models.menu import MenuItem
+from ambertill.models.orders import Order, OrderLine, OrderStatus
+from ambertill.models.refunds import Refund
+
+FAVORITE_ITEM_COUNT = 3
+MONTH_COUNT = 12
+
+
+def build_visit_filter(member: Member) -> ColumnElement[bool]:
+    return (Order.member_id == member.id) & (Order.status == OrderStatus.COMPLETED)
+
+
+def calculate_average(total: int, count: int) -> int | None:
+    return (2 * total + count) // (2 * count) if count else None
+
+
+async def load_segment(session: AsyncSession, member: Member, today: date) -> Segment | None:
+    """Return the first segment that `member` is in, so `NEW` takes precedence over `ACTIVE`."""
+    segment_name = case(*[(build_segment_filter(value, today), value.value) for value in Segment])
+    name = await session.scalar(select(segment_name).where(Member.id == member.id))
+    return Segment(name) if name else None
+
+
+async def load_favorite_items(session: AsyncSession, member: Member) -> list[FavoriteItemRead]:
+    qty = func.sum(OrderLine.qty).label("qty")
+    rows = await session.execute(
+        select(MenuItem.id.label("menu_item_id"), MenuItem.name, qty)
+        .join(OrderLine, OrderLine.menu_item_id == MenuItem.id)
+        .join(Order, Order.id == OrderLine.order_id)
+        .where(build_visit_filter(member))
+        .group_by(MenuItem.id)
+        .order_by(qty.desc(), MenuItem.name, MenuItem.id)
+        .limit(FAVORITE_ITEM_COUNT)
+    )
+    return [FavoriteItemRead.model_validate(row) for row in rows]
+
+
+async def load_monthly_spend(
+    session: AsyncSession, member: Member, today: date
+) -> list[MonthlySpendRead]:
+    """Return the last 12 months, oldest first. A refund lowers the month of its order."""
+    refunded = select(func.sum(Refund.total)).where(Refund.order_id == Order.id).scalar_subquery()
+    first_month = today + relativedelta(day=1, months=1 - MONTH_COUNT)
+    rows = await session.execute(
+        select(Order.local_date, Order.total - func.coalesce(refunded, 0)).where(
+            build_visit_filter(member), Order.local_date >= first_month
+        )
+    )
+    spend_by_month: Counter[date] = Counter()
+    for local_date, spend in rows:
+        spend_by_month[local_date.replace(day=1)] += int(spend)
+    months = [first_month + relativedelta(months=index) for index in range(MONTH_COUNT)]
+    return [MonthlySpendRead(month=month, spend=spend_by_month[month]) for month in months]
+
+
+async def load_member_analytics(context: Context, member: Member) -> MemberAnalyticsRead:
+    session = context.session
+    today = await get_brand_today(session, member.brand_id, context.now)
+    return MemberAnalyticsRead(
+        segment=await load_segment(session, member, today),
+        average_order_value=calculate_average(member.total_spend, member.visits),
+        favorite_items=await load_favorite_items(session, member),
+        monthly_spend=await load_monthly_spend(session, member, today),
+    )

@@ -1,0 +1,67 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.auth.context import Context
+from ambertill.errors import ConflictError, InvalidFieldError
+from ambertill.levels.schemas import LevelRead
+from ambertill.levels.thresholds import find_level, find_next_level, load_levels
+from ambertill.members.phones import get_phone_digits
+from ambertill.members.schemas import MemberCreate, MemberRead, MemberRecordRead, MemberUpdate
+from ambertill.models.members import Level, Member
+
+
+def build_member_read(member: Member, levels: Sequence[Level]) -> MemberRead:
+    level = find_level(levels, member.total_spend)
+    next_level = find_next_level(levels, member.total_spend)
+    return MemberRead(
+        **MemberRecordRead.model_validate(member).model_dump(),
+        level_id=level.id,
+        level=LevelRead.model_validate(level),
+        next_level=LevelRead.model_validate(next_level) if next_level else None,
+    )
+
+
+async def read_member(session: AsyncSession, member: Member) -> MemberRead:
+    return build_member_read(member, await load_levels(session, member.brand_id))
+
+
+async def lock_unerased_member(context: Context, member: Member) -> None:
+    await context.lock(member)
+    if member.erased_at is not None:
+        raise ConflictError("member_erased", f"Member {member.id} is erased")
+
+
+async def flush_member(session: AsyncSession) -> None:
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        raise InvalidFieldError(
+            "phone", "duplicate_phone", "Another member's phone has the same digits"
+        ) from error
+
+
+async def create_member(context: Context, brand_id: UUID, body: MemberCreate) -> Member:
+    member = Member(
+        brand_id=brand_id,
+        name=body.name,
+        phone=body.phone,
+        phone_digits=get_phone_digits(body.phone),
+        created_at=context.now,
+    )
+    context.session.add(member)
+    await flush_member(context.session)
+    return member
+
+
+async def update_member(context: Context, member: Member, body: MemberUpdate) -> None:
+    await lock_unerased_member(context, member)
+    body.apply_to(member)
+    if body.phone is not None:
+        member.phone_digits = get_phone_digits(body.phone)
+    await flush_member(context.session)

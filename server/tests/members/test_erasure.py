@@ -1,0 +1,100 @@
+import pytest
+from sqlalchemy import Text, cast, select
+
+from ambertill.models.base import Base
+from tests.support.loyalty import (
+    get_member,
+    list_member_names,
+    list_points_entries,
+    post_adjustment,
+    post_erasure,
+)
+from tests.support.responses import read_error, read_json
+
+
+def dump_brand_rows(cafe):
+    """Return the text of every row of the brand, in every table."""
+    return " ".join(
+        str(value)
+        for table in Base.metadata.sorted_tables
+        if "brand_id" in table.c
+        for row in cafe.server.query(
+            select(*[cast(column, Text) for column in table.c]).where(
+                table.c.brand_id == cafe.brand_id
+            )
+        )
+        for value in row
+    ).lower()
+
+
+def test_no_table_keeps_the_name_or_phone(cafe):
+    member = cafe.add_member("Ximena Quintero", phone="5550001234")
+    line = {"menuItemId": cafe.latte.id, "qty": 2, "note": "For XIMENA"}
+    order = cafe.check_out(memberId=member.id, type="pickup", customerName="Xime", lines=[line])
+    cafe.post_cancel(order, reason="Ms Quintero left, call (555) 000-1234")
+    post_adjustment(cafe, member, 5, "Apology to Ximena Quintero")
+
+    post_erasure(cafe, member)
+
+    rows = dump_brand_rows(cafe)
+    assert [text for text in ["xime", "quintero", "5550001234", "000-1234"] if text in rows] == []
+
+
+@pytest.mark.parametrize("name", ["Ana de Ruiz", "Ana (.*[\\", "Ana O'Brien-Peña +1"])
+def test_the_rest_of_a_note_stays(cafe, name):
+    member = cafe.add_member(name)
+    post_adjustment(cafe, member, 5, "Pan de banana for Ana")
+
+    post_erasure(cafe, member)
+
+    assert list_points_entries(cafe, member)[0]["note"] == "Pan de banana for …"
+
+
+def test_sales_figures_stay(cafe):
+    member = cafe.add_member()
+    order = cafe.sell(memberId=member.id)
+
+    erased = read_json(post_erasure(cafe, member))
+
+    assert (erased["name"], erased["totalSpend"], erased["visits"]) == (None, 900, 1)
+    assert cafe.get_order(order)["total"] == 900
+
+
+def test_an_erased_member_leaves_the_list(cafe):
+    post_erasure(cafe, cafe.add_member())
+
+    assert list_member_names(cafe) == []
+
+
+def test_the_phone_can_be_enrolled_again(cafe):
+    post_erasure(cafe, cafe.add_member(phone="5550001"))
+
+    body = {"name": "Ben", "phone": "5550001"}
+    assert cafe.owner.post(f"/brands/{cafe.brand_id}/members", body).status_code == 201
+
+
+def test_polling_devices_receive_open_orders_without_the_name(cafe):
+    member = cafe.add_member()
+    order = cafe.check_out(memberId=member.id, type="pickup", customerName="Ana")
+
+    post_erasure(cafe, member)
+
+    [changed_order] = cafe.list_orders(since=order["revision"])["items"]
+    assert (changed_order["customerName"], changed_order["memberName"]) == (None, None)
+
+
+def test_an_erased_member_cannot_be_edited(cafe):
+    member = cafe.add_member()
+    post_erasure(cafe, member)
+
+    response = cafe.owner.patch(f"/members/{member.id}", {"name": "Ana"})
+
+    assert read_error(response) == (409, "member_erased")
+
+
+def test_a_second_erasure_keeps_the_first_time(cafe, clock):
+    member = cafe.add_member()
+    first_result = read_json(post_erasure(cafe, member))
+    clock.advance(days=1)
+
+    assert read_json(post_erasure(cafe, member)) == first_result == get_member(cafe, member)
