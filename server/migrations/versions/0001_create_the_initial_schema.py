@@ -453,6 +453,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_coupon_issues_coupon_id_used_order_id"),
+        "coupon_issues",
+        ["coupon_id", "used_order_id"],
+        unique=False,
+        postgresql_where=sa.text("used_order_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_coupon_issues_member_id"), "coupon_issues", ["member_id"], unique=False
     )
     op.create_table(
@@ -1009,6 +1016,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_dining_tables_store_id"), table_name="dining_tables")
     op.drop_table("dining_tables")
     op.drop_index(op.f("ix_coupon_issues_member_id"), table_name="coupon_issues")
+    op.drop_index(
+        op.f("ix_coupon_issues_coupon_id_used_order_id"),
+        table_name="coupon_issues",
+        postgresql_where=sa.text("used_order_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_coupon_issues_coupon_id_member_id"), table_name="coupon_issues")
     op.drop_table("coupon_issues")
     op.drop_index(op.f("ix_stores_brand_id"), table_name="stores")
