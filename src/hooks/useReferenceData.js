@@ -1,25 +1,31 @@
 import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
 import { fetchCurrencies, fetchTimeZones } from "../services/brandService";
 
-const selectItems = ({ items }) => items;
+const selectCurrencyOptions = ({ items }) =>
+	items.map(({ code, name }) => ({ value: code, label: `${name} (${code})` }));
 
-/** `data` is `[{ code, name, exponent }]`. */
-export function useCurrencies() {
+const selectTimeZoneOptions = ({ items }) =>
+	items.map((name) => ({ value: name, label: name.replaceAll("_", " ") }));
+
+/** `data` is the `options` of a ListField, with ISO 4217 codes as values. */
+export function useCurrencyOptions() {
+	const { language } = useTranslation().i18n;
 	return useQuery({
-		queryKey: ["currencies"],
-		queryFn: fetchCurrencies,
-		select: selectItems,
+		queryKey: ["currencies", language],
+		queryFn: () => fetchCurrencies(language),
+		select: selectCurrencyOptions,
 		staleTime: Infinity,
 	});
 }
 
-/** `data` is a list of IANA time zone names. */
-export function useTimeZones() {
+/** `data` is the `options` of a ListField, with IANA time zone names as values. */
+export function useTimeZoneOptions() {
 	return useQuery({
 		queryKey: ["timeZones"],
 		queryFn: fetchTimeZones,
-		select: selectItems,
+		select: selectTimeZoneOptions,
 		staleTime: Infinity,
 	});
 }

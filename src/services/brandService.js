@@ -4,8 +4,8 @@ export function createBrand({ name, currency, store }) {
 	return apiClient.post("/brands", { name, currency, store });
 }
 
-export function fetchCurrencies() {
-	return apiClient.get("/currencies");
+export function fetchCurrencies(language) {
+	return apiClient.get("/currencies", { params: { language } });
 }
 
 export function fetchTimeZones() {

@@ -13,6 +13,7 @@ export function startConnectivityMonitor(healthUrl) {
 	NetInfo.configure({
 		reachabilityUrl: healthUrl,
 		reachabilityMethod: "GET",
+		reachabilityTest: async (response) => response.ok,
 		reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
 		reachabilityShortTimeout: OFFLINE_PROBE_INTERVAL_MS,
 		useNativeReachability: false,

@@ -1,0 +1,60 @@
+const path = require("node:path");
+const { AxeBuilder } = require("@axe-core/playwright");
+const { createInstance } = require("i18next");
+
+const logins = require("../../dev/logins.json");
+const { ROOT_DIRECTORY } = require("../../scripts/devStack");
+const { signIn } = require("../support/accounts");
+const { expect, test } = require("../support/fixtures");
+
+const BLOCKING_IMPACTS = ["serious", "critical"];
+
+async function signInToDemo(role) {
+	const { email } = logins.users.find((user) => user.role === role);
+	const account = await signIn({ email, password: logins.password });
+	const { memberships } = await account.api.get("/auth/me");
+	return { ...account, storeId: memberships[0].stores[0].id };
+}
+
+/** Returns `t("area:key", values)` for the app's strings in `language`. */
+function createTranslator(language) {
+	const i18n = createInstance();
+	i18n.init({ lng: language, resources: {}, interpolation: { escapeValue: false } });
+	return (key, values) => {
+		const [area] = key.split(":");
+		i18n.addResourceBundle(language, area, require(`../../src/locales/${language}/${area}.json`));
+		return i18n.t(key, values);
+	};
+}
+
+async function findAccessibilityViolations(page) {
+	const { violations } = await new AxeBuilder({ page }).analyze();
+	return violations
+		.filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
+		.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/**
+ * Saves screenshots/VARIANT/`name`.png and scans the page with axe.
+ *
+ * The app opens at `path`, signed in as the demo's `role` (null: signed out), or as the account
+ * that `createAccount()` returns. `prepare({ page, t, account })` then brings up the state to
+ * capture, and waits until it is visible.
+ */
+function scene(name, { role = "owner", path: appPath, createAccount }, prepare) {
+	test(name, async ({ openApp }, { project }) => {
+		const { preferences } = project.metadata;
+		const account = createAccount ? await createAccount() : role && (await signInToDemo(role));
+		const page = await openApp(account, { path: appPath, preferences });
+
+		await prepare({ page, account, t: createTranslator(preferences.language) });
+		await page.waitForLoadState("networkidle");
+		await page.screenshot({
+			path: path.join(ROOT_DIRECTORY, "screenshots", project.name, `${name}.png`),
+			animations: "disabled",
+		});
+		expect(await findAccessibilityViolations(page)).toEqual([]);
+	});
+}
+
+module.exports = { scene };

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+
+import useHome from "../../hooks/useHome";
+import useRoutes from "../../hooks/useRoutes";
+import HomeHeader from "../home/HomeHeader";
+import KitchenSummary from "../home/KitchenSummary";
+import SalesSummary from "../home/SalesSummary";
+import SetupChecklist from "../home/SetupChecklist";
+import Shortcuts from "../home/Shortcuts";
+import TopSellers from "../home/TopSellers";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import QueryView from "../ui/QueryView";
+import Screen from "../ui/Screen";
+import Skeleton from "../ui/Skeleton";
+
+const SKELETON_HEIGHTS = [206, 74];
+
+function Summary({ home }) {
+	const { t } = useTranslation("home");
+	const { canOpen, openRoute } = useRoutes();
+	const { earlierOpenOrderCount, sales, setup } = home;
+
+	return (
+		<>
+			{earlierOpenOrderCount > 0 && (
+				<Notice
+					tone="primary"
+					message={t("earlierOrders", { count: earlierOpenOrderCount })}
+					action={canOpen("Kitchen") && { label: t("review"), onPress: () => openRoute("Kitchen") }}
+				/>
+			)}
+			{setup && <SetupChecklist setup={setup} />}
+			{sales ? <SalesSummary home={home} /> : <KitchenSummary home={home} />}
+		</>
+	);
+}
+
+function MainAction() {
+	const { t } = useTranslation("home");
+	const { canOpen, openRoute } = useRoutes();
+
+	if (canOpen("Pos")) {
+		return <Button icon="add" label={t("newOrder")} onPress={() => openRoute("Pos")} />;
+	}
+	return (
+		canOpen("Kitchen") && (
+			<Button icon="flame-outline" label={t("kitchen.open")} onPress={() => openRoute("Kitchen")} />
+		)
+	);
+}
+
+export default function HomeScreen() {
+	const query = useHome();
+	const topSellers = query.data?.sales?.topSellers ?? [];
+
+	return (
+		<Screen header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={query.refetch}>
+			<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
+				{(home) => <Summary home={home} />}
+			</QueryView>
+			<MainAction />
+			<Shortcuts />
+			{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
+		</Screen>
+	);
+}

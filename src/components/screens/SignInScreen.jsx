@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+
+import useApiForm from "../../hooks/useApiForm";
+import { useSignIn } from "../../hooks/useAuth";
+import useRoutes from "../../hooks/useRoutes";
+import useSessionStore from "../../stores/useSessionStore";
+import { spacing } from "../../styles/tokens";
+import { emailRule } from "../../utils/validation";
+import EmailField from "../auth/EmailField";
+import PasswordField from "../auth/PasswordField";
+import Button from "../ui/Button";
+import Column from "../ui/Column";
+import Logo from "../ui/Logo";
+import Notice from "../ui/Notice";
+import Screen from "../ui/Screen";
+import Text from "../ui/Text";
+
+const schema = z.object({ email: emailRule, password: z.string().min(1) });
+
+export default function SignInScreen() {
+	const { t } = useTranslation("auth");
+	const { canOpen, openRoute } = useRoutes();
+	const isExpired = useSessionStore((state) => state.isExpired);
+	const signIn = useSignIn();
+	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+		schema,
+		defaultValues: { email: "", password: "" },
+		onSubmit: signIn.mutateAsync,
+	});
+
+	return (
+		<Screen showOfflineBanner={false} contentStyle={styles.content}>
+			<Column align="center" style={styles.hero}>
+				<Logo size={56} />
+				<Text tone="secondary" align="center">
+					{t("signIn.tagline")}
+				</Text>
+			</Column>
+			{isExpired && !errorMessage && <Notice message={t("errors:unauthorized")} />}
+			<EmailField
+				control={control}
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus("password")}
+			/>
+			<PasswordField control={control} enterKeyHint="go" onSubmitEditing={submit} />
+			{canOpen("ForgotPassword") && (
+				<Button
+					variant="ghost"
+					size="small"
+					label={t("signIn.forgotPassword")}
+					onPress={() => openRoute("ForgotPassword", { email: form.getValues("email") })}
+					style={styles.forgotPassword}
+				/>
+			)}
+			{errorMessage && <Notice tone="danger" message={errorMessage} />}
+			<Button label={t("signIn.submit")} loading={isSubmitting} onPress={submit} />
+			<Button
+				variant="secondary"
+				label={t("signIn.createAccount")}
+				onPress={() => openRoute("SignUp")}
+			/>
+			{canOpen("AcceptInvitation") && (
+				<Button
+					variant="ghost"
+					size="small"
+					label={t("haveInvitation")}
+					onPress={() => openRoute("AcceptInvitation")}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { maxWidth: 440 },
+	hero: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.xxl },
+	forgotPassword: { alignSelf: "flex-end" },
+});

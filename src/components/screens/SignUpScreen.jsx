@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import useApiForm from "../../hooks/useApiForm";
+import { useSignUp } from "../../hooks/useAuth";
+import { emailRule, nameRule, passwordRule } from "../../utils/validation";
+import EmailField from "../auth/EmailField";
+import PasswordField from "../auth/PasswordField";
+import Button from "../ui/Button";
+import FormField from "../ui/FormField";
+import Header from "../ui/Header";
+import Notice from "../ui/Notice";
+import Screen from "../ui/Screen";
+import Text from "../ui/Text";
+
+const schema = z.object({ name: nameRule, email: emailRule, password: passwordRule });
+
+export default function SignUpScreen() {
+	const { t } = useTranslation("auth");
+	const signUp = useSignUp();
+	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+		schema,
+		defaultValues: { name: "", email: "", password: "" },
+		onSubmit: signUp.mutateAsync,
+	});
+
+	return (
+		<Screen
+			showOfflineBanner={false}
+			header={<Header title={t("signUp.title")} />}
+			footer={
+				<>
+					{errorMessage && <Notice tone="danger" message={errorMessage} />}
+					<Button label={t("signUp.submit")} loading={isSubmitting} onPress={submit} />
+				</>
+			}
+		>
+			<Text tone="secondary">{t("signUp.intro")}</Text>
+			<FormField
+				control={control}
+				name="name"
+				label={t("signUp.name")}
+				icon="person-outline"
+				autoComplete="name"
+				autoCapitalize="words"
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus("email")}
+			/>
+			<EmailField
+				control={control}
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus("password")}
+			/>
+			<PasswordField isNew control={control} enterKeyHint="go" onSubmitEditing={submit} />
+		</Screen>
+	);
+}

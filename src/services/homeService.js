@@ -1,0 +1,5 @@
+import apiClient from "./apiClient";
+
+export function fetchHome(storeId) {
+	return apiClient.get(`/stores/${storeId}/home`);
+}
