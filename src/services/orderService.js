@@ -20,3 +20,8 @@ export function changeOrderStatus(orderId, { status, expectedStatus }) {
 export function cancelOrder(orderId, { reason }) {
 	return apiClient.post(`/orders/${orderId}/cancel`, { reason });
 }
+
+/** Resolves to `{ order }` if the checkout succeeded; otherwise its key becomes unusable. */
+export function discardCheckout({ storeId, idempotencyKey }) {
+	return apiClient.post("/orders/discard", { storeId, idempotencyKey });
+}
