@@ -43,13 +43,20 @@ export default function Screen({
 	const [footerHeight, setFooterHeight] = useState(0);
 	const bottomInset = isTabScreen ? 0 : insets.bottom;
 	const bodyInset = footer ? 0 : bottomInset;
+	const isBannerShown = showOfflineBanner && !isOnline;
 	const column = [styles.column, !wide && styles.narrow];
 
 	return (
 		<View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
 			<LinearGradient colors={gradients.glow} {...GLOW} style={styles.glow} />
-			<View style={[column, styles.header, { paddingTop: insets.top + spacing.md }]}>
-				{showOfflineBanner && !isOnline && (
+			<View
+				style={[
+					column,
+					(header || isBannerShown) && styles.header,
+					{ paddingTop: insets.top + spacing.md },
+				]}
+			>
+				{isBannerShown && (
 					<Notice tone="danger" icon="cloud-offline-outline" message={t("common:offline")} />
 				)}
 				{header}

@@ -90,7 +90,8 @@ function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
 			style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
 			onDismiss={() => isMounted.current && onClose()}
 		>
-			<BottomSheetView>
+			{/* While it slides out, the sheet takes the touches, so a double tap acts once. */}
+			<BottomSheetView onStartShouldSetResponderCapture={() => !isMounted.current}>
 				<SheetContent {...contentProps} onClose={requestClose} />
 			</BottomSheetView>
 		</BottomSheetModal>

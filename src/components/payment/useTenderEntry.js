@@ -1,0 +1,71 @@
+import { useState } from "react";
+
+import { useCart, useCartActions, useDefaultPaymentMethod } from "../../hooks/useCart";
+import {
+	applyKeypadKey,
+	createTender,
+	fitTenders,
+	MAX_TENDER_COUNT,
+	sumTenders,
+} from "../../utils/tenders";
+
+/**
+ * The state of the payment being entered. With one payment, the chosen method covers `amountDue`.
+ * In a split, each payment is added to the cart's tenders until nothing remains. `finalTenders`
+ * is what Confirm sends, or null while the tenders do not cover `amountDue`.
+ */
+export default function useTenderEntry(amountDue, store) {
+	const { editCart } = useCartActions();
+	const tenders = useCart((cart) => cart.tenders);
+	const defaultMethod = useDefaultPaymentMethod(store);
+	const [chosenMethod, setChosenMethod] = useState(null);
+	const [isSplitChosen, setIsSplitChosen] = useState(false);
+	const remaining = amountDue - sumTenders(tenders);
+	// What was typed belongs to one remaining amount, and is dropped when that changes.
+	const [entry, setEntry] = useState(null);
+	const currentEntry = entry?.remaining === remaining ? entry : null;
+
+	const method = store.paymentMethods.includes(chosenMethod) ? chosenMethod : defaultMethod;
+	const isSplit = isSplitChosen || tenders.length > 0;
+	const entered = currentEntry?.amount ?? remaining;
+	const tender = createTender(method, entered, remaining);
+	const allTenders = isSplit ? tenders : [tender];
+	const isCovered = sumTenders(allTenders) >= amountDue;
+	const isOverpaid = method !== "cash" && entered > remaining;
+	const hasRoom = tenders.length < MAX_TENDER_COUNT - 1 || tender.amount === remaining;
+
+	function setTenders(nextTenders) {
+		editCart((cart) => ({ ...cart, tenders: nextTenders }));
+		setEntry(null);
+	}
+
+	return {
+		method,
+		isSplit,
+		tenders,
+		remaining,
+		entered,
+		isOverpaid,
+		canAddTender: tender.amount > 0 && !isOverpaid && hasRoom,
+		finalTenders: isCovered ? fitTenders(allTenders, amountDue) : null,
+		selectMethod(nextMethod) {
+			setChosenMethod(nextMethod);
+			if (!isSplit) {
+				setEntry(null);
+			}
+		},
+		toggleSplit() {
+			setIsSplitChosen(!isSplitChosen);
+			setEntry(null);
+		},
+		selectAmount: (amount) => setEntry({ remaining, amount, isTyped: false }),
+		pressKey: (key) =>
+			setEntry({
+				remaining,
+				amount: applyKeypadKey(currentEntry?.isTyped ? currentEntry.amount : null, key),
+				isTyped: true,
+			}),
+		addTender: () => setTenders([...tenders, tender]),
+		removeTender: (index) => setTenders(tenders.filter((_, tenderIndex) => tenderIndex !== index)),
+	};
+}

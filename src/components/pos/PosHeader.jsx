@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useCart } from "../../hooks/useCart";
+import useHeldCarts from "../../hooks/useHeldCarts";
+import Header from "../ui/Header";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import SearchField from "../ui/SearchField";
+
+/** The title and tools of POS, or the search field while `search` is not null. */
+export default function PosHeader({ search, onChangeSearch, onChooseMember, onShowHeldCarts }) {
+	const { t } = useTranslation("pos");
+	const { heldCarts } = useHeldCarts();
+	const hasMember = useCart((cart) => Boolean(cart.member));
+
+	if (search !== null) {
+		return (
+			<Row>
+				<SearchField
+					autoFocus
+					label={t("search.label")}
+					value={search}
+					onChange={onChangeSearch}
+					style={styles.search}
+				/>
+				<IconButton icon="close" label={t("search.close")} onPress={() => onChangeSearch(null)} />
+			</Row>
+		);
+	}
+
+	return (
+		<Header
+			title={t("title")}
+			actions={
+				<>
+					{heldCarts.length > 0 && (
+						<IconButton
+							icon="pause-outline"
+							label={t("held.open", { count: heldCarts.length })}
+							count={heldCarts.length}
+							onPress={onShowHeldCarts}
+						/>
+					)}
+					<IconButton
+						icon="search-outline"
+						label={t("search.label")}
+						onPress={() => onChangeSearch("")}
+					/>
+					<IconButton
+						icon={hasMember ? "person" : "person-add-outline"}
+						label={hasMember ? t("member.change") : t("member.add")}
+						active={hasMember}
+						onPress={onChooseMember}
+					/>
+				</>
+			}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({ search: { flex: 1 } });

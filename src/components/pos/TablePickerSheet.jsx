@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useCart, useCartActions } from "../../hooks/useCart";
+import useRoutes from "../../hooks/useRoutes";
+import useTables from "../../hooks/useTables";
+import ChoiceTile from "../ui/ChoiceTile";
+import Column from "../ui/Column";
+import EmptyState from "../ui/EmptyState";
+import QueryView from "../ui/QueryView";
+import Row from "../ui/Row";
+import SectionLabel from "../ui/SectionLabel";
+import Sheet from "../ui/Sheet";
+
+/** Sets the cart's table. Occupied tables are shown, and cannot be chosen. */
+export default function TablePickerSheet({ onClose }) {
+	const { t } = useTranslation("pos");
+	const { canOpen, openRoute } = useRoutes();
+	const { editCart } = useCartActions();
+	const selectedId = useCart((cart) => cart.table?.id);
+	const query = useTables();
+
+	function selectTable({ id, label }) {
+		editCart((cart) => ({ ...cart, table: { id, label } }));
+		onClose();
+	}
+
+	function openTables() {
+		onClose();
+		openRoute("Tables");
+	}
+
+	function renderTable(table) {
+		return (
+			<ChoiceTile
+				key={table.id}
+				label={table.label}
+				detail={
+					table.occupiedOrderId ? t("table.occupied") : t("table.seats", { count: table.seats })
+				}
+				selected={table.id === selectedId}
+				disabled={Boolean(table.occupiedOrderId)}
+				onPress={() => selectTable(table)}
+				style={styles.table}
+			/>
+		);
+	}
+
+	function renderAreas(tables) {
+		if (tables.length === 0) {
+			const canAdd = canOpen("Tables");
+			return (
+				<EmptyState
+					compact
+					icon="restaurant-outline"
+					title={t("table.emptyTitle")}
+					message={canAdd ? t("table.emptyMessage") : t("table.emptyAskManager")}
+					action={canAdd && { label: t("table.add"), icon: "add", onPress: openTables }}
+				/>
+			);
+		}
+		return [...new Set(tables.map((table) => table.area))].map((area) => (
+			<Column key={area} gap="sm">
+				{area ? <SectionLabel>{area}</SectionLabel> : null}
+				<Row wrap align="stretch" role="radiogroup" aria-label={area || t("table.label")}>
+					{tables.filter((table) => table.area === area).map(renderTable)}
+				</Row>
+			</Column>
+		));
+	}
+
+	return (
+		<Sheet title={t("table.choose")} onClose={onClose}>
+			<QueryView compact query={query}>
+				{renderAreas}
+			</QueryView>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({ table: { width: "31.4%", minHeight: 68 } });
