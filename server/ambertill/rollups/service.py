@@ -1,13 +1,14 @@
 """Keeps the rollups equal to the Completed orders, in the caller's transaction.
 
-The caller holds the lock of each store concerned, which keeps its period boundaries fixed.
+A store's period boundaries must not change meanwhile, so the caller holds either the store lock
+or that of `lock_store_periods`.
 """
 
 from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import CTE, Subquery, TextClause, column, delete, select, text
+from sqlalchemy import CTE, Subquery, TextClause, column, delete, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.models.orders import Order
@@ -44,6 +45,15 @@ DELETE_EMPTY_ROWS = build_write_batch(
 ADD_PERIODS = build_write_batch([DEFINITIONS[PeriodRollup].build_upsert(1)])
 
 
+async def lock_store_periods(session: AsyncSession, store_id: UUID) -> None:
+    """Keep the store's periods from being regrouped until commit, without blocking its checkout.
+
+    In the lock order, this lock follows the store's.
+    """
+    lock_key = func.hashtextextended(f"periods:{store_id}", 0)
+    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+
+
 async def add_orders_to_rollups(session: AsyncSession, order_filter: OrderFilter) -> None:
     """Add the Completed orders of `order_filter`, after their lines and tenders are written."""
     await ADD_ORDERS.execute(session, order_filter)
@@ -57,6 +67,7 @@ async def remove_orders_from_rollups(session: AsyncSession, order_filter: OrderF
 
 async def regroup_store_periods(session: AsyncSession, store: Store) -> None:
     """Group the history of `store` by its current period boundaries."""
+    await lock_store_periods(session, store.id)
     await session.execute(delete(PeriodRollup).where(PeriodRollup.scope_id == store.id))
     await ADD_PERIODS.execute(session, Order.store_id == store.id)
 
@@ -65,6 +76,8 @@ async def rebuild_brand_rollups(session: AsyncSession, brand_id: UUID) -> None:
     """Recompute every rollup of a brand from its orders. It locks the brand's stores itself."""
     stores = select(Store.id).where(Store.brand_id == brand_id).order_by(Store.id)
     store_ids = list(await session.scalars(stores.with_for_update(key_share=True)))
+    for store_id in store_ids:
+        await lock_store_periods(session, store_id)
     for model in DEFINITIONS:
         await session.execute(delete(model).where(model.scope_id.in_([brand_id, *store_ids])))
     await add_orders_to_rollups(session, Order.store_id.in_(store_ids))
