@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ambertill.models.base import BrandRecord, Money, StoreRecord
@@ -32,8 +32,10 @@ class Refund(StoreRecord):
     tax_total: Mapped[Money]
     tip: Mapped[Money]
     amount: Mapped[Money]
+    points_reversed: Mapped[int] = mapped_column(BigInteger, default=0)
     local_date: Mapped[date]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    created_by_name: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime]
 
     lines: Mapped[list[RefundLine]] = relationship(lazy="raise", order_by=RefundLine.id)

@@ -26,5 +26,7 @@ def calculate_line_refund(sold: LineAmounts, refunded: LineAmounts, qty: int) ->
 def sum_line_amounts(lines: Iterable[LineAmounts]) -> LineAmounts:
     result = LineAmounts()
     for line in lines:
-        result = LineAmounts(result.qty + line.qty, result.total + line.total, result.tax + line.tax)
+        result = LineAmounts(
+            result.qty + line.qty, result.total + line.total, result.tax + line.tax
+        )
     return result

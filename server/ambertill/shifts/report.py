@@ -1,7 +1,7 @@
 """The closing (Z) report. The caller holds the store lock, so no figure moves meanwhile."""
 
 from collections import Counter
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select, union_all
@@ -134,7 +134,7 @@ def build_staff_columns(
     user_id: SQLColumnExpression[UUID],
     user_name: SQLColumnExpression[str],
     amount: SQLColumnExpression[int],
-) -> list[ColumnElement[object]]:
+) -> list[ColumnElement[Any]]:
     """Return the columns of `StaffTotalsRead`, for a query grouped by `user_id`."""
     return [
         user_id.label("user_id"),
