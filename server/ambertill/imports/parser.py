@@ -1,0 +1,41 @@
+"""Runs the parser in a worker process: in a thread, it would hold the GIL that checkout needs."""
+
+from pathlib import Path
+
+from anyio import to_process
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.clock import get_local_date
+from ambertill.errors import InvalidFieldError
+from ambertill.imports.parsing.job import ParsedFile, ParseJob, parse_file
+from ambertill.imports.parsing.problems import FileError
+from ambertill.imports.parsing.sale_rows import StoreFacts
+from ambertill.models.brands import Brand
+from ambertill.models.imports import Import
+from ambertill.models.stores import Store
+
+
+async def build_parse_job(session: AsyncSession, record: Import, directory: Path) -> ParseJob:
+    brand = await session.get_one(Brand, record.brand_id)
+    store_facts = None
+    if record.store_id:
+        store = await session.get_one(Store, record.store_id)
+        # The day of the upload, so that the import accepts the same dates as its preview.
+        today = get_local_date(record.created_at, store.timezone)
+        store_facts = StoreFacts(store.name, store.timezone, today)
+    return ParseJob(
+        directory,
+        record.kind,
+        brand.currency,
+        store_facts,
+        record.column_mapping,
+        record.date_order,
+        record.decimal_separator,
+    )
+
+
+async def run_parse_job(job: ParseJob) -> ParsedFile:
+    try:
+        return await to_process.run_sync(parse_file, job, cancellable=True)
+    except FileError as error:
+        raise InvalidFieldError("file", error.code, error.message, **error.params) from error

@@ -1,0 +1,1 @@
+"""Turns an uploaded file into validated records. It runs in a worker process."""
