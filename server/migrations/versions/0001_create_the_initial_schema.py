@@ -295,14 +295,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_coupons_brand_id"), "coupons", ["brand_id"], unique=False)
     op.create_table(
-        "imports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("brand_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_imports_brand_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
-    )
-    op.create_table(
         "levels",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
@@ -481,6 +473,66 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_dining_tables_store_id"), "dining_tables", ["store_id"], unique=False)
     op.create_table(
+        "imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("menu", "members", "sales", name="importkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preview",
+                "running",
+                "completed",
+                "failed",
+                "undone",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("column_mapping", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "date_order",
+            sa.Enum("day_first", "month_first", name="dateorder", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "decimal_separator",
+            sa.Enum("point", "comma", name="decimalseparator", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("report", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("progress_percent", sa.SmallInteger(), nullable=False),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("unpriced_item_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_category_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_imports_brand_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_imports_created_by")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_imports_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
+    )
+    op.create_index(op.f("ix_imports_brand_id_id"), "imports", ["brand_id", "id"], unique=False)
+    op.create_index(
+        "uq_imports_running_brand",
+        "imports",
+        ["brand_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'running'"),
+    )
+    op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
@@ -568,6 +620,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_cash_movements_shift_id"), "cash_movements", ["shift_id"], unique=False
+    )
+    op.create_table(
+        "import_file_chunks",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_import_file_chunks_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["imports.id"],
+            name=op.f("fk_import_file_chunks_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "position", name=op.f("pk_import_file_chunks")),
     )
     op.create_table(
         "orders",
@@ -1048,6 +1117,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("import_id IS NOT NULL"),
     )
     op.drop_table("orders")
+    op.drop_table("import_file_chunks")
     op.drop_index(op.f("ix_cash_movements_shift_id"), table_name="cash_movements")
     op.drop_table("cash_movements")
     op.drop_index(
@@ -1058,6 +1128,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_menu_items_category_id"), table_name="menu_items")
     op.drop_index(op.f("ix_menu_items_brand_id"), table_name="menu_items")
     op.drop_table("menu_items")
+    op.drop_index(
+        "uq_imports_running_brand",
+        table_name="imports",
+        postgresql_where=sa.text("status = 'running'"),
+    )
+    op.drop_index(op.f("ix_imports_brand_id_id"), table_name="imports")
+    op.drop_table("imports")
     op.drop_index(op.f("ix_dining_tables_store_id"), table_name="dining_tables")
     op.drop_table("dining_tables")
     op.drop_index(op.f("ix_coupon_issues_member_id"), table_name="coupon_issues")
@@ -1076,7 +1153,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_members_brand_id_folded_name_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("levels")
-    op.drop_table("imports")
     op.drop_index(op.f("ix_coupons_brand_id"), table_name="coupons")
     op.drop_table("coupons")
     op.drop_index(op.f("ix_categories_brand_id"), table_name="categories")
