@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import useApiForm from "../../hooks/useApiForm";
+import useConfirmedDelete from "../../hooks/useConfirmedDelete";
+import useIsOnline from "../../hooks/useIsOnline";
+import { useDeleteCategory, useSaveCategory } from "../../hooks/useMenuMutations";
+import { showToast } from "../../stores/useToastStore";
+import { nameRule } from "../../utils/validation";
+import FormField from "../ui/FormField";
+import FormSheet from "../ui/FormSheet";
+import IconButton from "../ui/IconButton";
+
+const schema = z.object({ name: nameRule });
+
+/** Adds a category, or renames or deletes `category`, which holds `itemCount` items. */
+export default function CategorySheet({ category, itemCount = 0, onSaved, onClose }) {
+	const { t } = useTranslation("menu");
+	const isOnline = useIsOnline();
+	const saveCategory = useSaveCategory();
+	const deleteCategory = useDeleteCategory();
+	const confirmDelete = useConfirmedDelete(deleteCategory);
+	const apiForm = useApiForm({
+		schema,
+		defaultValues: { name: category?.name ?? "" },
+		onSubmit: async ({ name }) => {
+			const savedCategory = await saveCategory.mutateAsync({ categoryId: category?.id, name });
+			showToast(t("category.saved"));
+			onSaved?.(savedCategory);
+			onClose();
+		},
+	});
+
+	const deleteButton = (
+		<IconButton
+			icon="trash-outline"
+			tone="danger"
+			label={t("category.delete")}
+			disabled={itemCount > 0 || !isOnline}
+			loading={deleteCategory.isPending}
+			onPress={() =>
+				confirmDelete({
+					id: category.id,
+					title: t("deleteTitle", { name: category.name }),
+					successMessage: t("category.deleted"),
+					onDeleted: onClose,
+				})
+			}
+		/>
+	);
+
+	return (
+		<FormSheet
+			title={t(category ? "category.edit" : "category.new")}
+			apiForm={apiForm}
+			actions={category && deleteButton}
+			onClose={onClose}
+		>
+			<FormField
+				control={apiForm.control}
+				name="name"
+				label={t("category.name")}
+				placeholder={t("category.namePlaceholder")}
+				hint={itemCount > 0 ? t("errors:category_not_empty") : undefined}
+				enterKeyHint="done"
+				onSubmitEditing={apiForm.submit}
+			/>
+		</FormSheet>
+	);
+}

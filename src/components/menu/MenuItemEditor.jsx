@@ -1,0 +1,123 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import useIsOnline from "../../hooks/useIsOnline";
+import useMenuItemForm from "../../hooks/useMenuItemForm";
+import useUnsavedChangesGuard from "../../hooks/useUnsavedChangesGuard";
+import Button from "../ui/Button";
+import FormField from "../ui/FormField";
+import Header from "../ui/Header";
+import Notice from "../ui/Notice";
+import RowGroup from "../ui/RowGroup";
+import Screen from "../ui/Screen";
+import SwitchRow from "../ui/SwitchRow";
+import CategoryField from "./CategoryField";
+import MenuItemActions from "./MenuItemActions";
+import OptionGroupsField from "./OptionGroupsField";
+import PhotoField from "./PhotoField";
+import PriceFields from "./PriceFields";
+
+function ItemPhotoField({ form }) {
+	const [name, categoryId] = useWatch({ control: form.control, name: ["name", "categoryId"] });
+	return (
+		<FormField
+			as={PhotoField}
+			control={form.control}
+			name="photo"
+			item={{ name, categoryId }}
+			onError={(code) =>
+				code ? form.setError("photo", { message: code }) : form.clearErrors("photo")
+			}
+		/>
+	);
+}
+
+/** Edits `item` of `menu`, or creates an item in `categoryId`. */
+export default function MenuItemEditor({ menu, item, categoryId }) {
+	const { t } = useTranslation("menu");
+	const navigation = useNavigation();
+	const isOnline = useIsOnline();
+	const scrollRef = useRef(null);
+	const { form, control, savedItem, submit, isSubmitting, errorMessage } = useMenuItemForm({
+		initialItem: item,
+		categoryId: categoryId ?? menu.categories[0]?.id,
+		onSaved: leave,
+	});
+	const { errors, isDirty } = form.formState;
+	const allowLeave = useUnsavedChangesGuard(isDirty);
+
+	useEffect(() => {
+		if (errors.photo) {
+			scrollRef.current?.scrollTo({ y: 0 });
+		}
+	}, [errors.photo]);
+
+	function leave() {
+		allowLeave();
+		navigation.goBack();
+	}
+
+	return (
+		<Screen
+			scrollRef={scrollRef}
+			header={<Header title={t(savedItem ? "item.edit" : "item.new")} />}
+			footer={
+				<>
+					{errorMessage && <Notice tone="danger" message={errorMessage} />}
+					<Button
+						label={t("common:actions.save")}
+						loading={isSubmitting}
+						disabled={!isOnline}
+						onPress={submit}
+					/>
+				</>
+			}
+		>
+			<ItemPhotoField form={form} />
+			<FormField
+				control={control}
+				name="name"
+				label={t("item.name")}
+				enterKeyHint="next"
+				onSubmitEditing={() => form.setFocus("price")}
+			/>
+			<PriceFields form={form} />
+			<FormField
+				as={CategoryField}
+				control={control}
+				name="categoryId"
+				categories={menu.categories}
+			/>
+			<RowGroup>
+				<FormField
+					as={SwitchRow}
+					control={control}
+					name="listed"
+					icon="eye-outline"
+					tone="success"
+					label={t("item.listed")}
+					hint={t("item.listedHint")}
+				/>
+				<FormField
+					as={SwitchRow}
+					control={control}
+					name="featured"
+					icon="star-outline"
+					label={t("featured")}
+					hint={t("item.featuredHint")}
+				/>
+			</RowGroup>
+			<FormField as={OptionGroupsField} control={control} name="groups" menuItems={menu.items} />
+			{savedItem && (
+				<MenuItemActions
+					item={savedItem}
+					hasUnsavedChanges={isDirty}
+					onDuplicated={(copy) => navigation.setParams({ itemId: copy.id })}
+					onDeleted={leave}
+				/>
+			)}
+		</Screen>
+	);
+}

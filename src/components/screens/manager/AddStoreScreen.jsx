@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+
+import useApiForm from "../../../hooks/useApiForm";
+import useCurrentStore from "../../../hooks/useCurrentStore";
+import useIsOnline from "../../../hooks/useIsOnline";
+import { useTimeZoneOptions } from "../../../hooks/useReferenceData";
+import { useCreateStore } from "../../../hooks/useStoreSettings";
+import useUnsavedChangesGuard from "../../../hooks/useUnsavedChangesGuard";
+import useSessionStore from "../../../stores/useSessionStore";
+import { showToast } from "../../../stores/useToastStore";
+import { newStoreSchema } from "../../../utils/storeForms";
+import QueryListField from "../../stores/QueryListField";
+import Button from "../../ui/Button";
+import FormField from "../../ui/FormField";
+import Header from "../../ui/Header";
+import Notice from "../../ui/Notice";
+import Screen from "../../ui/Screen";
+
+export default function AddStoreScreen({ navigation }) {
+	const { t } = useTranslation("stores");
+	const { brand, store } = useCurrentStore();
+	const isOnline = useIsOnline();
+	const selectStore = useSessionStore((state) => state.selectStore);
+	const timeZones = useTimeZoneOptions();
+	const createStore = useCreateStore();
+	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+		schema: newStoreSchema,
+		defaultValues: { name: "", timezone: store.timezone },
+		onSubmit: addStore,
+	});
+	const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
+
+	async function addStore(values) {
+		// A user's only store is current without being selected, which a second store would end.
+		selectStore(store.id);
+		const { id, name } = await createStore.mutateAsync(values);
+		showToast(t("add.done", { name }), {
+			action: { label: t("add.switch"), onPress: () => selectStore(id) },
+		});
+		allowLeave();
+		navigation.goBack();
+	}
+
+	return (
+		<Screen
+			header={<Header title={t("add.title")} subtitle={brand.name} />}
+			footer={
+				<>
+					{errorMessage && <Notice tone="danger" message={errorMessage} />}
+					<Button
+						label={t("add.submit")}
+						loading={isSubmitting}
+						disabled={!isOnline}
+						onPress={submit}
+					/>
+				</>
+			}
+		>
+			<FormField
+				control={control}
+				name="name"
+				label={t("details.name")}
+				autoCapitalize="words"
+				enterKeyHint="done"
+			/>
+			<FormField
+				as={QueryListField}
+				query={timeZones}
+				control={control}
+				name="timezone"
+				label={t("details.timezone")}
+			/>
+			<Notice message={t("add.message")} />
+		</Screen>
+	);
+}

@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ReorderableList, { reorderItems } from "react-native-reorderable-list";
+
+import useErrorToast from "../../../hooks/useErrorToast";
+import useIsOnline from "../../../hooks/useIsOnline";
+import useMenu from "../../../hooks/useMenu";
+import { useReorderCategories } from "../../../hooks/useMenuMutations";
+import { groupItemsByCategory } from "../../../utils/menuRows";
+import CategoryRow from "../../menu/CategoryRow";
+import CategorySheet from "../../menu/CategorySheet";
+import Button from "../../ui/Button";
+import EmptyState from "../../ui/EmptyState";
+import Header from "../../ui/Header";
+import QueryView from "../../ui/QueryView";
+import Screen from "../../ui/Screen";
+
+export default function CategoriesScreen() {
+	const { t } = useTranslation("menu");
+	const isOnline = useIsOnline();
+	const showErrorToast = useErrorToast();
+	const query = useMenu();
+	const reorder = useReorderCategories();
+	// `{ category }` while the sheet is open; `category` is undefined for a new one.
+	const [sheet, setSheet] = useState(null);
+	const categories = reorder.isPending ? reorder.variables : query.data?.categories;
+	const itemsByCategoryId = groupItemsByCategory(query.data?.items ?? []);
+	const countItems = (category) => itemsByCategoryId.get(category?.id)?.length ?? 0;
+
+	function moveCategory({ from, to }) {
+		reorder.mutate(reorderItems(categories, from, to), { onError: showErrorToast });
+	}
+
+	function createMoveHandler(from, to) {
+		return isOnline && categories[to] ? () => moveCategory({ from, to }) : undefined;
+	}
+
+	return (
+		<Screen
+			scroll={false}
+			header={<Header title={t("category.title")} subtitle={t("category.orderHint")} />}
+			footer={
+				<Button
+					icon="add"
+					label={t("category.add")}
+					disabled={!isOnline}
+					onPress={() => setSheet({})}
+				/>
+			}
+		>
+			<QueryView query={query}>
+				{() =>
+					categories.length === 0 ? (
+						<EmptyState icon="list-outline" title={t("empty.title")} message={t("empty.message")} />
+					) : (
+						<ReorderableList
+							data={categories}
+							keyExtractor={({ id }) => id}
+							dragEnabled={isOnline}
+							showsVerticalScrollIndicator={false}
+							onReorder={moveCategory}
+							renderItem={({ item: category, index }) => (
+								<CategoryRow
+									category={category}
+									itemCount={countItems(category)}
+									onPress={() => setSheet({ category })}
+									onMoveUp={createMoveHandler(index, index - 1)}
+									onMoveDown={createMoveHandler(index, index + 1)}
+								/>
+							)}
+						/>
+					)
+				}
+			</QueryView>
+			{sheet && (
+				<CategorySheet
+					category={sheet.category}
+					itemCount={countItems(sheet.category)}
+					onClose={() => setSheet(null)}
+				/>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,145 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useIsOnline from "../../../hooks/useIsOnline";
+import useMenu from "../../../hooks/useMenu";
+import useRoutes from "../../../hooks/useRoutes";
+import { buildMenuRows } from "../../../utils/menuRows";
+import { joinDetails } from "../../../utils/text";
+import CategorySheet from "../../menu/CategorySheet";
+import MenuItemRow from "../../menu/MenuItemRow";
+import MenuList from "../../menu/MenuList";
+import SoldOutSheet from "../../menu/SoldOutSheet";
+import Button from "../../ui/Button";
+import ChipStrip from "../../ui/ChipStrip";
+import EmptyState from "../../ui/EmptyState";
+import Header from "../../ui/Header";
+import IconButton from "../../ui/IconButton";
+import Screen from "../../ui/Screen";
+import SearchField from "../../ui/SearchField";
+
+const ALL_CATEGORIES = "all";
+const EMPTY_MENU = { categories: [], items: [] };
+
+/** The `addCategory` parameter opens the screen with the sheet for a new category. */
+export default function MenuScreen({ route }) {
+	const { t } = useTranslation("menu");
+	const { canOpen, openRoute } = useRoutes();
+	const isOnline = useIsOnline();
+	const query = useMenu();
+	const [search, setSearch] = useState("");
+	const [categoryId, setCategoryId] = useState(ALL_CATEGORIES);
+	const [soldOutItem, setSoldOutItem] = useState(null);
+	const [isAddingCategory, setIsAddingCategory] = useState(Boolean(route.params?.addCategory));
+	const { categories, items } = query.data ?? EMPTY_MENU;
+	const hasCategories = categories.length > 0;
+	// A search covers the whole menu, whichever category is selected.
+	const category = search ? undefined : categories.find(({ id }) => id === categoryId);
+	const rows = useMemo(
+		() =>
+			buildMenuRows(
+				{ categories: category ? [category] : categories, items },
+				{ search, includeEmptyCategories: !category && items.length > 0 },
+			),
+		[categories, category, items, search],
+	);
+
+	function selectCategory(id) {
+		setSearch("");
+		setCategoryId(id);
+	}
+
+	function renderEmptyState() {
+		if (!hasCategories) {
+			return (
+				<EmptyState
+					icon="restaurant-outline"
+					title={t("empty.title")}
+					message={t("empty.message")}
+					action={{
+						label: t("empty.action"),
+						icon: "add",
+						disabled: !isOnline,
+						onPress: () => setIsAddingCategory(true),
+					}}
+					secondaryAction={
+						canOpen("Import") && {
+							label: t("import"),
+							icon: "cloud-upload-outline",
+							onPress: () => openRoute("Import", { kind: "menu" }),
+						}
+					}
+				/>
+			);
+		}
+		return search ? (
+			<EmptyState icon="search-outline" tone="neutral" title={t("ui:noMatches")} />
+		) : (
+			<EmptyState icon="cafe-outline" title={t("noItems.title")} message={t("noItems.message")} />
+		);
+	}
+
+	const header = hasCategories ? (
+		<>
+			<Header
+				title={t("title")}
+				subtitle={joinDetails(
+					t("itemCount", { count: items.length }),
+					t("categoryCount", { count: categories.length }),
+				)}
+				actions={
+					<IconButton
+						icon="list-outline"
+						label={t("category.title")}
+						onPress={() => openRoute("Categories")}
+					/>
+				}
+			/>
+			<SearchField label={t("search")} value={search} onChange={setSearch} />
+			<ChipStrip
+				label={t("item.category")}
+				options={[
+					{ value: ALL_CATEGORIES, label: t("all") },
+					...categories.map(({ id, name }) => ({ value: id, label: name })),
+				]}
+				value={category?.id ?? ALL_CATEGORIES}
+				onChange={selectCategory}
+			/>
+		</>
+	) : (
+		<Header title={t("title")} />
+	);
+
+	return (
+		<Screen
+			scroll={false}
+			header={header}
+			footer={
+				hasCategories && (
+					<Button
+						icon="add"
+						label={t("item.add")}
+						disabled={!isOnline}
+						onPress={() => openRoute("MenuItemEditor", { categoryId: category?.id })}
+					/>
+				)
+			}
+		>
+			<MenuList
+				key={category?.id}
+				query={query}
+				rows={rows}
+				empty={renderEmptyState()}
+				renderItem={(item) => (
+					<MenuItemRow
+						item={item}
+						onPress={() => openRoute("MenuItemEditor", { itemId: item.id })}
+						onSoldOutPress={() => setSoldOutItem(item)}
+					/>
+				)}
+			/>
+			{isAddingCategory && <CategorySheet onClose={() => setIsAddingCategory(false)} />}
+			{soldOutItem && <SoldOutSheet item={soldOutItem} onClose={() => setSoldOutItem(null)} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,11 @@
+import ListField from "../ui/ListField";
+import QueryView from "../ui/QueryView";
+
+/** A ListField whose options are the data of `query`. */
+export default function QueryListField({ query, ...fieldProps }) {
+	return (
+		<QueryView compact query={query}>
+			{(options) => <ListField options={options} {...fieldProps} />}
+		</QueryView>
+	);
+}
