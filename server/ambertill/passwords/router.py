@@ -1,7 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks, Request, Response
 
 from ambertill.auth.context import ContextDep
-from ambertill.dependencies import PublicContextDep
+from ambertill.dependencies import PublicContextDep, get_client_address
 from ambertill.errors import InvalidFieldError
 from ambertill.exception_handlers import build_error_response
 from ambertill.mail.outbox import send_due_messages
@@ -13,10 +13,6 @@ from ambertill.passwords.schemas import (
 )
 
 router = APIRouter(prefix="/auth", tags=["passwords"])
-
-
-def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
 
 
 @router.post("/forgot-password", status_code=204)
