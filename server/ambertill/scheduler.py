@@ -7,6 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from ambertill.auth.sessions import delete_expired_sessions
 from ambertill.auth.throttling import delete_old_sign_in_failures
 from ambertill.dependencies import Resources
+from ambertill.imports.lifecycle import clean_up_imports
 from ambertill.mail.outbox import delete_expired_messages, send_due_messages
 from ambertill.mail.rate_limits import delete_expired_rate_limit_events
 from ambertill.passwords.service import delete_expired_password_resets
@@ -15,6 +16,7 @@ from ambertill.staff.invitations import clear_expired_invitation_tokens
 JOB_INTERVALS = {
     send_due_messages: timedelta(seconds=30),
     delete_expired_messages: timedelta(minutes=5),
+    clean_up_imports: timedelta(minutes=5),
     clear_expired_invitation_tokens: timedelta(hours=1),
     delete_expired_password_resets: timedelta(hours=1),
     delete_expired_rate_limit_events: timedelta(hours=1),
