@@ -18,3 +18,7 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-linking", () => ({ createURL: () => "ambertill://" }));
+jest.mock("expo-audio", () => {
+	const player = { play: jest.fn(), seekTo: async () => {} };
+	return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
+});

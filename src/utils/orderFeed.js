@@ -1,16 +1,15 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 export const RECENT_ORDER_LIMIT = 200;
-const READY_DURATION_MS = 10 * 60_000;
+export const READY_DURATION_MS = 10 * 60_000;
 
 export function isOrderOpen({ status }) {
 	return status === "pending" || status === "in_progress";
 }
 
 function isOrderActive(order, now) {
-	const isReady =
-		order.status === "completed" && now - Date.parse(order.completedAt) < READY_DURATION_MS;
-	return isOrderOpen(order) || isReady;
+	const closedAt = order.completedAt ?? order.cancelledAt;
+	return isOrderOpen(order) || now - Date.parse(closedAt) < READY_DURATION_MS;
 }
 
 function compareOldestFirst(first, second) {

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+
+import useStyles from "../../hooks/useStyles";
+import { describeOptions } from "../../utils/orderRows";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+
+export default function KitchenLine({ line }) {
+	const styles = useStyles(createStyles);
+	const optionsText = describeOptions(line);
+
+	return (
+		<Row gap="md" align="flex-start">
+			<View style={styles.quantity}>
+				<Text weight="bold" tone="primary" tabular>
+					{line.qty}
+				</Text>
+			</View>
+			<View style={styles.texts}>
+				<Row gap="xs" align="baseline" wrap>
+					<Text variant="heading" style={styles.text}>
+						{line.nameSnapshot}
+					</Text>
+					{optionsText ? (
+						<Text tone="secondary" style={styles.text}>
+							{optionsText}
+						</Text>
+					) : null}
+				</Row>
+				{line.note ? (
+					<Text weight="semibold" tone="primary">
+						{line.note}
+					</Text>
+				) : null}
+			</View>
+		</Row>
+	);
+}
+
+const createStyles = ({ colors, radius, spacing }) => ({
+	quantity: {
+		minWidth: 28,
+		minHeight: 28,
+		alignItems: "center",
+		justifyContent: "center",
+		paddingHorizontal: spacing.xs,
+		borderRadius: radius.small,
+		backgroundColor: colors.elevated,
+	},
+	texts: { flex: 1, paddingTop: 2 },
+	text: { flexShrink: 1 },
+});
