@@ -4,7 +4,9 @@ import { Platform } from "react-native";
 
 import App from "../src/app/App";
 import deviceServices from "../src/app/deviceServices";
+import createFakeBilling from "./billing.fake";
 import browserServices from "./browser/services";
+import createFakePush from "./push.fake";
 
 const isBrowser = Platform.OS === "web";
 
@@ -12,9 +14,10 @@ const isBrowser = Platform.OS === "web";
 const [hostname, port] = (isBrowser ? location.host : Constants.expoConfig.hostUri).split(":");
 const apiUrl = `http://${hostname}:${Number(port) + 1}`;
 
-const services = {
-	...(isBrowser ? browserServices : deviceServices),
-};
+// Global, so that the debugger's console and the end-to-end tests can configure them.
+globalThis.fakes = { billing: createFakeBilling(), push: createFakePush() };
+
+const services = { ...(isBrowser ? browserServices : deviceServices), ...globalThis.fakes };
 
 registerRootComponent(function Root() {
 	return <App apiUrl={apiUrl} services={services} />;

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import useCurrentStore from "../hooks/useCurrentStore";
 import useMenu from "../hooks/useMenu";
+import usePushMessages from "../hooks/usePushMessages";
 import useStoreSync from "../hooks/useStoreSync";
 import useTables from "../hooks/useTables";
 import useSessionStore from "../stores/useSessionStore";
@@ -10,6 +11,7 @@ import useSessionStore from "../stores/useSessionStore";
 export default function StoreSync() {
 	const storeId = useCurrentStore().store.id;
 	useStoreSync();
+	usePushMessages();
 	useMenu();
 	useTables();
 
