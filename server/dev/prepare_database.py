@@ -1,6 +1,7 @@
 """Creates the DATABASE_URL database if it is missing, and migrates it."""
 
 import argparse
+import asyncio
 import sys
 
 import psycopg
@@ -11,6 +12,7 @@ from dev.databases import (
     get_database_url,
     migrate_database,
 )
+from dev.demo.seed import seed_demo
 
 
 def main() -> None:
@@ -28,6 +30,8 @@ def main() -> None:
         cause = str(error).splitlines()[0]
         sys.exit(f"Start PostgreSQL, and set DATABASE_URL to a role that has CREATEDB ({cause})")
     migrate_database(database_url)
+    if arguments.demo:
+        asyncio.run(seed_demo(database_url))
 
 
 if __name__ == "__main__":
