@@ -38,7 +38,7 @@ export function useShift(shiftId) {
 }
 
 /** A failure refetches too: a conflict or a lost response means that the cache is behind. */
-export function useRefetchShifts() {
+function useRefetchShifts() {
 	const queryClient = useQueryClient();
 	return () => {
 		queryClient.invalidateQueries({ queryKey: ["shifts"] });

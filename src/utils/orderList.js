@@ -1,7 +1,22 @@
 /** Each value is a query parameter of `GET /orders`; null means any. */
 export const NO_FILTERS = { status: null, type: null, from: null, to: null, tableId: null };
 
+const STATUSES = ["pending", "in_progress", "completed", "cancelled"];
+const TYPES = ["dine_in", "takeout", "pickup"];
 const DAILY_SEQUENCE_PATTERN = /^#?(\d{1,4})$/;
+
+function buildOptions(values, labelKey, t) {
+	const options = values.map((value) => ({ value, label: t(`${labelKey}.${value}`) }));
+	return [{ value: null, label: t("orders:filters.all") }, ...options];
+}
+
+export function buildStatusOptions(t) {
+	return buildOptions(STATUSES, "common:orderStatus", t);
+}
+
+export function buildTypeOptions(t) {
+	return buildOptions(TYPES, "common:orderType", t);
+}
 
 function matchesSearch(order, search) {
 	const [, digits] = DAILY_SEQUENCE_PATTERN.exec(search) ?? [];

@@ -17,7 +17,7 @@ export function describeVariance(cashVariance, { t, formatMoney }) {
 	return t(`shifts:variance.${classifyVariance(cashVariance)}`, { amount });
 }
 
-export function getSignedAmount({ kind, amount }) {
+function getSignedAmount({ kind, amount }) {
 	return kind === "cash_out" ? -amount : amount;
 }
 
@@ -84,7 +84,7 @@ function buildStaffRow({ userId, userName, count, amount }, { formatMoney }) {
 	return { key: userId, label: `${count} × ${userName}`, value: formatMoney(-amount) };
 }
 
-function buildMovementRow(movement, { formatSignedMoney, formatTime }) {
+export function buildMovementRow(movement, { formatSignedMoney, formatTime }) {
 	return {
 		key: movement.id,
 		label: movement.reason,

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import Button from "../ui/Button";
+import Row from "../ui/Row";
+
+export default function ShareAndPrintButtons({ isSharing, onShare, onPrint }) {
+	const { t } = useTranslation();
+
+	return (
+		<Row gap="md" align="stretch">
+			<Button
+				variant="secondary"
+				icon="share-outline"
+				label={t("actions.share")}
+				loading={isSharing}
+				onPress={onShare}
+				style={styles.button}
+			/>
+			<Button
+				variant="secondary"
+				icon="print-outline"
+				label={t("actions.print")}
+				onPress={onPrint}
+				style={styles.button}
+			/>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });
