@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+
+import useApiForm from "../../hooks/useApiForm";
+import useIsOnline from "../../hooks/useIsOnline";
+import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
+import { useAdjustPoints } from "../../hooks/useMembers";
+import { showToast } from "../../stores/useToastStore";
+import { createAdjustmentSchema } from "../../utils/memberRules";
+import { joinDetails } from "../../utils/text";
+import Button from "../ui/Button";
+import FormField from "../ui/FormField";
+import Notice from "../ui/Notice";
+import SegmentedControl from "../ui/SegmentedControl";
+import Sheet from "../ui/Sheet";
+
+export default function AdjustPointsSheet({ member, onClose }) {
+	const { t } = useTranslation("members");
+	const { formatPoints } = useLoyaltyFormatters();
+	const isOnline = useIsOnline();
+	const adjust = useAdjustPoints(member.id);
+	const { form, submit, isSubmitting, errorMessage } = useApiForm({
+		schema: createAdjustmentSchema(member.points),
+		defaultValues: { direction: "add", points: "", note: "" },
+		onSubmit: async (values) => {
+			await adjust.mutateAsync(values);
+			showToast(t("adjust.done"));
+			onClose();
+		},
+	});
+
+	return (
+		<Sheet
+			title={t("adjust.title")}
+			subtitle={joinDetails(member.name, formatPoints(member.points))}
+			isDirty={form.formState.isDirty}
+			onClose={onClose}
+			footer={
+				<>
+					{errorMessage && <Notice tone="danger" message={errorMessage} />}
+					<Button
+						label={t("common:actions.save")}
+						loading={isSubmitting}
+						disabled={!isOnline}
+						onPress={submit}
+					/>
+				</>
+			}
+		>
+			<FormField
+				as={SegmentedControl}
+				control={form.control}
+				name="direction"
+				label={t("adjust.direction")}
+				options={[
+					{ value: "add", label: t("adjust.add"), icon: "add" },
+					{ value: "deduct", label: t("adjust.deduct"), icon: "remove" },
+				]}
+			/>
+			<FormField
+				control={form.control}
+				name="points"
+				label={t("adjust.points")}
+				keyboardType="number-pad"
+				enterKeyHint="next"
+				onSubmitEditing={() => form.setFocus("note")}
+			/>
+			<FormField
+				control={form.control}
+				name="note"
+				label={t("adjust.reason")}
+				hint={t("adjust.reasonHint")}
+				enterKeyHint="done"
+				onSubmitEditing={submit}
+			/>
+		</Sheet>
+	);
+}

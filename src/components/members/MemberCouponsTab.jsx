@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+
+import { useCouponIssues } from "../../hooks/useCoupons";
+import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
+import { joinDetails } from "../../utils/text";
+import RewardList from "../coupons/RewardList";
+import Badge from "../ui/Badge";
+import EmptyState from "../ui/EmptyState";
+import ListRow from "../ui/ListRow";
+import QueryView from "../ui/QueryView";
+import RowGroup from "../ui/RowGroup";
+
+const STATUS_TONES = { issued: "success", used: "neutral", expired: "danger" };
+
+function sortUnusedFirst(issues) {
+	const getRank = (issue) => (issue.status === "issued" ? 0 : 1);
+	return [...issues].sort((a, b) => getRank(a) - getRank(b));
+}
+
+export default function MemberCouponsTab({ member }) {
+	const { t } = useTranslation("coupons");
+	const query = useCouponIssues(member.id);
+
+	return (
+		<>
+			<QueryView compact query={query}>
+				{(issues) =>
+					issues.length === 0 ? (
+						<EmptyState
+							compact
+							icon="ticket-outline"
+							title={t("issues.emptyTitle")}
+							message={t("issues.emptyMessage")}
+						/>
+					) : (
+						<RowGroup>
+							{sortUnusedFirst(issues).map((issue) => (
+								<IssueRow key={issue.id} issue={issue} />
+							))}
+						</RowGroup>
+					)
+				}
+			</QueryView>
+			{!member.erasedAt && <RewardList member={member} />}
+		</>
+	);
+}
+
+function IssueRow({ issue: { status, coupon } }) {
+	const { t } = useTranslation("coupons");
+	const { describeOffer, formatLastDay } = useLoyaltyFormatters();
+
+	return (
+		<ListRow
+			icon="ticket-outline"
+			tone={status === "issued" ? "success" : "neutral"}
+			title={coupon.title}
+			subtitle={joinDetails(describeOffer(coupon), status !== "used" && formatLastDay(coupon))}
+			trailing={<Badge label={t(`issues.status.${status}`)} tone={STATUS_TONES[status]} />}
+		/>
+	);
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next";
+
+import useFormatters from "../../hooks/useFormatters";
+import useMenu from "../../hooks/useMenu";
+import BarChart from "../charts/BarChart";
+import RankedBars from "../charts/RankedBars";
+import ItemImage from "../menu/ItemImage";
+import AmountRow from "../ui/AmountRow";
+import Card from "../ui/Card";
+import QueryView from "../ui/QueryView";
+import Row from "../ui/Row";
+import StatTile from "../ui/StatTile";
+
+export default function MemberFigures({ member, analyticsQuery }) {
+	const { t } = useTranslation("members");
+	const { formatDay, formatMoney, formatNumber } = useFormatters();
+
+	return (
+		<>
+			<Row align="stretch">
+				<StatTile label={t("profile.visits")} value={formatNumber(member.visits)} />
+				<StatTile label={t("profile.totalSpend")} value={formatMoney(member.totalSpend)} />
+				<StatTile label={t("profile.lastVisit")} value={formatDay(member.lastVisitDate)} />
+			</Row>
+			{member.visits > 0 && (
+				<QueryView compact query={analyticsQuery}>
+					{(analytics) => (
+						<>
+							<FavoritesCard favorites={analytics.favoriteItems} />
+							<SpendCard analytics={analytics} />
+						</>
+					)}
+				</QueryView>
+			)}
+		</>
+	);
+}
+
+function FavoritesCard({ favorites }) {
+	const { t } = useTranslation("members");
+	const { formatNumber } = useFormatters();
+	const { data: menu } = useMenu();
+	const findMenuItem = (id) => menu?.items.find((item) => item.id === id);
+
+	return (
+		<Card title={t("profile.favorites")}>
+			<RankedBars
+				items={favorites.map(({ menuItemId, name, qty }) => ({
+					key: menuItemId,
+					label: name,
+					value: qty,
+					valueText: `${formatNumber(qty)}×`,
+					leading: <ItemImage item={findMenuItem(menuItemId) ?? { name }} size={32} />,
+				}))}
+			/>
+		</Card>
+	);
+}
+
+function SpendCard({ analytics }) {
+	const { t } = useTranslation("members");
+	const { formatCompactMoney, formatDate, formatMoney } = useFormatters();
+
+	return (
+		<Card title={t("profile.spendByMonth")}>
+			<BarChart
+				label={t("profile.spendByMonth")}
+				height={130}
+				tone="accent"
+				data={analytics.monthlySpend.map(({ month, spend }) => ({
+					label: formatDate(month, "month"),
+					title: formatDate(month, "monthYear"),
+					value: spend,
+				}))}
+				formatValue={formatMoney}
+				formatAxisValue={formatCompactMoney}
+				emptyMessage={t("profile.noRecentSpend")}
+			/>
+			<AmountRow
+				label={t("profile.averageOrder")}
+				value={formatMoney(analytics.averageOrderValue)}
+			/>
+		</Card>
+	);
+}

@@ -1,0 +1,103 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useCurrentStore from "../../hooks/useCurrentStore";
+import useFormatters from "../../hooks/useFormatters";
+import { useMember, useMemberAnalytics } from "../../hooks/useMembers";
+import useRefetchLoyalty from "../../hooks/useRefetchLoyalty";
+import { joinDetails } from "../../utils/text";
+import EraseMemberButton from "../members/EraseMemberButton";
+import MemberCouponsTab from "../members/MemberCouponsTab";
+import MemberFigures from "../members/MemberFigures";
+import MemberFormSheet from "../members/MemberFormSheet";
+import MemberOrdersTab from "../members/MemberOrdersTab";
+import MemberPointsTab from "../members/MemberPointsTab";
+import MembershipCard from "../members/MembershipCard";
+import Header from "../ui/Header";
+import IconButton from "../ui/IconButton";
+import Notice from "../ui/Notice";
+import QueryView from "../ui/QueryView";
+import Screen from "../ui/Screen";
+import SegmentedControl from "../ui/SegmentedControl";
+import Skeleton from "../ui/Skeleton";
+
+const TABS = { orders: MemberOrdersTab, points: MemberPointsTab, coupons: MemberCouponsTab };
+
+export default function MemberProfileScreen({ route }) {
+	const { memberId } = route.params;
+	const { t } = useTranslation("members");
+	const { formatDate } = useFormatters();
+	const { hasPermission } = useCurrentStore();
+	const refetchLoyalty = useRefetchLoyalty();
+	const query = useMember(memberId);
+	const analyticsQuery = useMemberAnalytics(memberId);
+	const [tabName, setTabName] = useState("orders");
+	const [isEditing, setIsEditing] = useState(false);
+	const member = query.data;
+	const segment = analyticsQuery.data?.segment;
+	const canEdit = hasPermission("manage_members") && member && !member.erasedAt;
+	const Tab = TABS[tabName];
+	const closeEditor = () => setIsEditing(false);
+
+	function describeMembership() {
+		// Imported orders may be older than the member's record.
+		const [startTime] = [member.createdAt, member.firstVisitAt].filter(Boolean).sort();
+		return joinDetails(
+			t("profile.since", { date: formatDate(startTime, "monthYear") }),
+			segment && t(`profile.segments.${segment}`),
+		);
+	}
+
+	function refresh() {
+		refetchLoyalty();
+		return query.refetch({ cancelRefetch: false });
+	}
+
+	return (
+		<Screen
+			onRefresh={refresh}
+			header={
+				<Header
+					title={t("profile.title")}
+					subtitle={member && describeMembership()}
+					actions={
+						canEdit && (
+							<IconButton
+								icon="create-outline"
+								label={t("editMember")}
+								onPress={() => setIsEditing(true)}
+							/>
+						)
+					}
+				/>
+			}
+		>
+			<QueryView query={query} skeleton={<Skeleton heights={[190, 72, 140, 52]} />}>
+				{() => (
+					<>
+						{member.erasedAt && <Notice message={t("erase.notice")} />}
+						<MembershipCard member={member} />
+						<MemberFigures member={member} analyticsQuery={analyticsQuery} />
+						<SegmentedControl
+							label={t("profile.history")}
+							options={Object.keys(TABS).map((value) => ({
+								value,
+								label: t(`profile.tabs.${value}`),
+							}))}
+							value={tabName}
+							onChange={setTabName}
+						/>
+						<Tab member={member} />
+					</>
+				)}
+			</QueryView>
+			{isEditing && (
+				<MemberFormSheet member={member} onClose={closeEditor}>
+					{hasPermission("manage_brand") && (
+						<EraseMemberButton member={member} onErased={closeEditor} />
+					)}
+				</MemberFormSheet>
+			)}
+		</Screen>
+	);
+}

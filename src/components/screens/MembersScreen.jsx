@@ -1,0 +1,111 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useDebouncedValue from "../../hooks/useDebouncedValue";
+import { useLevels } from "../../hooks/useLevels";
+import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
+import { useMembers } from "../../hooks/useMembers";
+import useRoutes from "../../hooks/useRoutes";
+import { buildMemberDraft } from "../../utils/memberRules";
+import MemberFilters from "../members/MemberFilters";
+import MemberFormSheet from "../members/MemberFormSheet";
+import MemberRow from "../members/MemberRow";
+import Button from "../ui/Button";
+import EmptyState from "../ui/EmptyState";
+import Header from "../ui/Header";
+import IconButton from "../ui/IconButton";
+import PagedList from "../ui/PagedList";
+import Screen from "../ui/Screen";
+import SearchField from "../ui/SearchField";
+
+export default function MembersScreen({ route }) {
+	const { t } = useTranslation("members");
+	const { formatMemberCount } = useLoyaltyFormatters();
+	const { canOpen, openRoute } = useRoutes();
+	const [search, setSearch] = useState("");
+	const [filters, setFilters] = useState({
+		levelId: route.params?.levelId,
+		segment: route.params?.segment,
+	});
+	const [draft, setDraft] = useState(null);
+	const debouncedSearch = useDebouncedValue(search.trim());
+	const query = useMembers({ ...filters, search: debouncedSearch });
+	const { data: levels } = useLevels();
+	const memberCount = levels?.reduce((sum, level) => sum + level.memberCount, 0);
+	const hasFilters = Boolean(filters.levelId || filters.segment);
+	const canSendCoupon = Boolean(filters.segment) && !filters.levelId && canOpen("Coupons");
+
+	const openProfile = (member) => openRoute("MemberProfile", { memberId: member.id });
+	const enrolAction = {
+		label: t("newMember"),
+		icon: "person-add-outline",
+		onPress: () => setDraft(buildMemberDraft(search)),
+	};
+
+	function renderEmptyState() {
+		if (hasFilters || debouncedSearch) {
+			const clearAction = { label: t("filters.clear"), onPress: () => setFilters({}) };
+			return (
+				<EmptyState
+					icon="search-outline"
+					tone="accent"
+					title={t("noMatches.title")}
+					message={hasFilters ? t("noMatches.filterMessage") : t("noMatches.searchMessage")}
+					action={hasFilters ? clearAction : enrolAction}
+				/>
+			);
+		}
+		const importAction = {
+			label: t("empty.import"),
+			onPress: () => openRoute("Import", { kind: "members" }),
+		};
+		return (
+			<EmptyState
+				icon="people-outline"
+				tone="accent"
+				title={t("empty.title")}
+				message={t("empty.message")}
+				action={enrolAction}
+				secondaryAction={canOpen("Import") ? importAction : undefined}
+			/>
+		);
+	}
+
+	return (
+		<Screen
+			scroll={false}
+			header={
+				<>
+					<Header
+						icon="people-outline"
+						title={t("title")}
+						subtitle={memberCount > 0 ? formatMemberCount(memberCount) : undefined}
+						actions={<IconButton {...enrolAction} />}
+					/>
+					<SearchField label={t("search")} value={search} onChange={setSearch} />
+					<MemberFilters filters={filters} onChange={setFilters} />
+				</>
+			}
+			footer={
+				canSendCoupon && (
+					<Button
+						icon="ticket-outline"
+						label={t("sendCoupon")}
+						onPress={() => openRoute("Coupons", { distributeToSegment: filters.segment })}
+					/>
+				)
+			}
+		>
+			<PagedList
+				// A new list starts at the top.
+				key={JSON.stringify([filters, debouncedSearch])}
+				query={query}
+				empty={renderEmptyState()}
+				renderItem={({ item }) => <MemberRow member={item} onPress={() => openProfile(item)} />}
+			/>
+			{draft && (
+				<MemberFormSheet draft={draft} onSaved={openProfile} onClose={() => setDraft(null)} />
+			)}
+		</Screen>
+	);
+}

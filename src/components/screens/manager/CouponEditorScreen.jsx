@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+
+import useApiForm from "../../../hooks/useApiForm";
+import { useCoupon, useSaveCoupon } from "../../../hooks/useCoupons";
+import useFormatters from "../../../hooks/useFormatters";
+import useIsOnline from "../../../hooks/useIsOnline";
+import useUnsavedChangesGuard from "../../../hooks/useUnsavedChangesGuard";
+import { showToast } from "../../../stores/useToastStore";
+import { buildCouponFormValues, createCouponSchema } from "../../../utils/couponRules";
+import CouponFields from "../../coupons/CouponFields";
+import Button from "../../ui/Button";
+import Header from "../../ui/Header";
+import Notice from "../../ui/Notice";
+import QueryView from "../../ui/QueryView";
+import Screen from "../../ui/Screen";
+
+export default function CouponEditorScreen({ navigation, route }) {
+	const { couponId, distributeToSegment } = route.params ?? {};
+	const { t } = useTranslation("coupons");
+	const query = useCoupon(couponId);
+	const header = <Header title={couponId ? t("editCoupon") : t("newCoupon")} />;
+
+	function leaveEditor(savedCoupon) {
+		if (couponId) {
+			navigation.goBack();
+		} else {
+			navigation.replace("CouponDetail", { couponId: savedCoupon.id, distributeToSegment });
+		}
+	}
+
+	if (couponId && !query.data) {
+		return (
+			<Screen header={header}>
+				<QueryView query={query} />
+			</Screen>
+		);
+	}
+	return <CouponEditor coupon={query.data} header={header} onSaved={leaveEditor} />;
+}
+
+function CouponEditor({ coupon, header, onSaved }) {
+	const { t } = useTranslation("coupons");
+	const { formatMoney, getToday } = useFormatters();
+	const isOnline = useIsOnline();
+	const save = useSaveCoupon(coupon?.id);
+	const { form, submit, isSubmitting, errorMessage } = useApiForm({
+		schema: createCouponSchema(formatMoney),
+		defaultValues: buildCouponFormValues(coupon, getToday()),
+		onSubmit: async (values) => {
+			const savedCoupon = await save.mutateAsync(values);
+			allowLeave();
+			showToast(t("form.saved"));
+			onSaved(savedCoupon);
+		},
+	});
+	const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
+
+	return (
+		<Screen
+			header={header}
+			footer={
+				<>
+					{errorMessage && <Notice tone="danger" message={errorMessage} />}
+					<Button
+						label={t("common:actions.save")}
+						loading={isSubmitting}
+						disabled={!isOnline}
+						onPress={submit}
+					/>
+				</>
+			}
+		>
+			<CouponFields form={form} isIssued={coupon?.issuedCount > 0} />
+		</Screen>
+	);
+}

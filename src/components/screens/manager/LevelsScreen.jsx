@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useFormatters from "../../../hooks/useFormatters";
+import { useLevels } from "../../../hooks/useLevels";
+import LevelCard from "../../levels/LevelCard";
+import LevelFormSheet from "../../levels/LevelFormSheet";
+import Button from "../../ui/Button";
+import Header from "../../ui/Header";
+import Notice from "../../ui/Notice";
+import QueryView from "../../ui/QueryView";
+import Screen from "../../ui/Screen";
+import Skeleton from "../../ui/Skeleton";
+
+const MINOR_UNITS_PER_POINT = 100;
+const LEVEL_TONES = ["success", "info", "primary", "accent"];
+
+export default function LevelsScreen({ navigation }) {
+	const { t } = useTranslation("members");
+	const { formatMoney } = useFormatters();
+	const query = useLevels();
+	// `{level}` while the sheet is open; a new level has none.
+	const [editor, setEditor] = useState(null);
+
+	function renderLevels(levels) {
+		const memberCount = levels.reduce((sum, level) => sum + level.memberCount, 0);
+		return levels.map((level, index) => (
+			<LevelCard
+				key={level.id}
+				level={level}
+				share={memberCount > 0 ? level.memberCount / memberCount : null}
+				tone={LEVEL_TONES[index % LEVEL_TONES.length]}
+				onEdit={() => setEditor({ level })}
+				onShowMembers={() => navigation.navigate("MemberList", { levelId: level.id })}
+			/>
+		));
+	}
+
+	return (
+		<Screen
+			header={<Header title={t("levels.title")} />}
+			footer={<Button icon="add" label={t("levels.add")} onPress={() => setEditor({})} />}
+			onRefresh={query.refetch}
+		>
+			<Notice
+				icon="sparkles-outline"
+				message={t("levels.rule", { amount: formatMoney(MINOR_UNITS_PER_POINT) })}
+			/>
+			<QueryView query={query} skeleton={<Skeleton count={3} height={140} />}>
+				{renderLevels}
+			</QueryView>
+			{editor && <LevelFormSheet level={editor.level} onClose={() => setEditor(null)} />}
+		</Screen>
+	);
+}

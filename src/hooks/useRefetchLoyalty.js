@@ -1,0 +1,14 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+/**
+ * Returns `refetchLoyalty()`. Members, levels and coupons derive from each other, so every loyalty
+ * mutation refetches them all, also after a failure: a lost response may hide a saved change.
+ */
+export default function useRefetchLoyalty() {
+	const queryClient = useQueryClient();
+	return () => {
+		queryClient.invalidateQueries({
+			predicate: ({ queryKey: [resource] }) => ["members", "coupons"].includes(resource),
+		});
+	};
+}
