@@ -16,3 +16,18 @@ test("a new owner signs up, creates a brand and lands on Home", async ({ openApp
 
 	await expect(page.getByText("Get ready to sell")).toBeVisible();
 });
+
+test("the set-up checklist follows the brand's progress until the first sale", async ({
+	shop,
+	openApp,
+}) => {
+	const page = await openApp(shop.owner);
+	await expect(page.getByText("0 of 4")).toBeVisible();
+
+	const item = await shop.addItem();
+	await expect(page.getByText("1 of 4")).toBeVisible();
+
+	await shop.addOrder({ item, qty: 2, status: "completed" });
+	await expect(page.getByTestId("revenue-today")).toContainText("$9.00");
+	await expect(page.getByText("Get ready to sell")).toBeHidden();
+});
