@@ -22,3 +22,8 @@ jest.mock("expo-audio", () => {
 	const player = { play: jest.fn(), seekTo: async () => {} };
 	return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
 });
+// A glyph is a text character, which Testing Library would add to its button's accessible name.
+jest.mock("@react-native-vector-icons/ionicons", () => {
+	const { View } = require("react-native");
+	return { __esModule: true, default: View, Ionicons: View };
+});

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { act, render, userEvent, waitFor } from "@testing-library/react-native";
+import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import App from "../src/app/App";
@@ -9,6 +9,9 @@ import { api } from "./api";
 import { buildUser } from "./factories";
 
 const FIXTURE_ROUTE_NAME = "Fixture";
+
+const isNavigationReady = () => useSessionStore.getState().isLaunchHandled;
+const isRecoveryShown = () => screen.queryByRole("button", { name: "Back to Home" }) !== null;
 
 function createServices(token) {
 	let storedToken = token;
@@ -53,7 +56,7 @@ export async function renderApp({
 	});
 
 	await render(<App apiUrl="http://api.test" services={services} />);
-	await waitFor(() => expect(useSessionStore.getState().isLaunchHandled).toBe(true));
+	await waitFor(() => expect(isNavigationReady() || isRecoveryShown()).toBe(true));
 	return { user: userEvent.setup(), services };
 }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { focusManager, notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
+import { act } from "react";
 
 import "../src/locales/i18n";
 import { recordServerTime } from "../src/services/serverClock";
@@ -17,6 +18,15 @@ timeoutManager.setTimeoutProvider({
 	clearTimeout: (timer) => clearTimeout(timer),
 	setInterval: (callback, delay) => setInterval(callback, delay).unref(),
 	clearInterval: (timer) => clearInterval(timer),
+});
+
+// A response may arrive between two steps of a test, outside Testing Library's own act scopes.
+notifyManager.setNotifyFunction((notify) => {
+	if (globalThis.IS_REACT_ACT_ENVIRONMENT) {
+		act(notify);
+	} else {
+		notify();
+	}
 });
 
 beforeEach(async () => {

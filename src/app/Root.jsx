@@ -50,6 +50,8 @@ function SessionContent() {
 export default function Root() {
 	const { colors, isDark } = useTheme();
 	const isRestoring = useIsRestoring();
+	// After a render error, navigation must not reopen the link or pending route that caused it.
+	const completeNavigationStart = useSessionStore((state) => state.completeNavigationStart);
 
 	useEffect(() => {
 		setBackgroundColorAsync(colors.background);
@@ -62,7 +64,7 @@ export default function Root() {
 	}, [isRestoring]);
 
 	return (
-		<ErrorBoundary FallbackComponent={RecoveryScreen}>
+		<ErrorBoundary FallbackComponent={RecoveryScreen} onReset={completeNavigationStart}>
 			<StatusBar style={isDark ? "light" : "dark"} />
 			<NavigationBar style={isDark ? "dark" : "light"} />
 			{!isRestoring && <SessionContent />}

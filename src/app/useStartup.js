@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import apiClient, { resolveApiUrl } from "../services/apiClient";
 import { startConnectivityMonitor } from "../services/connectivity";
+import useCartStore from "../stores/useCartStore";
 import usePreferencesStore from "../stores/usePreferencesStore";
 import useSessionStore from "../stores/useSessionStore";
 
@@ -11,6 +12,7 @@ async function restoreDeviceState(tokenStorage) {
 		tokenStorage.getToken().catch(() => null),
 		useSessionStore.persist.rehydrate(),
 		usePreferencesStore.persist.rehydrate(),
+		useCartStore.persist.rehydrate(),
 	]);
 	useSessionStore.setState({ token });
 }

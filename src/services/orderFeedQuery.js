@@ -4,6 +4,7 @@ import { getServerNow } from "./serverClock";
 
 /** Imports and member erasure take no revision, so the whole feed is reloaded at this age. */
 const RELOAD_INTERVAL_MS = 15 * 60_000;
+const ORDER_DEPENDENT_RESOURCES = ["tables", "home", "members", "coupons"];
 
 async function fetchActiveOrders(storeId) {
 	const params = { storeId, active: true, limit: RECENT_ORDER_LIMIT };
@@ -65,6 +66,6 @@ export function getOrderFeedOptions(storeId) {
 export function invalidateOrderQueries(queryClient) {
 	return queryClient.invalidateQueries({
 		predicate: ({ queryKey: [resource, scope] }) =>
-			["tables", "home"].includes(resource) || (resource === "orders" && scope !== "feed"),
+			ORDER_DEPENDENT_RESOURCES.includes(resource) || (resource === "orders" && scope !== "feed"),
 	});
 }

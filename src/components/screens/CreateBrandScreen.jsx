@@ -9,13 +9,12 @@ import { useCurrencyOptions, useTimeZoneOptions } from "../../hooks/useReference
 import useRoutes from "../../hooks/useRoutes";
 import { nameRule } from "../../utils/validation";
 import SignOutButton from "../auth/SignOutButton";
+import QueryListField from "../stores/QueryListField";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
-import ListField from "../ui/ListField";
 import Notice from "../ui/Notice";
-import QueryView from "../ui/QueryView";
 import Screen from "../ui/Screen";
 
 const FALLBACK_CURRENCY = "USD";
@@ -32,14 +31,6 @@ function getDefaultValues() {
 		currency: getLocales()[0].currencyCode ?? FALLBACK_CURRENCY,
 		store: { name: "", timezone: getCalendars()[0].timeZone ?? "" },
 	};
-}
-
-function OptionsField({ query, ...fieldProps }) {
-	return (
-		<QueryView compact query={query}>
-			{(options) => <FormField as={ListField} options={options} {...fieldProps} />}
-		</QueryView>
-	);
 }
 
 export default function CreateBrandScreen() {
@@ -77,7 +68,8 @@ export default function CreateBrandScreen() {
 					submitBehavior="submit"
 					onSubmitEditing={() => form.setFocus("store.name")}
 				/>
-				<OptionsField
+				<FormField
+					as={QueryListField}
 					query={currencies}
 					control={control}
 					name="currency"
@@ -93,7 +85,8 @@ export default function CreateBrandScreen() {
 					autoCapitalize="words"
 					enterKeyHint="done"
 				/>
-				<OptionsField
+				<FormField
+					as={QueryListField}
 					query={timeZones}
 					control={control}
 					name="store.timezone"
