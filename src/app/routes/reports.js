@@ -1,1 +1,8 @@
-export default [];
+export default [
+	{
+		name: "Reports",
+		permission: "view_reports",
+		path: "reports",
+		getComponent: () => require("../../components/screens/manager/ReportsScreen").default,
+	},
+];

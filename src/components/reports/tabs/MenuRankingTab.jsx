@@ -1,0 +1,112 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useFormatters from "../../../hooks/useFormatters";
+import useMenu from "../../../hooks/useMenu";
+import { calculateShare, rankRows, sumField } from "../../../utils/reportFigures";
+import { joinDetails } from "../../../utils/text";
+import RankedBars from "../../charts/RankedBars";
+import ItemImage from "../../menu/ItemImage";
+import SegmentedControl from "../../ui/SegmentedControl";
+import ComparisonTable from "../ComparisonTable";
+import FindingCard from "../FindingCard";
+import NoSalesCard from "../NoSalesCard";
+import ReportView from "../ReportView";
+
+const CHART_ITEM_COUNT = 5;
+const VIEWS = {
+	qty: { field: "qty", previousField: "previousQty" },
+	revenue: { field: "revenue", previousField: "previousRevenue" },
+	slow: { field: "qty", previousField: "previousQty" },
+};
+
+export default function MenuRankingTab({ scope }) {
+	const { t } = useTranslation("reports");
+	const [view, setView] = useState("qty");
+
+	return (
+		<>
+			<SegmentedControl
+				label={t("ranking.viewLabel")}
+				options={Object.keys(VIEWS).map((value) => ({ value, label: t(`ranking.views.${value}`) }))}
+				value={view}
+				onChange={setView}
+			/>
+			<ReportView name="menu-ranking" params={scope}>
+				{(report) => <Ranking key={view} report={report} view={view} />}
+			</ReportView>
+		</>
+	);
+}
+
+function Ranking({ report, view }) {
+	const { t } = useTranslation("reports");
+	const { formatMoney, formatNumber, formatPercent } = useFormatters();
+	const { data: menu } = useMenu();
+	const { field, previousField } = VIEWS[view];
+	const items = view === "slow" ? report.slowMovers : rankRows(report.bestSellers, field);
+
+	if (items.length === 0) {
+		return <NoSalesCard />;
+	}
+
+	const formatQty = (count) => t("soldCount", { count, number: formatNumber(count) });
+
+	function describeFinding() {
+		const [{ name, qty, revenue }] = items;
+		if (view === "revenue") {
+			const share = formatPercent(calculateShare(revenue, sumField(items, "revenue")));
+			return t("revenueShare", { name, share });
+		}
+		if (qty === 0) {
+			return t("ranking.unsold", { count: items.filter((item) => item.qty === 0).length });
+		}
+		return t(view === "slow" ? "ranking.slowest" : "ranking.best", { name, sold: formatQty(qty) });
+	}
+
+	/** Returns the ranked figure's text, then the other one's. */
+	function formatFigures(item) {
+		const texts = [formatQty(item.qty), formatMoney(item.revenue)];
+		return field === "qty" ? texts : texts.reverse();
+	}
+
+	function describeBar(item) {
+		const photoUrl = menu?.items.find(({ id }) => id === item.id)?.photoUrl;
+		return {
+			key: item.id,
+			label: item.name,
+			value: item[field],
+			valueText: formatFigures(item)[0],
+			leading: <ItemImage item={{ ...item, photoUrl }} size={36} />,
+		};
+	}
+
+	function describeRow(item, index) {
+		const [value, otherFigure] = formatFigures(item);
+		return {
+			key: item.id,
+			label: `${index + 1}. ${item.name}`,
+			detail: joinDetails(item.categoryName, otherFigure),
+			value,
+			current: item[field],
+			previous: item[previousField],
+		};
+	}
+
+	return (
+		<>
+			<FindingCard finding={describeFinding()}>
+				<RankedBars
+					tone={view === "slow" ? "danger" : "primary"}
+					items={items.slice(0, CHART_ITEM_COUNT).map(describeBar)}
+				/>
+			</FindingCard>
+			<ComparisonTable
+				title={t(view === "slow" ? "ranking.slowTable" : "ranking.bestTable")}
+				previousRange={report.previousRange}
+				records={items}
+				describeRow={describeRow}
+			/>
+		</>
+	);
+}

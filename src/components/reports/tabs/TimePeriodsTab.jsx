@@ -1,0 +1,84 @@
+import { useTranslation } from "react-i18next";
+
+import useFormatters from "../../../hooks/useFormatters";
+import { buildHeatmap, calculateShare, findLargest, sumField } from "../../../utils/reportFigures";
+import { joinDetails } from "../../../utils/text";
+import Heatmap from "../../charts/Heatmap";
+import Card from "../../ui/Card";
+import Text from "../../ui/Text";
+import ComparisonTable from "../ComparisonTable";
+import FindingCard from "../FindingCard";
+import NoSalesCard from "../NoSalesCard";
+import ReportView from "../ReportView";
+import ShareBars from "../ShareBars";
+
+export default function TimePeriodsTab({ scope }) {
+	return (
+		<ReportView name="time-periods" params={scope}>
+			{(report) => (report.heatmap.length > 0 ? <Periods report={report} /> : <NoSalesCard />)}
+		</ReportView>
+	);
+}
+
+function Periods({ report: { items, heatmap, previousRange } }) {
+	const { t } = useTranslation("reports");
+	const { formatMoney, formatNumber, formatPercent } = useFormatters();
+	const getLabel = ({ name }) => t(`common:period.${name}`);
+	const best = findLargest(items, "revenue");
+	const share = formatPercent(calculateShare(best.revenue, sumField(items, "revenue")));
+
+	function describePeriod(period) {
+		const { orderCount, averageOrderValue } = period;
+		return {
+			key: period.name,
+			label: getLabel(period),
+			detail: joinDetails(
+				t("orderCount", { count: orderCount, number: formatNumber(orderCount) }),
+				orderCount > 0 && t("average", { amount: formatMoney(averageOrderValue) }),
+			),
+			value: formatMoney(period.revenue),
+			current: period.revenue,
+			previous: period.previousRevenue,
+		};
+	}
+
+	return (
+		<>
+			<FindingCard finding={t("revenueShare", { name: getLabel(best), share })}>
+				<ShareBars items={items.map((item) => ({ label: getLabel(item), value: item.revenue }))} />
+			</FindingCard>
+			<BusiestHours cells={heatmap} />
+			<ComparisonTable
+				title={t("periods.table")}
+				previousRange={previousRange}
+				records={items}
+				describeRow={describePeriod}
+			/>
+		</>
+	);
+}
+
+function BusiestHours({ cells }) {
+	const { t } = useTranslation("reports");
+	const { formatHour, formatNumber, formatWeekday } = useFormatters();
+	const { hours, values } = buildHeatmap(cells, "orderCount");
+	const peak = findLargest(cells, "orderCount");
+
+	return (
+		<Card title={t("periods.busiestHours")}>
+			<Heatmap
+				label={t("periods.heatmap")}
+				values={values}
+				rowLabels={values.map((_, weekday) => formatWeekday(weekday))}
+				columnLabels={hours.map((hour) => formatHour(hour))}
+				formatValue={(count) => t("orderCount", { count, number: formatNumber(count) })}
+			/>
+			<Text variant="caption" tone="secondary">
+				{t("periods.peak", {
+					weekday: formatWeekday(peak.weekday, "weekday"),
+					hour: formatHour(peak.hour),
+				})}
+			</Text>
+		</Card>
+	);
+}

@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import useFormatters from "../../../hooks/useFormatters";
+import LineChart from "../../charts/LineChart";
+import SegmentedControl from "../../ui/SegmentedControl";
+import ComparisonTable from "../ComparisonTable";
+import HeadlineCard from "../HeadlineCard";
+import NoSalesCard from "../NoSalesCard";
+import ReportView from "../ReportView";
+import useIntervalLabels from "../useIntervalLabels";
+
+const INTERVALS = ["day", "week", "month"];
+const METRICS = {
+	revenue: { field: "revenue", previousField: "previousRevenue", isMoney: true, tone: "primary" },
+	orders: { field: "orderCount", previousField: "previousOrderCount", tone: "info" },
+	averageOrder: {
+		field: "averageOrderValue",
+		previousField: "previousAverageOrderValue",
+		isMoney: true,
+		tone: "accent",
+	},
+};
+
+/** The screen owns `interval`, because the export follows it. */
+export default function TrendsTab({ scope, interval, onIntervalChange }) {
+	const { t } = useTranslation("reports");
+	const [metric, setMetric] = useState("revenue");
+
+	return (
+		<>
+			<SegmentedControl
+				label={t("trends.metricLabel")}
+				options={Object.keys(METRICS).map((value) => ({ value, label: t(value) }))}
+				value={metric}
+				onChange={setMetric}
+			/>
+			<ReportView name="trends" params={{ ...scope, interval }}>
+				{(report) => <Trend report={report} metric={metric} onIntervalChange={onIntervalChange} />}
+			</ReportView>
+		</>
+	);
+}
+
+function Trend({ report, metric, onIntervalChange }) {
+	const { t } = useTranslation("reports");
+	const { formatCompactMoney, formatCompactNumber, formatMoney, formatNumber } = useFormatters();
+	const { interval, items, previousRange } = report;
+	const getLabels = useIntervalLabels(interval);
+	const { field, previousField, isMoney, tone } = METRICS[metric];
+	const formatValue = isMoney ? formatMoney : formatNumber;
+
+	function describePoint(point) {
+		return {
+			key: point.date,
+			label: getLabels(point).title,
+			detail: `${t("comparison.previous")}: ${formatValue(point[previousField])}`,
+			value: formatValue(point[field]),
+			current: point[field],
+			previous: point[previousField],
+		};
+	}
+
+	return (
+		<>
+			<HeadlineCard
+				title={t(metric)}
+				value={report[field]}
+				previousValue={report[previousField]}
+				previousRange={previousRange}
+				formatValue={formatValue}
+			>
+				<LineChart
+					tone={tone}
+					label={t("trends.chart", { metric: t(metric) })}
+					data={items.map((point) => ({
+						...getLabels(point),
+						value: point[field],
+						comparison: point[previousField],
+					}))}
+					formatValue={formatValue}
+					formatAxisValue={isMoney ? formatCompactMoney : formatCompactNumber}
+					comparisonLabel={t("comparison.previous")}
+					emptyMessage={t("empty.chart")}
+				/>
+				<SegmentedControl
+					label={t("trends.intervalLabel")}
+					options={INTERVALS.map((value) => ({ value, label: t(`trends.intervals.${value}`) }))}
+					value={interval}
+					onChange={onIntervalChange}
+				/>
+			</HeadlineCard>
+			{report.orderCount > 0 ? (
+				<ComparisonTable
+					title={t(`trends.tables.${interval}`)}
+					previousRange={previousRange}
+					records={[...items].reverse()}
+					describeRow={describePoint}
+				/>
+			) : (
+				<NoSalesCard />
+			)}
+		</>
+	);
+}
