@@ -10,7 +10,6 @@ const NO_HELD_CARTS = [];
 const useCartStore = create(
 	persist(
 		() => ({
-			isHydrated: false,
 			/** One cart for each user and store, by cart key. */
 			carts: {},
 			/** `[{id, name, heldAt, cart}]` by store id: any user of the device may resume one. */
@@ -20,12 +19,6 @@ const useCartStore = create(
 		{
 			name: "ambertill.carts",
 			storage: createJSONStorage(() => AsyncStorage),
-			partialize: ({ carts, heldCarts, lastPaymentMethod }) => ({
-				carts,
-				heldCarts,
-				lastPaymentMethod,
-			}),
-			onRehydrateStorage: () => () => useCartStore.setState({ isHydrated: true }),
 		},
 	),
 );

@@ -1,9 +1,9 @@
 const { createShop } = require("../../support/accounts");
-const { setApiReachable } = require("../../support/fixtures");
+const { addToCart, typeAmount } = require("../../support/counter");
+const { openTab, setApiReachable } = require("../../support/fixtures");
 const { scene } = require("../scene");
 
 const pressButton = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
-const getTile = (page, name) => page.getByRole("button", { name: new RegExp(`^${name},`) });
 
 /** A sheet is still moving until its Close button can be pressed. */
 function waitForSheet(page, t) {
@@ -15,13 +15,13 @@ function waitForSheet(page, t) {
 }
 
 function openPos(page, t) {
-	return page.getByRole("tab", { name: t("common:tabs.Pos") }).click();
+	return openTab(page, t("common:tabs.Pos"));
 }
 
 async function openLatteOptions(page, t) {
 	await openPos(page, t);
-	await getTile(page, "Croissant").click();
-	await getTile(page, "Latte").click();
+	await addToCart(page, "Croissant");
+	await addToCart(page, "Latte");
 	await page.getByRole("radio", { name: /Medium/ }).click();
 }
 
@@ -35,12 +35,6 @@ async function openPayment(page, t) {
 	await fillCart(page, t);
 	await pressButton(page, t("pos:checkout"));
 	await page.getByRole("button", { name: t("payment:confirm") }).click({ trial: true });
-}
-
-async function typeAmount(page, digits) {
-	for (const digit of digits) {
-		await pressButton(page, digit);
-	}
 }
 
 scene("pos", {}, ({ page, t }) => fillCart(page, t));

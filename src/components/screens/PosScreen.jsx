@@ -7,7 +7,6 @@ import { useCheckoutStatus } from "../../hooks/useCheckout";
 import useCompletedOrder from "../../hooks/useCompletedOrder";
 import useLayout from "../../hooks/useLayout";
 import useMenu from "../../hooks/useMenu";
-import useCartStore from "../../stores/useCartStore";
 import { spacing } from "../../styles/tokens";
 import { buildPosMenu } from "../../utils/posMenu";
 import MemberPickerSheet from "../members/MemberPickerSheet";
@@ -34,23 +33,20 @@ const PANEL_WIDTH = { min: 300, max: 400, ratio: 0.36 };
 export default function PosScreen({ navigation }) {
 	const { t } = useTranslation("pos");
 	const menuQuery = useMenu();
-	const isHydrated = useCartStore((state) => state.isHydrated);
+
 	const { isUnresolved } = useCheckoutStatus();
 	useCompletedOrder((order) => navigation.navigate("Receipt", { order }));
 
 	if (isUnresolved) {
 		return <UnresolvedCheckout header={<Header title={t("title")} />} />;
 	}
-	if (isHydrated && menuQuery.data) {
+	if (menuQuery.data) {
 		return <Counter menu={menuQuery.data} onRefresh={menuQuery.refetch} />;
 	}
 
-	const skeleton = <Skeleton heights={SKELETON_HEIGHTS} />;
 	return (
 		<Screen header={<Header title={t("title")} />}>
-			<QueryView query={menuQuery} skeleton={skeleton}>
-				{() => skeleton}
-			</QueryView>
+			<QueryView query={menuQuery} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />} />
 		</Screen>
 	);
 }
