@@ -16,6 +16,7 @@ from ambertill.errors import ConflictError
 from ambertill.menu.items import list_items
 from ambertill.models.brands import Brand
 from ambertill.models.coupons import Coupon, CouponKind
+from ambertill.models.imports import Import, ImportStatus
 from ambertill.models.members import Level
 from ambertill.models.orders import Order
 from ambertill.models.shifts import Shift
@@ -47,6 +48,19 @@ async def has_store_record(
     )
     query = select(exists().where(Store.brand_id == brand_id, first_record_id.is_not(None)))
     return bool(await session.scalar(query))
+
+
+async def check_exponent_can_change(session: AsyncSession, brand_id: UUID) -> None:
+    """Refuse while the brand has amounts that cannot be rescaled."""
+    if await has_store_record(session, Shift, brand_id):
+        message = "The currency's exponent cannot change once a cash shift exists"
+        raise ConflictError("currency_locked_by_shift", message)
+    is_importing = exists().where(
+        Import.brand_id == brand_id, Import.status == ImportStatus.RUNNING
+    )
+    if await session.scalar(select(is_importing)):
+        message = "The currency's exponent cannot change while an import is running"
+        raise ConflictError("currency_locked_by_import", message)
 
 
 async def rescale_menu(context: Context, brand_id: UUID, rescale: Rescale) -> None:
@@ -92,9 +106,7 @@ async def change_currency(context: Context, brand: Brand, currency: str) -> None
     brand.currency = currency
     if exponent_change == 0:
         return
-    if await has_store_record(session, Shift, brand.id):
-        message = "The currency's exponent cannot change once a cash shift exists"
-        raise ConflictError("currency_locked_by_shift", message)
+    await check_exponent_can_change(session, brand.id)
     rescale = partial(rescale_amount, exponent_change=exponent_change)
     await rescale_menu(context, brand.id, rescale)
     await rescale_coupons(session, brand.id, rescale)

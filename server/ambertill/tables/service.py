@@ -88,7 +88,7 @@ async def delete_table(context: Context, table: DiningTable) -> None:
     session = context.session
     await lock_store(session, table.store_id)
     if (await get_table(session, table.id)).occupied_order_id:
-        raise ConflictError("table_occupied", f"Table {table.id} has an open order")
+        raise ConflictError("table_has_open_order", f"Table {table.id} has an open order")
     table.deleted_at = context.now
     await session.flush()
     await mark_catalog_changed(session, table.brand_id)

@@ -73,7 +73,7 @@ export default function TableSheet({ table, tables, onClose }) {
 			actions={table && deleteButton}
 			onClose={onClose}
 		>
-			{isOccupied && <Notice message={t("occupiedNotice")} />}
+			{isOccupied && <Notice message={t("errors:table_has_open_order")} />}
 			<FormField
 				control={control}
 				name="label"
