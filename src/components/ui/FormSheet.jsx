@@ -6,8 +6,8 @@ import Button from "./Button";
 import Notice from "./Notice";
 import Sheet from "./Sheet";
 
-/** A Sheet with a Save button for `apiForm`, the result of `useApiForm`. */
-export default function FormSheet({ apiForm, children, ...sheetProps }) {
+/** A Sheet that submits `apiForm`, from `useApiForm`. `submitButton` overrides Button props. */
+export default function FormSheet({ apiForm, submitButton, children, ...sheetProps }) {
 	const { t } = useTranslation("ui");
 	const isOnline = useIsOnline();
 	const { control, submit, isSubmitting, errorMessage } = apiForm;
@@ -25,6 +25,7 @@ export default function FormSheet({ apiForm, children, ...sheetProps }) {
 						loading={isSubmitting}
 						disabled={!isOnline}
 						onPress={submit}
+						{...submitButton}
 					/>
 				</>
 			}
