@@ -1,5 +1,6 @@
 """The application factory: `uvicorn ambertill.main:create_app --factory`."""
 
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -39,6 +40,8 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         scheduler = app.state.scheduler = create_scheduler(resources)
         scheduler.start()
+        # Without this, each full collection walks every imported module and stalls a request.
+        gc.freeze()
         yield
         scheduler.shutdown(wait=False)
         await engine.dispose()

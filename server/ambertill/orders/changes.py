@@ -4,15 +4,28 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
 from ambertill.auth.caller import Membership
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
 from ambertill.errors import ConflictError
 from ambertill.models.base import JsonObject, generate_id
 from ambertill.models.orders import Order, OrderEvent, OrderEventKind
+from ambertill.models.refunds import Refund
 from ambertill.models.stores import Store
-from ambertill.orders.reading import load_order, present_order
+from ambertill.orders.reading import present_order
 from ambertill.stores.locking import lock_store
+
+SELECT_WHOLE_ORDER = select(Order).options(
+    joinedload(Order.member),
+    joinedload(Order.lines),
+    selectinload(Order.tenders),
+    selectinload(Order.timeline),
+    selectinload(Order.refunds).joinedload(Refund.lines),
+)
 
 
 @dataclass(frozen=True)
@@ -33,6 +46,13 @@ class StatusConflictError(ConflictError):
 
     def build_body(self) -> dict[str, Any]:
         return {**super().build_body(), "order": self.order}
+
+
+async def load_order(session: AsyncSession, order_id: UUID) -> Order:
+    """Return the current state of an authorized order, with all of its relationships."""
+    statement = SELECT_WHOLE_ORDER.where(Order.id == order_id)
+    result = await session.scalars(statement.execution_options(populate_existing=True))
+    return result.unique().one()
 
 
 async def lock_order(context: Context, order_id: UUID, permission: Permission) -> LockedOrder:
@@ -59,6 +79,7 @@ def record_order_change(
         OrderEvent(
             id=generate_id(),
             brand_id=order.brand_id,
+            order_id=order.id,
             revision=store.revision,
             kind=kind,
             user_id=context.caller.user_id,

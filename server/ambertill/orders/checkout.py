@@ -18,9 +18,10 @@ from ambertill.orders.coupon_use import use_coupon_issue
 from ambertill.orders.lines import build_lines
 from ambertill.orders.numbering import format_order_number, get_pickup_number, take_daily_sequence
 from ambertill.orders.pricing import calculate_discount, calculate_order_totals
-from ambertill.orders.reading import load_order, present_order
+from ambertill.orders.reading import present_order, read_order
 from ambertill.orders.schemas import CheckoutDiscardRequest, OrderCreate, OrderRead
 from ambertill.orders.tenders import build_tenders
+from ambertill.orders.writing import write_order
 from ambertill.shifts.lookup import get_open_shift_id
 from ambertill.stores.locking import lock_store
 
@@ -30,11 +31,13 @@ async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -
     membership = context.caller.authorize_store(body.store_id, Permission.CHECK_OUT)
     claim = await claim_key(context, body.store_id, idempotency_key, body)
     if claim.is_replay:
-        return present_order(await load_order(session, claim.resource_id), membership)
+        return await read_order(session, claim.resource_id, membership)
 
     store = await lock_store(session, body.store_id)
+    # `write_order` saves the store's counters, in the statement that inserts the order.
+    session.expunge(store)
     order = build_order(context, store, body, claim.resource_id)
-    order.lines = await build_lines(session, store, order.local_date, body.lines)
+    order.lines = await build_lines(session, store, order, body.lines)
     if body.type is OrderType.DINE_IN:
         await assign_table(context, order, body.table_id)
     if body.member_id is not None:
@@ -46,13 +49,12 @@ async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -
         order.points_earned = calculate_points(order.total, multiplier)
 
     shift_id = await get_open_shift_id(session, store.id)
-    order.tenders = build_tenders(store, body.tenders, order.amount_due, shift_id)
+    order.tenders = build_tenders(store, order, body.tenders, shift_id)
     order.daily_sequence = await take_daily_sequence(session, store, order.local_date)
     order.number = format_order_number(order.local_date, order.daily_sequence)
     order.pickup_number = get_pickup_number(order.daily_sequence)
     record_order_change(context, store, order, OrderEventKind.CREATED)
-    session.add(order)
-    await session.flush()
+    await write_order(session, store, order)
     return present_order(order, membership)
 
 
@@ -60,10 +62,7 @@ async def discard_checkout(context: Context, body: CheckoutDiscardRequest) -> Or
     """Return the order of an unresolved checkout, or else make sure that it never gets one."""
     membership = context.caller.authorize_store(body.store_id, Permission.CHECK_OUT)
     order_id = await discard_key(context, body.store_id, body.idempotency_key)
-    if order_id is None:
-        return None
-    order, _ = await context.get_authorized(Order, order_id, Permission.CHECK_OUT)
-    return present_order(await load_order(context.session, order.id), membership)
+    return await read_order(context.session, order_id, membership) if order_id else None
 
 
 def build_order(context: Context, store: Store, body: OrderCreate, order_id: UUID) -> Order:
@@ -76,6 +75,7 @@ def build_order(context: Context, store: Store, body: OrderCreate, order_id: UUI
         customer_name=body.customer_name or None,
         tax_mode=store.tax_mode,
         tip=body.tip,
+        points_earned=0,
         local_date=get_local_date(context.now, store.timezone),
         local_minute=get_local_minute(context.now, store.timezone),
         created_by=context.caller.user_id,
@@ -120,6 +120,7 @@ async def price_order(context: Context, order: Order, coupon_issue_id: UUID | No
     )
     for index, line in enumerate(order.lines):
         line.discount = totals.line_discounts[index]
+        line.total = line.subtotal - line.discount
         line.tax = totals.line_taxes[index]
     order.total = totals.total
     order.tax_total = totals.tax_total

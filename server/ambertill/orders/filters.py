@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 
 from ambertill.errors import InvalidFieldError
+from ambertill.members.search import build_name_filter
 from ambertill.models.members import Member
 from ambertill.models.orders import Order
 from ambertill.orders.numbering import MAX_PICKUP_NUMBER, get_pickup_number
@@ -33,9 +34,7 @@ def build_search_condition(brand_id: UUID, search: str) -> Condition:
     has_number = Order.number.startswith(search, autoescape=True)
     if not any(character.isalpha() for character in search):
         return has_number
-    member_ids = select(Member.id).where(
-        Member.brand_id == brand_id, Member.name.icontains(search, autoescape=True)
-    )
+    member_ids = select(Member.id).where(Member.brand_id == brand_id, build_name_filter(search))
     return or_(
         has_number,
         Order.customer_name.icontains(search, autoescape=True),

@@ -11,9 +11,9 @@ from sqlalchemy import Row, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
-from ambertill.models.base import JsonObject
+from ambertill.models.base import JsonObject, generate_id
 from ambertill.models.menu import MenuItem, SoldOutMark
-from ambertill.models.orders import OrderLine
+from ambertill.models.orders import Order, OrderLine
 from ambertill.models.stores import Store, TaxMode
 from ambertill.orders.pricing import calculate_unit_price
 from ambertill.orders.schemas import OptionSelection, OrderLineCreate
@@ -95,11 +95,11 @@ def get_tax_rate(store: Store, category_id: UUID) -> Decimal:
 
 
 async def build_lines(
-    session: AsyncSession, store: Store, local_date: date, cart_lines: Sequence[OrderLineCreate]
+    session: AsyncSession, store: Store, order: Order, cart_lines: Sequence[OrderLineCreate]
 ) -> list[OrderLine]:
     """Return the order's lines, without their shares of the discount and the tax."""
     item_ids = {cart_line.menu_item_id for cart_line in cart_lines}
-    items = await load_available_items(session, store, local_date, item_ids)
+    items = await load_available_items(session, store, order.local_date, item_ids)
     lines = []
     for position, cart_line in enumerate(cart_lines):
         item = items[cart_line.menu_item_id]
@@ -107,7 +107,9 @@ async def build_lines(
         unit_price = calculate_unit_price(item.price, [option["price_delta"] for option in options])
         lines.append(
             OrderLine(
-                brand_id=store.brand_id,
+                id=generate_id(),
+                brand_id=order.brand_id,
+                order_id=order.id,
                 position=position,
                 menu_item_id=item.id,
                 category_id_snapshot=item.category_id,

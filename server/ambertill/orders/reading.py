@@ -1,36 +1,97 @@
-"""Loads whole orders, and presents them to a caller."""
+"""Reads whole orders for a response.
 
+PostgreSQL assembles each order into one JSON document. That takes one round trip and one
+snapshot, and a fraction of the time that building ORM objects for the same rows does.
+"""
+
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic import AwareDatetime, TypeAdapter
+from sqlalchemy import ColumnElement, Select, Text, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
 from ambertill.models.orders import Order
-from ambertill.models.refunds import Refund
 from ambertill.orders.schemas import OrderRead
+from ambertill.pagination import PageQuery, decode_cursor, split_page
+from ambertill.schemas import Page
 
-SELECT_WHOLE_ORDERS = select(Order).options(
-    selectinload(Order.lines),
-    selectinload(Order.tenders),
-    selectinload(Order.timeline),
-    selectinload(Order.refunds).selectinload(Refund.lines),
-    selectinload(Order.member),
-)
+CURSOR_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
+
+ORDER_DOCUMENT = """(
+    SELECT row_to_json(document)::text FROM (
+        SELECT orders.*,
+            orders.import_id IS NOT NULL AS imported,
+            (SELECT name FROM members WHERE id = orders.member_id) AS member_name,
+            ARRAY(
+                SELECT l FROM order_lines l WHERE order_id = orders.id ORDER BY position
+            ) AS lines,
+            ARRAY(SELECT t FROM tenders t WHERE order_id = orders.id ORDER BY id) AS tenders,
+            ARRAY(
+                SELECT e FROM order_events e WHERE order_id = orders.id ORDER BY revision
+            ) AS timeline,
+            ARRAY(
+                SELECT to_jsonb(r) || jsonb_build_object(
+                    'lines', ARRAY(SELECT l FROM refund_lines l WHERE refund_id = r.id ORDER BY id)
+                )
+                FROM refunds r WHERE order_id = orders.id ORDER BY id
+            ) AS refunds
+    ) AS document
+)"""
+SELECT_ORDER_DOCUMENTS = select(literal_column(ORDER_DOCUMENT, Text)).select_from(Order.__table__)
 
 
-async def load_order(session: AsyncSession, order_id: UUID) -> Order:
-    """Read the current state of an authorized order, with everything that OrderRead shows."""
-    statement = SELECT_WHOLE_ORDERS.where(Order.id == order_id)
-    return (await session.scalars(statement.execution_options(populate_existing=True))).one()
+def hide_costs_unless_permitted(order: OrderRead, membership: Membership) -> OrderRead:
+    if not membership.has_permission(Permission.VIEW_PROFIT):
+        order.cost_total = None
+        for line in order.lines:
+            line.unit_cost = line.cost = None
+    return order
 
 
 def present_order(order: Order, membership: Membership) -> OrderRead:
+    """Present an order that is already in memory, with its relationships loaded."""
     order_read = OrderRead.model_validate(order, by_alias=False, by_name=True)
-    if not membership.has_permission(Permission.VIEW_PROFIT):
-        order_read.cost_total = None
-        for line in order_read.lines:
-            line.unit_cost = line.cost = None
-    return order_read
+    return hide_costs_unless_permitted(order_read, membership)
+
+
+async def read_orders(
+    session: AsyncSession, statement: Select[str], membership: Membership
+) -> list[OrderRead]:
+    """Run `statement`, which narrows `SELECT_ORDER_DOCUMENTS` to authorized orders."""
+    connection = await session.connection()
+    return [
+        hide_costs_unless_permitted(
+            OrderRead.model_validate_json(document, by_alias=False, by_name=True), membership
+        )
+        for document in await connection.scalars(statement)
+    ]
+
+
+async def read_order(session: AsyncSession, order_id: UUID, membership: Membership) -> OrderRead:
+    [order] = await read_orders(
+        session, SELECT_ORDER_DOCUMENTS.where(Order.id == order_id), membership
+    )
+    return order
+
+
+async def read_order_page(
+    session: AsyncSession,
+    conditions: Sequence[ColumnElement[bool]],
+    query: PageQuery,
+    membership: Membership,
+) -> Page[OrderRead]:
+    """Return one page of the orders that meet `conditions`, newest first."""
+    statement = (
+        SELECT_ORDER_DOCUMENTS.where(*conditions)
+        .order_by(Order.created_at.desc(), Order.id.desc())
+        .limit(query.limit + 1)
+    )
+    if query.cursor:
+        cursor_key = decode_cursor(query.cursor, CURSOR_KEY)
+        statement = statement.where(tuple_(Order.created_at, Order.id) < cursor_key)
+    rows = await read_orders(session, statement, membership)
+    orders, cursor = split_page(rows, query.limit, lambda order: (order.created_at, order.id))
+    return Page(items=list(orders), next_cursor=cursor)

@@ -8,7 +8,7 @@ from ambertill.auth.permissions import Permission
 from ambertill.idempotency import IdempotencyKeyHeader
 from ambertill.models.orders import Order
 from ambertill.orders import checkout, listing, status
-from ambertill.orders.reading import load_order, present_order
+from ambertill.orders.reading import read_order
 from ambertill.orders.schemas import (
     CancelRequest,
     CheckoutDiscardRead,
@@ -45,7 +45,7 @@ async def discard_checkout(
 @router.get("/{order_id}")
 async def get_order(context: ContextDep, order_id: UUID) -> OrderRead:
     _, membership = await context.get_authorized(Order, order_id, Permission.VIEW_ORDERS)
-    return present_order(await load_order(context.session, order_id), membership)
+    return await read_order(context.session, order_id, membership)
 
 
 @router.post("/{order_id}/status")

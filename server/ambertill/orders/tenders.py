@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from ambertill.errors import InvalidFieldError
-from ambertill.models.orders import Tender
+from ambertill.models.base import generate_id
+from ambertill.models.orders import Order, Tender
 from ambertill.models.stores import PaymentMethod, Store
 from ambertill.orders.schemas import TenderCreate
 
@@ -15,32 +16,39 @@ def check_method_enabled(store: Store, method: PaymentMethod, field_path: str) -
         raise InvalidFieldError(field_path, "payment_method_disabled", message)
 
 
-def build_tender(store: Store, payment: TenderCreate, index: int, shift_id: UUID | None) -> Tender:
-    check_method_enabled(store, payment.method, f"tenders.{index}.method")
-    tendered = payment.amount if payment.tendered is None else payment.tendered
-    tendered_path = f"tenders.{index}.tendered"
-    if tendered < payment.amount:
-        message = f"tendered {tendered} is less than amount {payment.amount}"
-        raise InvalidFieldError(tendered_path, "tendered_too_small", message)
-    if tendered > payment.amount and payment.method is not PaymentMethod.CASH:
+def calculate_change(payment: TenderCreate, field_path: str) -> int:
+    change = 0 if payment.tendered is None else payment.tendered - payment.amount
+    if change < 0:
+        message = f"tendered {payment.tendered} is less than amount {payment.amount}"
+        raise InvalidFieldError(field_path, "tendered_too_small", message)
+    if change > 0 and payment.method is not PaymentMethod.CASH:
         message = f"Payment method {payment.method} gives no change"
-        raise InvalidFieldError(tendered_path, "change_not_allowed", message)
-
-    return Tender(
-        brand_id=store.brand_id,
-        method=payment.method,
-        amount=payment.amount,
-        tendered=tendered,
-        change=tendered - payment.amount,
-        shift_id=shift_id,
-    )
+        raise InvalidFieldError(field_path, "change_not_allowed", message)
+    return change
 
 
 def build_tenders(
-    store: Store, payments: Sequence[TenderCreate], amount_due: int, shift_id: UUID | None
+    store: Store, order: Order, payments: Sequence[TenderCreate], shift_id: UUID | None
 ) -> list[Tender]:
     amount_paid = sum(payment.amount for payment in payments)
-    if amount_paid != amount_due:
-        message = f"Tenders sum to {amount_paid}, but amountDue is {amount_due}"
-        raise InvalidFieldError("tenders", "tenders_mismatch", message, amountDue=amount_due)
-    return [build_tender(store, payment, index, shift_id) for index, payment in enumerate(payments)]
+    if amount_paid != order.amount_due:
+        message = f"Tenders sum to {amount_paid}, but amountDue is {order.amount_due}"
+        raise InvalidFieldError("tenders", "tenders_mismatch", message, amountDue=order.amount_due)
+
+    tenders = []
+    for index, payment in enumerate(payments):
+        check_method_enabled(store, payment.method, f"tenders.{index}.method")
+        change = calculate_change(payment, f"tenders.{index}.tendered")
+        tenders.append(
+            Tender(
+                id=generate_id(),
+                brand_id=order.brand_id,
+                order_id=order.id,
+                method=payment.method,
+                amount=payment.amount,
+                tendered=payment.amount + change,
+                change=change,
+                shift_id=shift_id,
+            )
+        )
+    return tenders

@@ -6,7 +6,7 @@ from ambertill.auth.context import ContextDep
 from ambertill.auth.permissions import Permission
 from ambertill.idempotency import IdempotencyKeyHeader
 from ambertill.models.orders import Order
-from ambertill.orders.reading import load_order
+from ambertill.orders.changes import load_order
 from ambertill.orders.schemas import OrderRead
 from ambertill.refunds import service, tender_correction
 from ambertill.refunds.planning import plan_refund

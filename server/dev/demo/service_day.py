@@ -8,12 +8,11 @@ from typing import Any
 from sqlalchemy import select
 
 from ambertill.auth.context import Context
-from ambertill.clock import get_local_date
 from ambertill.models.menu import MenuItem
 from ambertill.models.orders import OrderStatus
 from ambertill.models.stores import DiningTable, Store
 from ambertill.orders.checkout import check_out
-from ambertill.orders.lines import build_lines
+from ambertill.orders.pricing import calculate_unit_price
 from ambertill.orders.schemas import OrderCreate, OrderLineCreate, OrderRead, StatusChangeRequest
 from ambertill.orders.status import NEXT_STATUS, cancel_order, change_status
 from ambertill.shifts.schemas import ShiftOpen
@@ -72,12 +71,16 @@ ORDERS = [
 ]
 
 
-async def build_line(context: Context, store: Store, line: DemoLine) -> OrderLineCreate:
-    item_id = await context.session.scalar(
-        select(MenuItem.id).filter_by(brand_id=store.brand_id, name=line.item_name)
+async def build_line(context: Context, store: Store, line: DemoLine) -> tuple[OrderLineCreate, int]:
+    """Return the line's request body and its subtotal."""
+    items = await context.session.scalars(
+        select(MenuItem).filter_by(brand_id=store.brand_id, name=line.item_name)
     )
-    options = [{"group": group, "choice": choice} for group, choice in line.options.items()]
-    return OrderLineCreate(menu_item_id=item_id, qty=line.qty, options=options, note=line.note)
+    item = items.one()
+    options = [each for each in item.options if line.options.get(each["group"]) == each["choice"]]
+    unit_price = calculate_unit_price(item.price, [option["price_delta"] for option in options])
+    body = OrderLineCreate(menu_item_id=item.id, qty=line.qty, options=options, note=line.note)
+    return body, unit_price * line.qty
 
 
 async def build_service_fields(context: Context, store: Store, order: DemoOrder) -> dict[str, Any]:
@@ -91,11 +94,10 @@ async def build_service_fields(context: Context, store: Store, order: DemoOrder)
 
 async def check_out_order(context: Context, store: Store, order: DemoOrder) -> OrderRead:
     lines = [await build_line(context, store, line) for line in order.lines]
-    today = get_local_date(context.now, store.timezone)
-    total = sum(line.subtotal for line in await build_lines(context.session, store, today, lines))
+    total = sum(subtotal for _, subtotal in lines)
     body = OrderCreate(
         store_id=store.id,
-        lines=lines,
+        lines=[line for line, _ in lines],
         tenders=[{"method": order.method, "amount": total}],
         expected_total=total,
         **await build_service_fields(context, store, order),

@@ -34,6 +34,14 @@ def test_the_response_equals_the_stored_order(cafe):
     assert cafe.get_order(order) == order
 
 
+def test_text_is_stored_as_it_was_typed(cafe):
+    note = """'); DROP TABLE orders; -- "50%" \\ :name ☕ 🥐"""
+
+    order = cafe.check_out(lines=[{"menuItemId": cafe.latte.id, "qty": 2, "note": note}])
+
+    assert cafe.get_order(order)["lines"][0]["note"] == note
+
+
 def test_a_menu_edit_leaves_past_orders_unchanged(server, cafe):
     order = cafe.check_out()
 

@@ -28,6 +28,7 @@ def busy_cafe(cafe):
         ({"search": "260310-0001"}, [1]),
         ({"search": "260310"}, [3, 2, 1]),
         ({"search": "ruiz"}, [1]),
+        ({"search": "ána"}, [1]),
         ({"search": "SAM"}, [2]),
         ({"search": "a%"}, []),
         ({"search": "_"}, []),
