@@ -53,7 +53,7 @@ async function checkPrerequisites() {
 function printSummary() {
 	console.log(`
 Browser preview  http://localhost:${stack.ports.app}
-API reference    ${stack.apiUrl}/docs
+API              ${stack.apiUrl}
 Mail inbox       ${stack.inboxUrl}
 
 Demo logins, all with the password ${logins.password}

@@ -17,7 +17,10 @@ jest.mock("@react-native-community/netinfo", () =>
 	require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
-jest.mock("expo-linking", () => ({ createURL: () => "ambertill://" }));
+jest.mock("expo-linking", () => ({
+	createURL: (path) => `ambertill://${path}`,
+	getLinkingURL: jest.fn(() => null),
+}));
 jest.mock("expo-audio", () => {
 	const player = { play: jest.fn(), seekTo: async () => {} };
 	return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };

@@ -27,7 +27,7 @@ function createApiClient(token) {
 }
 
 function createEmail() {
-	return `${randomUUID()}@example.com`;
+	return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 async function authenticate(path, credentials) {

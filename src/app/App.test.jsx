@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor, within } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { getLinkingURL } from "expo-linking";
 
 import { api } from "../../test/api";
 import { buildStore, buildUser } from "../../test/factories";
@@ -72,7 +72,7 @@ test("signing out works without a connection", async () => {
 });
 
 test("a link opens its screen on a cold start, above Home", async () => {
-	jest.spyOn(Linking, "getInitialURL").mockResolvedValueOnce("ambertill://stores");
+	getLinkingURL.mockReturnValueOnce("ambertill://stores");
 	const { user } = await renderApp();
 	await screen.findByText("Choose a store");
 

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { createURL } from "expo-linking";
+import { createURL, getLinkingURL } from "expo-linking";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -41,6 +41,12 @@ export default function Navigation() {
 		[currentStore, services],
 	);
 	const [initialState] = useState(() => getInitialState(routes));
+	const linking = {
+		prefixes: [createURL("/")],
+		config: buildLinkingConfig(routes),
+		// The default gives up after 150 ms, which loses the link on a slow cold start.
+		getInitialURL: getLinkingURL,
+	};
 
 	return (
 		<RoutesContext value={routes}>
@@ -48,7 +54,7 @@ export default function Navigation() {
 			<NavigationContainer
 				theme={theme}
 				initialState={initialState}
-				linking={{ prefixes: [createURL("/")], config: buildLinkingConfig(routes) }}
+				linking={linking}
 				documentTitle={{ formatter: () => t("appName") }}
 				onReady={completeNavigationStart}
 			>

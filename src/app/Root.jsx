@@ -49,6 +49,7 @@ function SessionContent() {
 
 export default function Root() {
 	const { colors, isDark } = useTheme();
+	const contentStyle = isDark ? "light" : "dark";
 	const isRestoring = useIsRestoring();
 	// After a render error, navigation must not reopen the link or pending route that caused it.
 	const completeNavigationStart = useSessionStore((state) => state.completeNavigationStart);
@@ -65,8 +66,8 @@ export default function Root() {
 
 	return (
 		<ErrorBoundary FallbackComponent={RecoveryScreen} onReset={completeNavigationStart}>
-			<StatusBar style={isDark ? "light" : "dark"} />
-			<NavigationBar style={isDark ? "dark" : "light"} />
+			<StatusBar style={contentStyle} />
+			<NavigationBar style={contentStyle} />
 			{!isRestoring && <SessionContent />}
 		</ErrorBoundary>
 	);

@@ -31,3 +31,9 @@ describe.each(Object.keys(en))("%s strings", (area) => {
 		expect(listPlaceholders(es[area])).toEqual(listPlaceholders(en[area]));
 	});
 });
+
+test("each error code is translated by one area", () => {
+	const codes = Object.values(en).flatMap((area) => listKeys(area.errors ?? {}));
+
+	expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+});

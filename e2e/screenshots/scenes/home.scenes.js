@@ -19,7 +19,7 @@ scene("home-new-brand", { createAccount: async () => (await createShop()).owner 
 scene("home-offline", {}, async ({ page, t }) => {
 	await page.getByText(t("home:revenueToday")).waitFor();
 	await setApiReachable(page, false);
-	await page.getByText(t("ui:offline.banner")).waitFor();
+	await page.getByText(t("common:offline")).waitFor();
 });
 
 scene("more", { path: "/more" }, ({ page }) => page.getByTestId("more-entries").waitFor());

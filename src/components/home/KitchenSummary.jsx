@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import useActiveOrders from "../../hooks/useActiveOrders";
 import useFormatters from "../../hooks/useFormatters";
+import { isOrderOpen } from "../../utils/orderFeed";
 import Card from "../ui/Card";
 import FittedText from "../ui/FittedText";
 import Row from "../ui/Row";
@@ -15,17 +16,17 @@ export default function KitchenSummary({ home }) {
 	const { orders } = useActiveOrders();
 	const waitingOrders = orders.filter(({ status }) => status === "pending");
 	const preparingOrders = orders.filter(({ status }) => status === "in_progress");
-	const [nextOrder] = waitingOrders;
+	const oldestOrder = orders.find(isOrderOpen);
 
 	return (
 		<>
 			<Card title={t("kitchen.title")}>
 				<FittedText variant="headline">{formatNumber(home.openOrderCount)}</FittedText>
 				<Text tone="secondary">
-					{nextOrder
+					{oldestOrder
 						? t("kitchen.oldest", {
-								number: nextOrder.pickupNumber,
-								time: formatTime(nextOrder.createdAt),
+								number: oldestOrder.pickupNumber,
+								time: formatTime(oldestOrder.createdAt),
 							})
 						: t("kitchen.clear")}
 				</Text>

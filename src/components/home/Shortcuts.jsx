@@ -17,8 +17,7 @@ const SHORTCUTS = [
 	{ route: "PickupBoard", icon: "tv-outline", tone: "info" },
 	{ route: "Members", icon: "people-outline", tone: "accent" },
 	{ route: "Tables", icon: "restaurant-outline", tone: "success" },
-	{ route: "Shift", icon: "cash-outline", tone: "success" },
-	{ route: "Orders", icon: "receipt-outline", tone: "accent" },
+	{ route: "SoldOut", icon: "ban-outline", tone: "danger" },
 ];
 
 export default function Shortcuts() {

@@ -51,7 +51,7 @@ test("shows kitchen staff the queue and no revenue", async () => {
 
 	await renderApp({ role: "kitchen" });
 
-	expect(await screen.findByText(/Next up: number 7/)).toBeOnTheScreen();
+	expect(await screen.findByText(/The oldest is number 7/)).toBeOnTheScreen();
 	expect(screen.queryByText("Revenue today")).not.toBeOnTheScreen();
 });
 

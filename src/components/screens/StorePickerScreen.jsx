@@ -9,6 +9,7 @@ import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
+import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import Screen from "../ui/Screen";
@@ -48,10 +49,12 @@ export default function StorePickerScreen() {
 							key={store.id}
 							icon="storefront-outline"
 							title={store.name}
-							subtitle={store.contactLine}
+							subtitle={
+								store.id === currentStore?.id ? t("storePicker.current") : store.contactLine
+							}
 							trailing={
 								store.id === currentStore?.id && (
-									<Badge tone="success" icon="checkmark" label={t("storePicker.current")} />
+									<Icon name="checkmark-circle" size={24} tone="success" />
 								)
 							}
 							onPress={() => openStore(store.id)}
