@@ -26,9 +26,9 @@ export function useSaveLevel(levelId) {
 	});
 }
 
-export function useDeleteLevel(levelId) {
+export function useDeleteLevel() {
 	return useMutation({
-		mutationFn: () => levelService.deleteLevel(levelId),
+		mutationFn: (levelId) => levelService.deleteLevel(levelId),
 		onSettled: useRefetchLoyalty(),
 	});
 }

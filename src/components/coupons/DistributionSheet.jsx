@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDistributeCoupon, useDistributionPreview } from "../../hooks/useCoupons";
-import useErrorMessage from "../../hooks/useErrorMessage";
+import useErrorToast from "../../hooks/useErrorToast";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { showToast } from "../../stores/useToastStore";
@@ -23,7 +23,7 @@ export default function DistributionSheet({ coupon, initialSegment, onClose }) {
 	const { t } = useTranslation("coupons");
 	const { formatCount } = useLoyaltyFormatters();
 	const isOnline = useIsOnline();
-	const getErrorMessage = useErrorMessage();
+	const showErrorToast = useErrorToast();
 	const [choice, setChoice] = useState({
 		audience: initialSegment ? "segment" : "all",
 		levelId: null,
@@ -42,7 +42,7 @@ export default function DistributionSheet({ coupon, initialSegment, onClose }) {
 				showToast(formatCount("distribute.done", issuedCount));
 				onClose();
 			},
-			onError: (error) => showToast(getErrorMessage(error), { tone: "danger" }),
+			onError: showErrorToast,
 		});
 	}
 

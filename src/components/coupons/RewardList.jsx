@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useRedeemPoints, useRewards } from "../../hooks/useCoupons";
-import useErrorMessage from "../../hooks/useErrorMessage";
+import useErrorToast from "../../hooks/useErrorToast";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { confirmAction } from "../../stores/useDialogStore";
@@ -15,7 +15,7 @@ export default function RewardList({ member, elevated, onRedeemed }) {
 	const { t } = useTranslation("coupons");
 	const { describeOffer, formatCount, formatPoints } = useLoyaltyFormatters();
 	const isOnline = useIsOnline();
-	const getErrorMessage = useErrorMessage();
+	const showErrorToast = useErrorToast();
 	const { data: rewards = [] } = useRewards();
 	const redeem = useRedeemPoints(member.id);
 
@@ -35,7 +35,7 @@ export default function RewardList({ member, elevated, onRedeemed }) {
 					showToast(t("rewards.done", { title }));
 					onRedeemed?.(issue);
 				},
-				onError: (error) => showToast(getErrorMessage(error), { tone: "danger" }),
+				onError: showErrorToast,
 			});
 		}
 	}

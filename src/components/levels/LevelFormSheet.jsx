@@ -1,27 +1,25 @@
 import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
-import useErrorMessage from "../../hooks/useErrorMessage";
+import useConfirmedDelete from "../../hooks/useConfirmedDelete";
 import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
 import { useDeleteLevel, useSaveLevel } from "../../hooks/useLevels";
-import { confirmAction } from "../../stores/useDialogStore";
 import { showToast } from "../../stores/useToastStore";
 import { createLevelSchema } from "../../utils/memberRules";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
+import FormSheet from "../ui/FormSheet";
 import MoneyField from "../ui/MoneyField";
 import Notice from "../ui/Notice";
-import Sheet from "../ui/Sheet";
 
 /** Edits `level`, or creates one without it. The base level can only be renamed. */
 export default function LevelFormSheet({ level, onClose }) {
 	const { t } = useTranslation("members");
 	const { formatMoney, formatNumber } = useFormatters();
-	const isOnline = useIsOnline();
 	const isBaseLevel = level?.minSpend === 0;
 	const save = useSaveLevel(level?.id);
-	const { form, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema: createLevelSchema(formatMoney),
 		defaultValues: {
 			name: level?.name ?? "",
@@ -34,23 +32,13 @@ export default function LevelFormSheet({ level, onClose }) {
 			onClose();
 		},
 	});
+	const { form, submit } = apiForm;
 
 	return (
-		<Sheet
+		<FormSheet
+			apiForm={apiForm}
 			title={level ? t("levels.edit") : t("levels.add")}
-			isDirty={form.formState.isDirty}
 			onClose={onClose}
-			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button
-						label={t("common:actions.save")}
-						loading={isSubmitting}
-						disabled={!isOnline}
-						onPress={submit}
-					/>
-				</>
-			}
 		>
 			<FormField
 				control={form.control}
@@ -85,33 +73,24 @@ export default function LevelFormSheet({ level, onClose }) {
 					{level && <DeleteLevelButton level={level} onDeleted={onClose} />}
 				</>
 			)}
-		</Sheet>
+		</FormSheet>
 	);
 }
 
 function DeleteLevelButton({ level, onDeleted }) {
 	const { t } = useTranslation("members");
 	const isOnline = useIsOnline();
-	const getErrorMessage = useErrorMessage();
-	const deletion = useDeleteLevel(level.id);
+	const deletion = useDeleteLevel();
+	const confirmDelete = useConfirmedDelete(deletion);
 
-	async function confirmDeletion() {
-		const isConfirmed = await confirmAction({
+	const deleteLevel = () =>
+		confirmDelete({
+			id: level.id,
 			title: t("levels.deleteTitle", { name: level.name }),
 			message: t("levels.deleteMessage"),
-			confirmLabel: t("common:actions.delete"),
-			destructive: true,
+			successMessage: t("levels.deleted"),
+			onDeleted,
 		});
-		if (isConfirmed) {
-			deletion.mutate(undefined, {
-				onSuccess: () => {
-					showToast(t("levels.deleted"));
-					onDeleted();
-				},
-				onError: (error) => showToast(getErrorMessage(error), { tone: "danger" }),
-			});
-		}
-	}
 
 	return (
 		<Button
@@ -121,7 +100,7 @@ function DeleteLevelButton({ level, onDeleted }) {
 			label={t("levels.delete")}
 			loading={deletion.isPending}
 			disabled={!isOnline}
-			onPress={confirmDeletion}
+			onPress={deleteLevel}
 		/>
 	);
 }

@@ -1,24 +1,20 @@
 import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
-import useIsOnline from "../../hooks/useIsOnline";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { useAdjustPoints } from "../../hooks/useMembers";
 import { showToast } from "../../stores/useToastStore";
 import { createAdjustmentSchema } from "../../utils/memberRules";
 import { joinDetails } from "../../utils/text";
-import Button from "../ui/Button";
 import FormField from "../ui/FormField";
-import Notice from "../ui/Notice";
+import FormSheet from "../ui/FormSheet";
 import SegmentedControl from "../ui/SegmentedControl";
-import Sheet from "../ui/Sheet";
 
 export default function AdjustPointsSheet({ member, onClose }) {
 	const { t } = useTranslation("members");
 	const { formatPoints } = useLoyaltyFormatters();
-	const isOnline = useIsOnline();
 	const adjust = useAdjustPoints(member.id);
-	const { form, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema: createAdjustmentSchema(member.points),
 		defaultValues: { direction: "add", points: "", note: "" },
 		onSubmit: async (values) => {
@@ -27,24 +23,14 @@ export default function AdjustPointsSheet({ member, onClose }) {
 			onClose();
 		},
 	});
+	const { form, submit } = apiForm;
 
 	return (
-		<Sheet
+		<FormSheet
+			apiForm={apiForm}
 			title={t("adjust.title")}
 			subtitle={joinDetails(member.name, formatPoints(member.points))}
-			isDirty={form.formState.isDirty}
 			onClose={onClose}
-			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button
-						label={t("common:actions.save")}
-						loading={isSubmitting}
-						disabled={!isOnline}
-						onPress={submit}
-					/>
-				</>
-			}
 		>
 			<FormField
 				as={SegmentedControl}
@@ -72,6 +58,6 @@ export default function AdjustPointsSheet({ member, onClose }) {
 				enterKeyHint="done"
 				onSubmitEditing={submit}
 			/>
-		</Sheet>
+		</FormSheet>
 	);
 }

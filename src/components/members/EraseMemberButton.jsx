@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import useErrorMessage from "../../hooks/useErrorMessage";
+import useErrorToast from "../../hooks/useErrorToast";
 import useIsOnline from "../../hooks/useIsOnline";
 import { useEraseMember } from "../../hooks/useMembers";
 import { confirmAction } from "../../stores/useDialogStore";
@@ -10,7 +10,7 @@ import Button from "../ui/Button";
 export default function EraseMemberButton({ member, onErased }) {
 	const { t } = useTranslation("members");
 	const isOnline = useIsOnline();
-	const getErrorMessage = useErrorMessage();
+	const showErrorToast = useErrorToast();
 	const erase = useEraseMember(member.id);
 
 	async function confirmErasure() {
@@ -26,7 +26,7 @@ export default function EraseMemberButton({ member, onErased }) {
 					showToast(t("erase.done"));
 					onErased();
 				},
-				onError: (error) => showToast(getErrorMessage(error), { tone: "danger" }),
+				onError: showErrorToast,
 			});
 		}
 	}

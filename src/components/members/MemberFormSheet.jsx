@@ -1,22 +1,18 @@
 import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
-import useIsOnline from "../../hooks/useIsOnline";
 import { useSaveMember } from "../../hooks/useMembers";
 import { showToast } from "../../stores/useToastStore";
 import { memberSchema } from "../../utils/memberRules";
-import Button from "../ui/Button";
 import FormField from "../ui/FormField";
-import Notice from "../ui/Notice";
-import Sheet from "../ui/Sheet";
+import FormSheet from "../ui/FormSheet";
 
 /** Edits `member`, or enrols one from the values of `draft`. `children` follow the fields. */
 export default function MemberFormSheet({ member, draft, onSaved, onClose, children }) {
 	const { t } = useTranslation("members");
-	const isOnline = useIsOnline();
 	const { name, phone } = member ?? draft;
 	const save = useSaveMember(member?.id);
-	const { form, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema: memberSchema,
 		defaultValues: { name, phone },
 		onSubmit: async (values) => {
@@ -26,23 +22,13 @@ export default function MemberFormSheet({ member, draft, onSaved, onClose, child
 			onSaved?.(savedMember);
 		},
 	});
+	const { form, submit } = apiForm;
 
 	return (
-		<Sheet
+		<FormSheet
+			apiForm={apiForm}
 			title={member ? t("editMember") : t("newMember")}
-			isDirty={form.formState.isDirty}
 			onClose={onClose}
-			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button
-						label={member ? t("common:actions.save") : t("form.enrol")}
-						loading={isSubmitting}
-						disabled={!isOnline}
-						onPress={submit}
-					/>
-				</>
-			}
 		>
 			<FormField
 				control={form.control}
@@ -67,6 +53,6 @@ export default function MemberFormSheet({ member, draft, onSaved, onClose, child
 				onSubmitEditing={submit}
 			/>
 			{children}
-		</Sheet>
+		</FormSheet>
 	);
 }

@@ -13,6 +13,9 @@ import Text from "../ui/Text";
 import AdjustPointsSheet from "./AdjustPointsSheet";
 import HistoryList from "./HistoryList";
 
+// The note that a member import writes.
+const OPENING_BALANCE_NOTE = "Opening balance";
+
 const REASON_TILES = {
 	earn: { icon: "sparkles-outline", tone: "success" },
 	redeem: { icon: "gift-outline", tone: "accent" },
@@ -64,13 +67,14 @@ function PointsEntryRow({ entry }) {
 	const { t } = useTranslation("members");
 	const { formatDateTime, formatNumber } = useFormatters();
 	const reason = t(`ledger.reasons.${entry.reason}`);
+	const note = entry.note === OPENING_BALANCE_NOTE ? t("ledger.openingBalance") : entry.note;
 	const isCredit = entry.delta > 0;
 
 	return (
 		<ListRow
 			{...REASON_TILES[entry.reason]}
-			title={entry.note || reason}
-			subtitle={joinDetails(entry.note && reason, formatDateTime(entry.at), entry.userName)}
+			title={note || reason}
+			subtitle={joinDetails(note && reason, formatDateTime(entry.at), entry.userName)}
 			trailing={
 				<Text weight="bold" tabular tone={isCredit ? "success" : "danger"}>
 					{`${isCredit ? "+" : "−"}${formatNumber(Math.abs(entry.delta))}`}

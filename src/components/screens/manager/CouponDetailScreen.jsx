@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCoupon, useSaveCoupon } from "../../../hooks/useCoupons";
-import useErrorMessage from "../../../hooks/useErrorMessage";
+import useErrorToast from "../../../hooks/useErrorToast";
 import useFormatters from "../../../hooks/useFormatters";
 import useIsOnline from "../../../hooks/useIsOnline";
 import { showToast } from "../../../stores/useToastStore";
@@ -108,7 +108,7 @@ function CouponSettings({ coupon }) {
 	const { t } = useTranslation("coupons");
 	const { formatNumber } = useFormatters();
 	const isOnline = useIsOnline();
-	const getErrorMessage = useErrorMessage();
+	const showErrorToast = useErrorToast();
 	const save = useSaveCoupon(coupon.id);
 	const { maxIssue, issuedCount } = coupon;
 
@@ -117,7 +117,7 @@ function CouponSettings({ coupon }) {
 			{ active },
 			{
 				onSuccess: () => showToast(active ? t("detail.activated") : t("detail.deactivated")),
-				onError: (error) => showToast(getErrorMessage(error), { tone: "danger" }),
+				onError: showErrorToast,
 			},
 		);
 	}

@@ -1,0 +1,100 @@
+const { createShop } = require("../../support/accounts");
+const { setApiReachable } = require("../../support/fixtures");
+const { scene } = require("../scene");
+
+const EMPTY_BRAND = { createAccount: async () => (await createShop()).owner };
+
+async function chooseMember(page, t) {
+	await page.getByRole("searchbox", { name: t("members:search") }).fill("Ana Ruiz");
+	await page.getByRole("button", { name: /Ana Ruiz/ }).click();
+}
+
+async function openProfile(page, t) {
+	await chooseMember(page, t);
+	await page.getByText(t("members:profile.averageOrder")).waitFor();
+}
+
+async function openProfileTab(page, t, tabName) {
+	await openProfile(page, t);
+	const tab = page.getByRole("radio", { name: t(`members:profile.tabs.${tabName}`) });
+	await tab.click();
+	await page.waitForLoadState("networkidle");
+	await tab.evaluate((element) => element.scrollIntoView({ block: "start" }));
+}
+
+async function openCoupon(page, t, title) {
+	await page.getByRole("button", { name: new RegExp(title) }).click();
+	await page.getByText(t("coupons:detail.discount")).waitFor();
+}
+
+async function openMemberPicker(page, t) {
+	await page.getByRole("button", { name: /^Croissant,/ }).click();
+	await page.getByRole("button", { name: t("pos:member.add") }).click();
+}
+
+scene("members", { role: "cashier", path: "/members" }, async ({ page }) => {
+	await page.getByText("555-01").first().waitFor();
+});
+
+scene("members-empty", { ...EMPTY_BRAND, path: "/members" }, async ({ page, t }) => {
+	await page.getByText(t("members:empty.title")).waitFor();
+});
+
+scene("member-offline", { path: "/members" }, async ({ page, t }) => {
+	await page.getByText("555-01").first().waitFor();
+	await setApiReachable(page, false);
+	await page.getByText("555-01").first().click();
+	await page.getByRole("button", { name: t("common:actions.retry") }).waitFor();
+});
+
+scene("member-profile", { path: "/members" }, ({ page, t }) => openProfile(page, t));
+
+scene("member-points", { path: "/members" }, ({ page, t }) => openProfileTab(page, t, "points"));
+
+scene("member-coupons", { path: "/members" }, ({ page, t }) => openProfileTab(page, t, "coupons"));
+
+scene("member-editor", { path: "/members" }, async ({ page, t }) => {
+	await openProfile(page, t);
+	await page.getByRole("button", { name: t("members:editMember") }).click();
+	await page.getByRole("button", { name: t("members:erase.action") }).hover();
+});
+
+scene("member-picker", { role: "cashier", path: "/pos" }, async ({ page, t }) => {
+	await openMemberPicker(page, t);
+	await page.getByText("555-01").first().hover();
+});
+
+scene("coupon-picker", { role: "cashier", path: "/pos" }, async ({ page, t }) => {
+	await page.getByRole("button", { name: /^Croissant,/ }).click();
+	await openMemberPicker(page, t);
+	await chooseMember(page, t);
+	await page.getByRole("button", { name: t("pos:cart.itemCount", { count: 2 }) }).click();
+	await page.getByRole("button", { name: t("pos:coupon.apply") }).click();
+	await page.getByText(t("coupons:rewards.title")).hover();
+});
+
+scene("levels", { path: "/levels" }, ({ page }) => page.getByText("Platinum").waitFor());
+
+scene("coupons", { path: "/coupons" }, ({ page }) => page.getByText("Bring a friend").waitFor());
+
+scene("coupons-empty", { ...EMPTY_BRAND, path: "/coupons" }, async ({ page, t }) => {
+	await page.getByText(t("coupons:empty.title")).waitFor();
+});
+
+scene("coupon-detail", { path: "/coupons" }, ({ page, t }) =>
+	openCoupon(page, t, "Members' month"),
+);
+
+scene("coupon-editor", { path: "/coupons" }, async ({ page, t }) => {
+	await page.getByRole("button", { name: t("coupons:newCoupon") }).click();
+	await page.getByRole("textbox", { name: t("coupons:form.percent") }).fill("120");
+	await page.getByRole("button", { name: t("common:actions.save") }).click();
+	await page.getByText(t("coupons:errors.fields.invalid_percent")).waitFor();
+});
+
+scene("coupon-distribution", { path: "/coupons" }, async ({ page, t }) => {
+	await openCoupon(page, t, "We miss you");
+	await page.getByRole("button", { name: t("coupons:distribute.title") }).click();
+	await page.getByRole("radio", { name: t("coupons:distribute.audiences.segment") }).click();
+	await page.getByText(t("coupons:distribute.final")).hover();
+});
