@@ -39,6 +39,11 @@ export function buildMemberDraft(search) {
 	return isPhoneFragment(text) ? { name: "", phone: text } : { name: text, phone: "" };
 }
 
+/** Returns whether `filters` limit the segment "new" to a report's dates. */
+export function hasFirstVisitRange({ segment, from, to }) {
+	return segment === "new" && Boolean(from && to);
+}
+
 export function createAdjustmentSchema(balance) {
 	return z
 		.object({

@@ -10,7 +10,15 @@ from ambertill.members.phones import Phone
 from ambertill.members.segments import Segment
 from ambertill.models.members import PointsReason
 from ambertill.pagination import PageQuery
-from ambertill.schemas import Name, PatchSchema, Reason, RequestSchema, Schema, SearchText
+from ambertill.schemas import (
+    LocalDate,
+    Name,
+    PatchSchema,
+    Reason,
+    RequestSchema,
+    Schema,
+    SearchText,
+)
 
 MAX_POINTS_ADJUSTMENT = 1_000_000_000
 
@@ -35,6 +43,9 @@ class MemberQuery(PageQuery):
     search: SearchText = ""
     level_id: UUID | None = None
     segment: Segment | None = None
+    # With both dates, the segment `new` is a first visit in that range.
+    from_date: Annotated[LocalDate | None, Field(alias="from")] = None
+    to_date: Annotated[LocalDate | None, Field(alias="to")] = None
 
 
 class MemberRecordRead(Schema):

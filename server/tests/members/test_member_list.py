@@ -108,3 +108,11 @@ def test_new_members_first_visited_in_the_last_30_days(cafe):
     add_visitor(cafe, "Regular", 0, first_visit_date=TODAY - timedelta(days=30))
 
     assert list_member_names(cafe, segment="new") == ["New"]
+
+
+def test_a_date_range_replaces_the_30_days_of_new_members(cafe):
+    for day in [1, 2, 3]:
+        add_visitor(cafe, f"January {day}", 0, first_visit_date=date(2025, 1, day))
+    dates = {"from": "2025-01-01", "to": "2025-01-02"}
+
+    assert list_member_names(cafe, segment="new", **dates) == ["January 1", "January 2"]

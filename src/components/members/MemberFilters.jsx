@@ -3,15 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { useLevels } from "../../hooks/useLevels";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
-import { SEGMENTS } from "../../utils/memberRules";
+import { hasFirstVisitRange, SEGMENTS } from "../../utils/memberRules";
+import { joinDetails } from "../../utils/text";
 import Chip from "../ui/Chip";
 import ListSheet from "../ui/ListSheet";
 import Row from "../ui/Row";
 
-/** `filters` is `{levelId, segment}`, where undefined means all. */
+/** `filters` is `{levelId, segment, from, to}`, where undefined means all. */
 export default function MemberFilters({ filters, onChange }) {
 	const { t } = useTranslation("members");
-	const { formatMemberCount } = useLoyaltyFormatters();
+	const { formatDateRange, formatMemberCount } = useLoyaltyFormatters();
 	const { data: levels = [] } = useLevels();
 
 	return (
@@ -36,13 +37,14 @@ export default function MemberFilters({ filters, onChange }) {
 					detail: t(`segmentRules.${segment}`),
 				}))}
 				value={filters.segment}
-				onChange={(segment) => onChange({ ...filters, segment })}
+				onChange={(segment) => onChange({ levelId: filters.levelId, segment })}
+				detail={hasFirstVisitRange(filters) && formatDateRange(filters.from, filters.to)}
 			/>
 		</Row>
 	);
 }
 
-function FilterChip({ title, allLabel, options, value, onChange }) {
+function FilterChip({ title, allLabel, options, value, detail, onChange }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const selectedOption = options.find((option) => option.value === value);
 
@@ -50,7 +52,7 @@ function FilterChip({ title, allLabel, options, value, onChange }) {
 		<>
 			<Chip
 				role="button"
-				label={selectedOption?.label ?? allLabel}
+				label={joinDetails(selectedOption?.label ?? allLabel, detail)}
 				selected={Boolean(selectedOption)}
 				trailingIcon="chevron-down"
 				onPress={() => setIsOpen(true)}

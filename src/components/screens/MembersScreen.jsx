@@ -6,7 +6,7 @@ import { useLevels } from "../../hooks/useLevels";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { useMembers } from "../../hooks/useMembers";
 import useRoutes from "../../hooks/useRoutes";
-import { buildMemberDraft } from "../../utils/memberRules";
+import { buildMemberDraft, hasFirstVisitRange } from "../../utils/memberRules";
 import MemberFilters from "../members/MemberFilters";
 import MemberFormSheet from "../members/MemberFormSheet";
 import MemberRow from "../members/MemberRow";
@@ -18,22 +18,21 @@ import PagedList from "../ui/PagedList";
 import Screen from "../ui/Screen";
 import SearchField from "../ui/SearchField";
 
+/** The route's parameters are the initial filters: `levelId`, `segment`, `from` and `to`. */
 export default function MembersScreen({ route }) {
 	const { t } = useTranslation("members");
 	const { formatMemberCount } = useLoyaltyFormatters();
 	const { canOpen, openRoute } = useRoutes();
 	const [search, setSearch] = useState("");
-	const [filters, setFilters] = useState({
-		levelId: route.params?.levelId,
-		segment: route.params?.segment,
-	});
+	const [filters, setFilters] = useState(route.params ?? {});
 	const [draft, setDraft] = useState(null);
 	const debouncedSearch = useDebouncedValue(search.trim());
 	const query = useMembers({ ...filters, search: debouncedSearch });
 	const { data: levels } = useLevels();
 	const memberCount = levels?.reduce((sum, level) => sum + level.memberCount, 0);
 	const hasFilters = Boolean(filters.levelId || filters.segment);
-	const canSendCoupon = Boolean(filters.segment) && !filters.levelId && canOpen("Coupons");
+	const isWholeSegment =
+		Boolean(filters.segment) && !filters.levelId && !hasFirstVisitRange(filters);
 
 	const openProfile = (member) => openRoute("MemberProfile", { memberId: member.id });
 	const enrolAction = {
@@ -87,7 +86,8 @@ export default function MembersScreen({ route }) {
 				</>
 			}
 			footer={
-				canSendCoupon && (
+				isWholeSegment &&
+				canOpen("Coupons") && (
 					<Button
 						icon="ticket-outline"
 						label={t("sendCoupon")}
