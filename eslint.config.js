@@ -111,7 +111,10 @@ module.exports = defineConfig([
 	{
 		files: ["**/*.config.js", "scripts/**", "e2e/**"],
 		languageOptions: { globals: globals.node },
-		// Playwright's fixtures call a function named `use`, which is not React's hook.
-		rules: { "react-hooks/rules-of-hooks": "off" },
+		// A Playwright fixture destructures its first parameter, and calls a `use` that is no hook.
+		rules: {
+			"react-hooks/rules-of-hooks": "off",
+			"no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+		},
 	},
 ]);

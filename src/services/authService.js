@@ -1,9 +1,13 @@
 import apiClient from "./apiClient";
 
+/** @typedef {import("./schema").components["schemas"]} Schemas */
+
+/** @returns {Promise<Schemas["TokenRead"]>} */
 export function signUp({ name, email, password }) {
 	return apiClient.post("/auth/signup", { name, email, password });
 }
 
+/** @returns {Promise<Schemas["TokenRead"]>} */
 export function signIn({ email, password }) {
 	return apiClient.post("/auth/login", { email, password });
 }
@@ -15,6 +19,7 @@ export function signOut(token) {
 	});
 }
 
+/** @returns {Promise<Schemas["AccountRead"]>} */
 export function fetchCurrentUser() {
 	return apiClient.get("/auth/me");
 }

@@ -1,5 +1,8 @@
 import apiClient from "./apiClient";
 
+/** @typedef {import("./schema").components["schemas"]} Schemas */
+
+/** @returns {Promise<Schemas["BrandWithStoresRead"]>} */
 export function createBrand({ name, currency, store }) {
 	return apiClient.post("/brands", { name, currency, store });
 }
