@@ -1,6 +1,5 @@
 """Seeds the demo brand: a café with three stores, and one login for each role."""
 
-import json
 import secrets
 from dataclasses import replace
 from datetime import timedelta
@@ -24,10 +23,9 @@ from ambertill.models.stores import Store, TaxMode
 from ambertill.stores.schemas import StoreCreate
 from ambertill.stores.service import create_store
 from ambertill.stores.time_zones import get_time_zone_names
-from dev.databases import SERVER_DIRECTORY
 from dev.demo import history, loyalty, menu, service_day
+from dev.logins import LOGINS
 
-LOGINS = json.loads((SERVER_DIRECTORY.parent / "dev" / "logins.json").read_text())
 # How many of the stores each role works in.
 STORE_COUNTS = {Role.MANAGER: 2, Role.CASHIER: 1, Role.KITCHEN: 1}
 

@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from importlib import import_module
+from pathlib import Path
 
 OWNER = ("owner",)
 MANAGERS = (*OWNER, "manager")
@@ -44,3 +46,14 @@ class PublicRouteCase:
     """A route that needs no token."""
 
     route: str
+
+
+def load_cases():
+    paths = sorted((Path(__file__).parent / "cases").glob("*.py"))
+    return [
+        case for path in paths for case in import_module(f"tests.access.cases.{path.stem}").CASES
+    ]
+
+
+def get_test_id(value):
+    return getattr(value, "route", value)

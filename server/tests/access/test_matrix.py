@@ -1,30 +1,20 @@
 """Every route, for every role, for another store's staff and for another brand."""
 
 import re
-from importlib import import_module
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
-from tests.access.route_case import ALL_STAFF, PublicRouteCase, RouteCase
+from tests.access.route_case import ALL_STAFF, PublicRouteCase, RouteCase, get_test_id, load_cases
 from tests.support.cafe import Cafe
 from tests.support.responses import read_error
 
-ALL_CASES = [
-    case
-    for path in sorted((Path(__file__).parent / "cases").glob("*.py"))
-    for case in import_module(f"tests.access.cases.{path.stem}").CASES
-]
+ALL_CASES = load_cases()
 BRAND_CASES = [case for case in ALL_CASES if isinstance(case, RouteCase)]
 ALLOWED_PAIRS = [(case, role) for case in BRAND_CASES for role in case.allowed_roles]
 RESTRICTED_CASES = [case for case in BRAND_CASES if case.allowed_roles != ALL_STAFF]
 STORE_CASES = [case for case in BRAND_CASES if case.store_scoped]
 PRIVATE_CASES = [case for case in ALL_CASES if not isinstance(case, PublicRouteCase)]
-
-
-def get_test_id(value):
-    return getattr(value, "route", value)
 
 
 def send_request(client, case, request):
