@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ambertill.imports.parsing.fields import FIELD_COLUMNS
+from ambertill.imports.parsing.fields import FIELD_COLUMNS, REQUIRED_FIELDS
 from ambertill.imports.parsing.job import FileReport
 from ambertill.models.imports import DateOrder, DecimalSeparator, Import, ImportKind, ImportStatus
 from ambertill.schemas import PatchSchema, Schema
@@ -52,6 +52,8 @@ class ImportListItem(Schema):
 class ImportRead(ImportListItem, FileReport):
     # The fields that `column_mapping` may map.
     mappable_fields: list[str]
+    # It needs at least one field of each of these groups.
+    required_fields: list[list[str]]
     column_mapping: dict[str, str]
     date_order: DateOrder | None
     decimal_separator: DecimalSeparator | None
@@ -63,6 +65,7 @@ def build_import_read(record: Import, can_undo: bool = False) -> ImportRead:
         **record.report,
         can_undo=can_undo,
         mappable_fields=list(FIELD_COLUMNS[record.kind]),
+        required_fields=REQUIRED_FIELDS[record.kind],
         column_mapping=record.column_mapping,
         date_order=record.date_order,
         decimal_separator=record.decimal_separator,

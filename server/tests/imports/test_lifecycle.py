@@ -73,6 +73,14 @@ def test_a_corrected_mapping_is_imported(cafe):
     assert [order.total for order in load_orders(cafe)] == [450]
 
 
+def test_a_guessed_item_column_with_too_many_values_can_still_be_corrected(cafe):
+    rows = "".join(f"2026-03-01 09:00,Guest {index},Latte,4.50\n" for index in range(5001))
+
+    record = preview_file(cafe, "sales", f"Date,Name,Drink,Total\n{rows}")
+
+    assert record["missingFields"] == ["itemName"]
+
+
 def test_a_mapping_names_existing_fields_and_columns(cafe):
     record = preview_file(cafe, "sales", UNKNOWN_COLUMNS_FILE)
 

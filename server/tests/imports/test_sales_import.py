@@ -165,6 +165,14 @@ def test_a_row_without_a_key_is_recognised_in_another_spelling(cafe):
     assert record["summary"]["addedCount"] == 0
 
 
+def test_an_order_key_is_recognised_after_a_spreadsheet_made_it_a_decimal(cafe):
+    import_file(cafe, "sales", f"Order,Date,Item,Total\n101,{KEYLESS_ROW}")
+
+    record = import_file(cafe, "sales", f"Order,Date,Item,Total\n101.0,{KEYLESS_ROW}")
+
+    assert record["summary"]["addedCount"] == 0
+
+
 @pytest.mark.parametrize(
     ("row", "expected_code"),
     [

@@ -11,6 +11,7 @@ from ambertill.imports.parsing.members import read_members
 from ambertill.imports.parsing.menu import ItemRecord, MenuReader
 from ambertill.imports.parsing.problems import (
     MAX_QUOTED_VALUE_LENGTH,
+    FileError,
     ProblemLog,
     RowProblem,
     SkipReason,
@@ -134,9 +135,16 @@ def parse_file(job: ParseJob) -> ParsedFile:
     elif isinstance(separator, Question):
         report.question = separator
     else:
-        read_records(
-            job, RowReader(cells, mapping, log, job.currency, separator), date_order, parsed
-        )
+        reader = RowReader(cells, mapping, log, job.currency, separator)
+        try:
+            read_records(job, reader, date_order, parsed)
+        except FileError:
+            # The item limit: a guessed item column, such as `Name`, may hold customers instead.
+            if job.kind is not ImportKind.SALES or job.column_mapping or file_format:
+                raise
+            del mapping["itemName"]
+            report.missing_fields = ["itemName"]
+            return parsed
 
     report.skipped_row_counts = dict(log.skipped_row_counts)
     report.row_error_count, report.row_errors = log.errors.count, log.errors.sort_by_row()

@@ -37,6 +37,11 @@ def find_header_index(rows: list[list[str]]) -> int:
     )
 
 
+def score_table(rows: list[list[str]]) -> tuple[int, int]:
+    """Return the score of the header among the first `rows` of a table."""
+    return score_header(rows[find_header_index(rows)]) if rows else (0, 0)
+
+
 def match_columns(columns: list[str], patterns: str) -> list[str]:
     """Return the columns whose names match `patterns`, in the order of the patterns."""
     names = {column: fold_keyword(column) for column in columns}

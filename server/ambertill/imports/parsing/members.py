@@ -14,8 +14,7 @@ from ambertill.models.base import generate_id
 MAX_POINTS = 1_000_000_000
 EMAIL_ADDRESS = re.compile(r"[^\s,;@]{1,64}@[^\s,;]+")
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
-# A phone that passed through a floating-point column: `5550001.0`.
-FLOAT_SUFFIX = re.compile(r"(?<=\d{5})\.00?$")
+FLOAT_IDENTIFIER = re.compile(r"(\d+)[.,]00?")
 SEVERAL_PHONES = re.compile(r"(\d\D{0,3}){7}[,;/]\D{0,3}\d")
 MAX_CONTACT_LENGTH = 320
 
@@ -33,19 +32,19 @@ class MemberRecord(NamedTuple):
     points: int
 
 
-def check_not_rounded(text: str) -> str:
-    """Refuse an identifier whose digits a spreadsheet replaced with `5E+17`."""
+def parse_identifier(text: str) -> str:
+    """Undo what a numeric column does to an identifier: `101.0` is `101`, and `5E+17` is lost."""
     if ROUNDED_NUMBER.fullmatch(text):
         raise CellError("rounded_identifier", "A spreadsheet rounded the value's digits away")
-    return text
+    match = FLOAT_IDENTIFIER.fullmatch(text)
+    return match[1] if match else text
 
 
 def parse_phone(text: str) -> Phone | None:
     """Return the phone in a contact cell, or None if the cell has only an e-mail address."""
-    text = EMAIL_ADDRESS.sub("", check_not_rounded(text)[:MAX_CONTACT_LENGTH]).strip(" ,;")
+    text = EMAIL_ADDRESS.sub("", parse_identifier(text)[:MAX_CONTACT_LENGTH]).strip(" ,;")
     if not text:
         return None
-    text = FLOAT_SUFFIX.sub("", text)
     digits = get_phone_digits(text)
     # The digits of two numbers in one cell must not be joined into a third.
     if not is_valid_phone(digits) or SEVERAL_PHONES.search(text):

@@ -46,7 +46,7 @@ class SaleRowReader:
         self.parse_phone = lru_cache(CACHE_SIZE)(parse_phone)
         self.split_timestamp = lru_cache(CACHE_SIZE)(split_timestamp)
         self.status_fields = [name for name in STATUS_FIELDS if name in reader.mapping]
-        self.untimed_row_count = 0
+        self.untimed_row_indexes: set[int] = set()
 
     def read_skip_reason(self) -> SkipReason | None:
         """Return why the row is not a sale. A column named `Void?` holds yes or no."""
@@ -88,7 +88,7 @@ class SaleRowReader:
         day, time_in_date = date_cell
         time_of_day = reader.read_value("time", self.parse_time_cell) or time_in_date
         if time_of_day is None:
-            self.untimed_row_count += 1
+            self.untimed_row_indexes.add(reader.index)
             time_of_day = DEFAULT_TIME
         moment = datetime.combine(day, time_of_day, time_of_day.tzinfo or self.zone)
         # The round trip through UTC moves a time that daylight saving skips to one that exists.

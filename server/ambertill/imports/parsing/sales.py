@@ -3,6 +3,7 @@
 import hashlib
 from collections import Counter
 from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import lru_cache
@@ -10,7 +11,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from ambertill.imports.parsing.fields import ORDER_TYPE_WORDS, PAYMENT_METHOD_WORDS
-from ambertill.imports.parsing.members import MemberRecord, check_not_rounded
+from ambertill.imports.parsing.members import MemberRecord, parse_identifier
 from ambertill.imports.parsing.menu import ItemRecord, check_item_count
 from ambertill.imports.parsing.problems import RowError, SkipReason
 from ambertill.imports.parsing.rows import CACHE_SIZE
@@ -71,6 +72,7 @@ class SalesReader:
         self.row = row
         self.reader = row.reader
         self.fold_name = lru_cache(CACHE_SIZE)(fold_name)
+        self.parse_identifier = lru_cache(CACHE_SIZE)(parse_identifier)
         self.orders: dict[tuple[date, str], OrderDraft] = {}
         # The orders that have an invalid row. The date is None if that cell is the invalid one.
         self.invalid_orders: set[tuple[date | None, str]] = set()
@@ -96,7 +98,7 @@ class SalesReader:
                 log.skip_rows(result)
             else:
                 yield result
-        if row_count := self.row.untimed_row_count:
+        if row_count := len(self.row.untimed_row_indexes):
             message = f"{row_count} rows have no time and are placed at {DEFAULT_TIME:%H:%M}"
             log.warn_about_file("time_missing", message, count=row_count)
 
@@ -111,12 +113,16 @@ class SalesReader:
             self.reader.log.warn_about_file("several_stores", message, count=len(names))
         return set()
 
+    def read_order_key(self) -> str:
+        order_key = self.reader.read_value("orderKey", self.parse_identifier) or ""
+        return self.reader.fit_name("orderKey", order_key)
+
     def mark_order_invalid(self) -> None:
-        if number := self.reader.read_name("orderKey"):
-            try:
-                self.invalid_orders.add((self.row.read_local_time().date(), number))
-            except RowError:
-                self.invalid_orders.add((None, number))
+        local_date = None
+        with suppress(RowError):
+            local_date = self.row.read_local_time().date()
+        with suppress(RowError):
+            self.invalid_orders.add((local_date, self.read_order_key()))
 
     def read_line(self) -> LineRecord | SkipReason:
         reader = self.reader
@@ -143,8 +149,7 @@ class SalesReader:
 
     def find_order(self, local_time: datetime, amounts: LineAmounts) -> OrderDraft:
         reader = self.reader
-        reader.read_value("orderKey", check_not_rounded)
-        number = reader.read_name("orderKey") or self.derive_number(local_time, amounts)
+        number = self.read_order_key() or self.derive_number(local_time, amounts)
         store_name = reader.get_text("storeName")
         key = (local_time.date(), number)
         if key not in self.orders:

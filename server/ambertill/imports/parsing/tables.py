@@ -2,6 +2,7 @@
 
 import csv
 import math
+import re
 from collections.abc import Generator, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -10,7 +11,7 @@ from pathlib import Path
 
 from charset_normalizer import from_path
 
-from ambertill.imports.parsing.mapping import find_header_index, score_header
+from ambertill.imports.parsing.mapping import find_header_index, score_table
 from ambertill.imports.parsing.problems import FileError, ProblemLog
 from ambertill.imports.parsing.text import clean_text, shorten_name
 from ambertill.imports.parsing.workbooks import read_workbook_rows
@@ -23,6 +24,9 @@ HEAD_ROW_COUNT = 200
 # In order of preference. Statistical detection among more code pages misreads short menus.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
+# A row of only these is a drawn line or a code fence, and counts as empty.
+RULE_CHARACTERS = "-=_`"
+NUMERIC_CELL = re.compile(r"\W*\d[\d\W]*")
 ZIP_SIGNATURE = b"PK\x03\x04"
 # PDF, legacy or encrypted Excel, PNG, JPEG and gzip.
 UNSUPPORTED_SIGNATURES = (b"%PDF", b"\xd0\xcf\x11\xe0", b"\x89PNG", b"\xff\xd8\xff", b"\x1f\x8b")
@@ -69,7 +73,7 @@ def score_delimiter(path: Path, encoding: str, delimiter: str) -> tuple[int, int
     with suppress(FileError):
         for row in islice(read_text_rows(path, encoding, delimiter), HEAD_ROW_COUNT):
             head.append(row[: MAX_COLUMN_COUNT + 1])
-    return score_header(head[find_header_index(head)]) if head else (0, 0)
+    return score_table(head)
 
 
 def number_rows(rows: Iterator[list[str]]) -> Iterator[NumberedRow]:
@@ -80,7 +84,7 @@ def number_rows(rows: Iterator[list[str]]) -> Iterator[NumberedRow]:
         if len(row) > MAX_COLUMN_COUNT:
             message = f"Row {row_number} has more than {MAX_COLUMN_COUNT} columns"
             raise FileError("too_many_columns", message, {"limit": MAX_COLUMN_COUNT})
-        if "".join(row).strip():
+        if "".join(row).strip().strip(RULE_CHARACTERS):
             yield row_number, row
 
 
@@ -129,5 +133,7 @@ def open_table(path: Path, log: ProblemLog) -> Table:
         header_number = head[header_index][0]
         message = f"Row {header_number} is the header; the rows above it are not imported"
         log.warn_about_file("rows_above_header", message, headerRow=header_number)
+    elif any(NUMERIC_CELL.fullmatch(cell) for cell in head[0][1]):
+        log.warn_about_file("numeric_header", "The first row has numbers but is read as the header")
     columns = name_columns(head[header_index][1])
     return Table(columns, [row for _, row in body], limit_rows(chain(body, rows)), delimiter)

@@ -35,7 +35,7 @@ def fold_keyword(text: str) -> str:
 
 def fold_name(name: str) -> str:
     """Return the key by which category, item and option names are matched."""
-    return " ".join(unicodedata.normalize("NFC", name).casefold().split())
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
 
 
 def shorten_name(name: str) -> str:

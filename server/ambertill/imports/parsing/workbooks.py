@@ -12,6 +12,7 @@ from openpyxl import load_workbook
 from openpyxl.styles.numbers import is_datetime
 
 from ambertill.body_limits import BYTES_PER_MEGABYTE
+from ambertill.imports.parsing.mapping import score_table
 from ambertill.imports.parsing.problems import FileError, ProblemLog
 
 MAX_EXPANDED_MEGABYTES = 500
@@ -19,7 +20,9 @@ MAX_EXPANDED_MEGABYTES = 500
 MAX_RESIDENT_MEGABYTES = 64
 # Spreadsheet applications compress about ten to one.
 MAX_COMPRESSION_RATIO = 100
+MAX_SHEET_COUNT = 50
 SHEET_PROBE_ROW_COUNT = 50
+SHEET_PROBE_COLUMN_COUNT = 100
 
 
 def check_expanded_size(path: Path) -> None:
@@ -52,25 +55,32 @@ def format_cell(cell: Any) -> str:
     return value.isoformat() if isinstance(value, date | time) else str(value)
 
 
-def has_values(sheet: Any) -> bool:
+def score_sheet(sheet: Any) -> tuple[int, int]:
     sheet.reset_dimensions()
-    rows = islice(sheet.iter_rows(values_only=True), SHEET_PROBE_ROW_COUNT)
-    return any(value is not None for row in rows for value in row)
+    rows = islice(sheet.iter_rows(), SHEET_PROBE_ROW_COUNT)
+    return score_table(
+        [[format_cell(cell) for cell in row[:SHEET_PROBE_COLUMN_COUNT]] for row in rows]
+    )
+
+
+def choose_sheet(workbook: Any, log: ProblemLog) -> Any:
+    """Return the visible sheet with the best header, such as the one after a cover sheet."""
+    visible_sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    scores = {sheet: score_sheet(sheet) for sheet in visible_sheets[:MAX_SHEET_COUNT]}
+    best_sheet = max(scores, key=lambda sheet: scores[sheet])
+    if sum(any(score) for score in scores.values()) > 1:
+        message = f"Only the sheet {best_sheet.title!r} is imported"
+        log.warn_about_file("other_sheets_ignored", message, sheet=best_sheet.title)
+    return best_sheet
 
 
 def read_workbook_rows(path: Path, log: ProblemLog) -> Iterator[list[str]]:
-    """Yield the rows of the first visible sheet that has values."""
     try:
         check_expanded_size(path)
         # openpyxl warns about formatting that it does not support.
         with path.open("rb") as file, warnings.catch_warnings(action="ignore"):
             workbook = load_workbook(file, read_only=True, data_only=True, keep_links=False)
-            visible_sheets = [s for s in workbook.worksheets if s.sheet_state == "visible"]
-            sheets = list(islice(filter(has_values, visible_sheets), 2))
-            if len(sheets) > 1:
-                message = f"Only the sheet {sheets[0].title!r} is imported"
-                log.warn_about_file("other_sheets_ignored", message, sheet=sheets[0].title)
-            for row in sheets[0].iter_rows() if sheets else ():
+            for row in choose_sheet(workbook, log).iter_rows():
                 yield [format_cell(cell) for cell in row]
     except FileError:
         raise
