@@ -25,8 +25,7 @@ export function useOrderList(filters) {
 	const { store } = useCurrentStore();
 	const feed = useRecentOrders();
 	const query = useInfiniteQuery({
-		// Outside ["orders"], or every sale in the store would refetch every loaded page.
-		queryKey: ["orderList", store.id, filters],
+		queryKey: ["orders", "list", store.id, filters],
 		queryFn: ({ pageParam }) => fetchOrders({ ...filters, storeId: store.id, cursor: pageParam }),
 		initialPageParam: null,
 		getNextPageParam: (page) => page.nextCursor,

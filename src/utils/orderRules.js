@@ -26,6 +26,11 @@ export function getRefundableQty({ refunds }, line) {
 		.reduce((remainingQty, { qty }) => remainingQty - qty, line.qty);
 }
 
+/** Returns the points of `order` that its refunds have not reversed. */
+export function getHeldPoints({ pointsEarned, refunds }) {
+	return refunds.reduce((points, refund) => points - refund.pointsReversed, pointsEarned);
+}
+
 export function isTipRefundable({ tip, refunds }) {
 	return tip > 0 && refunds.every((refund) => refund.tip === 0);
 }

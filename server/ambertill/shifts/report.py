@@ -187,7 +187,6 @@ async def build_shift_report(session: AsyncSession, store: Store, shift: Shift) 
     payment_methods = await sum_payment_methods(session, shift)
     return ShiftReportRead(
         store_name=store.name,
-        timezone=store.timezone,
         order_count=sold.order_count,
         gross_sales=sold.subtotal,
         discount_total=sold.subtotal - sold.total,

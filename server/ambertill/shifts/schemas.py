@@ -80,7 +80,6 @@ class ShiftReportRead(Schema):
     """
 
     store_name: str
-    timezone: str
     order_count: int
     gross_sales: int
     discount_total: int

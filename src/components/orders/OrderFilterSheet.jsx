@@ -37,7 +37,7 @@ function DateRangeFields({ from, to, onChange }) {
 	return (
 		<>
 			<Field label={t("filters.dates")}>
-				<Row wrap role="radiogroup" aria-label={t("filters.dates")}>
+				<Row wrap role="radiogroup" aria-label={t("filters.dates")} style={styles.chips}>
 					{Object.entries(buildDatePresets(today)).map(([name, range]) => (
 						<Chip
 							key={name}
@@ -96,7 +96,7 @@ export default function OrderFilterSheet({ filters, onApply, onClose }) {
 	return (
 		<Sheet title={t("filters.title")} footer={footer} onClose={onClose}>
 			<Field label={t("filters.type")}>
-				<Row wrap role="radiogroup" aria-label={t("filters.type")}>
+				<Row wrap role="radiogroup" aria-label={t("filters.type")} style={styles.chips}>
 					{buildTypeOptions(t).map(({ value, label }) => (
 						<Chip
 							key={label}
@@ -129,4 +129,4 @@ export default function OrderFilterSheet({ filters, onApply, onClose }) {
 	);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, chips: { rowGap: 0 } });

@@ -2,16 +2,17 @@ import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../hooks/useFormatters";
 import useRoutes from "../../hooks/useRoutes";
+import { getHeldPoints } from "../../utils/orderRules";
 import Avatar from "../ui/Avatar";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 
-function describePoints({ status, pointsEarned, refunds }, t) {
-	const count = refunds.reduce((points, refund) => points - refund.pointsReversed, pointsEarned);
+function describePoints(order, t) {
+	const count = getHeldPoints(order);
 	if (count === 0) {
 		return undefined;
 	}
-	return t(status === "completed" ? "detail.pointsEarned" : "detail.pointsToCome", { count });
+	return t(order.status === "completed" ? "detail.pointsEarned" : "detail.pointsToCome", { count });
 }
 
 /** The member of an order that has one, and the coupon that they used. */

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import Chip from "../ui/Chip";
 import Column from "../ui/Column";
@@ -18,7 +19,7 @@ export default function ReasonField({ suggestions, value, onChange, ...fieldProp
 				enterKeyHint="done"
 				{...fieldProps}
 			/>
-			<Row wrap>
+			<Row wrap style={styles.suggestions}>
 				{suggestions.map((key) => {
 					const reason = t(`reasons.${key}`);
 					return (
@@ -35,3 +36,5 @@ export default function ReasonField({ suggestions, value, onChange, ...fieldProp
 		</Column>
 	);
 }
+
+const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

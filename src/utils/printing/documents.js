@@ -9,6 +9,7 @@ import {
 	buildTenderRows,
 	describeOrderType,
 } from "../orderRows";
+import { getHeldPoints } from "../orderRules";
 import { buildShiftSections, describeShiftPeriod } from "../shiftReport";
 import { joinDetails } from "../text";
 
@@ -23,7 +24,7 @@ function buildPickupHighlight({ pickupNumber }, t) {
 export function buildReceipt(order, store, format) {
 	const { t, formatDate, formatTime } = format;
 	const time = `${formatDate(order.createdAt, "medium")}, ${formatTime(order.createdAt)}`;
-	const hasPoints = order.pointsEarned > 0 && order.refunds.length === 0;
+	const points = getHeldPoints(order);
 	return {
 		title: store.name,
 		details: [...describeStore(store, t), time, describeOrderType(order, t)],
@@ -35,7 +36,7 @@ export function buildReceipt(order, store, format) {
 			t("orders:orderNumber", { number: order.number }),
 			joinDetails(
 				order.memberName ?? order.customerName,
-				hasPoints && t("orders:points", { count: order.pointsEarned }),
+				points > 0 && t("orders:points", { count: points }),
 			),
 			t("orders:print.thanks"),
 		],

@@ -1,0 +1,97 @@
+import { screen } from "@testing-library/react-native";
+
+import { api, getRequestBodies } from "../../../test/api";
+import { buildClosedShift, buildOpenShift, mockShifts } from "../../../test/closingFactories";
+import { STORE_ID } from "../../../test/factories";
+import { renderApp, setOnline } from "../../../test/renderApp";
+
+const SHIFTS_URL = `/stores/${STORE_ID}/shifts`;
+const openShift = buildOpenShift();
+const closedShift = buildClosedShift();
+
+function renderShifts(shifts) {
+	mockShifts(shifts);
+	return renderApp({ role: "cashier", route: "Shift" });
+}
+
+async function pressButton(user, name) {
+	await user.press(await screen.findByRole("button", { name }));
+}
+
+async function submitOpening(user) {
+	await pressButton(user, "Open shift");
+	await user.paste(await screen.findByLabelText("Opening cash"), "5");
+	mockShifts({ current: openShift });
+	await pressButton(user, "Start shift");
+}
+
+test("opens a shift with a float", async () => {
+	api.onPost(SHIFTS_URL).reply(201, openShift);
+	const { user } = await renderShifts();
+
+	await submitOpening(user);
+
+	expect(await screen.findByText("Shift 12")).toBeOnTheScreen();
+	expect(getRequestBodies("post", SHIFTS_URL)).toEqual([{ openingCash: 500 }]);
+});
+
+test("shows the shift that another device opened first", async () => {
+	api.onPost(SHIFTS_URL).reply(409, { code: "shift_already_open" });
+	const { user } = await renderShifts();
+
+	await submitOpening(user);
+
+	expect(await screen.findByText("This store already has an open shift.")).toBeOnTheScreen();
+	expect(await screen.findByText("Shift 12")).toBeOnTheScreen();
+});
+
+test("records cash out with its reason", async () => {
+	const url = `/shifts/${openShift.id}/cash-movements`;
+	api.onPost(url).reply(201, {});
+	const { user } = await renderShifts({ current: openShift });
+
+	await pressButton(user, "Cash out");
+	await user.paste(await screen.findByLabelText("Amount"), "18.50");
+	await user.paste(screen.getByLabelText("Reason"), "Milk");
+	await pressButton(user, "Record cash out");
+
+	expect(await screen.findByText("Cash out recorded")).toBeOnTheScreen();
+	expect(getRequestBodies("post", url)).toEqual([
+		{ kind: "cash_out", amount: 1850, reason: "Milk" },
+	]);
+});
+
+test("closing takes the count, and then shows the variance", async () => {
+	const url = `/shifts/${openShift.id}/close`;
+	api.onPost(url).reply(200, closedShift);
+	api.onGet(`/shifts/${closedShift.id}`).reply(200, closedShift);
+	const { user } = await renderShifts({ current: openShift });
+
+	await pressButton(user, "Close shift");
+	await user.paste(await screen.findByLabelText("Counted cash"), "12");
+	await pressButton(user, "Submit count");
+	await pressButton(user, "Close and see report");
+
+	expect(await screen.findByText("$12.00 counted, $12.49 expected")).toBeOnTheScreen();
+	expect(getRequestBodies("post", url)).toEqual([{ countedCash: 1200, note: "" }]);
+});
+
+test("a shift cannot be closed offline", async () => {
+	await renderShifts({ current: openShift });
+	await screen.findByText("Shift 12");
+
+	await setOnline(false);
+
+	expect(screen.getByRole("button", { name: "Close shift" })).toBeDisabled();
+});
+
+test("a Z report from the history can be printed", async () => {
+	api.onGet(`/shifts/${closedShift.id}`).reply(200, closedShift);
+	const history = [{ ...closedShift, orderCount: 1, netSales: 749 }];
+	const { user, services } = await renderShifts({ history });
+
+	await pressButton(user, /Z report 12/);
+	await pressButton(user, "Print");
+
+	expect(services.printing.printHtml.mock.calls[0][0]).toMatch(/Expected cash.*\$12\.49/);
+});
