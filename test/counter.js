@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import useCartStore from "../src/stores/useCartStore";
 import { createLine, EMPTY_CART } from "../src/utils/cart";
@@ -31,15 +32,14 @@ export function buildCart(fields) {
 	return { ...EMPTY_CART, lines: [createLine(latte, { qty: 2 })], ...fields };
 }
 
-/** Opens POS with a menu of `items` and with `cart`, and takes the options of `renderApp`. */
+/** Opens POS with a menu of `items` and `cart`, at `width`. Other options go to `renderApp`. */
 export async function renderPos({
 	items = [latte],
 	categories,
-	cart = EMPTY_CART,
-	...options
+	cart = EMPTY_CART, width = 390, ...options
 } = {}) {
-	mockMenu(items, categories);
-	useCartStore.setState({ carts: { [`user-1:${STORE_ID}`]: cart } });
+	Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
+mockMenu(items, categories); useCartStore.setState({ carts: { [`user-1:${STORE_ID}`]: cart } });
 	return renderApp({ role: "cashier", route: "Pos", ...options });
 }
 

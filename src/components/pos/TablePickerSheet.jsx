@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useCart, useCartActions } from "../../hooks/useCart";
 import useRoutes from "../../hooks/useRoutes";
 import useTables from "../../hooks/useTables";
+import { groupTablesByArea } from "../../utils/tables";
 import ChoiceTile from "../ui/ChoiceTile";
 import Column from "../ui/Column";
 import EmptyState from "../ui/EmptyState";
@@ -59,11 +60,11 @@ export default function TablePickerSheet({ onClose }) {
 				/>
 			);
 		}
-		return [...new Set(tables.map((table) => table.area))].map((area) => (
+		return groupTablesByArea(tables).map(({ area, tables: areaTables }) => (
 			<Column key={area} gap="sm">
 				{area ? <SectionLabel>{area}</SectionLabel> : null}
 				<Row wrap align="stretch" role="radiogroup" aria-label={area || t("table.label")}>
-					{tables.filter((table) => table.area === area).map(renderTable)}
+					{areaTables.map(renderTable)}
 				</Row>
 			</Column>
 		));

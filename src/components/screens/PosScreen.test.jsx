@@ -239,6 +239,12 @@ test("a render error shows the recovery screen and keeps the cart", async () => 
 	consoleError.mockRestore();
 });
 
+test("from 600 points wide, the cart stays beside the menu", async () => {
+	await renderPos({ width: 600, cart: buildCart() });
+
+	expect(await findButton("Increase Latte")).toBeOnTheScreen();
+});
+
 test("Checkout is disabled offline", async () => {
 	await renderPos({ cart: buildCart() });
 	const checkout = await findButton("Checkout");

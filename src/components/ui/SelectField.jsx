@@ -91,7 +91,7 @@ export default function SelectField({
 					{text ?? emptyText}
 				</Text>
 				<Icon name="chevron-down" size={18} tone="secondary" />
-				{renderPicker({ enabled: !disabled, prompt: label, style: styles.overlay })}
+				{renderPicker({ enabled: !disabled, prompt: label, style: [styles.overlay, { color: colors.text, backgroundColor: colors.elevated }] })}
 			</View>
 		</Field>
 	);

@@ -82,7 +82,7 @@ function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
 			topInset={insets.top}
 			animationConfigs={ANIMATION}
 			enablePanDownToClose={!isDirty}
-			enableContentPanningGesture={false}
+			enableContentPanningGesture={false} enableOverDrag={false} overDragResistanceFactor={0}
 			backdropComponent={renderBackdrop}
 			backgroundComponent={Background}
 			handleComponent={Handle}
