@@ -17,10 +17,9 @@ from ambertill.imports.parsing.menu import ItemRecord
 from ambertill.imports.parsing.text import fold_name
 from ambertill.imports.schemas import ImportSummary
 from ambertill.imports.staging import STAGING_TABLES, stage_records
+from ambertill.imports.totals import add_order_totals
 from ambertill.menu.categories import list_categories
 from ambertill.models.menu import MenuItem
-from ambertill.models.orders import Order
-from ambertill.rollups.service import add_orders_to_rollups, lock_store_periods
 
 BATCH_ORDER_COUNT = 5000
 # The part of the writing that is done when only members and rollups remain.
@@ -80,10 +79,7 @@ class SalesImporter(Importer):
         await session.execute(INSERT_MEMBERS, {**self.parameters, "now": now})
         await self.insert_orders(report_progress)
 
-        await session.execute(sales_sql.LOCK_IMPORT_MEMBERS, self.parameters)
-        await session.execute(sales_sql.ADD_MEMBER_VISITS, self.parameters)
-        await lock_store_periods(session, self.parameters["store_id"])
-        await add_orders_to_rollups(session, Order.import_id == self.record.id)
+        await add_order_totals(session, self.record, now)
         if catalog.new_items:
             await mark_catalog_changed(session, self.record.brand_id)
             await self.check_categories(catalog)

@@ -1,4 +1,4 @@
-"""The statements that publish staged sales, and that keep members' figures in step."""
+"""The statements that compare staged sales with the store's orders, and publish them."""
 
 from sqlalchemy import text
 
@@ -92,45 +92,3 @@ INSERT_BATCH = [
         FROM staged_orders WHERE total > 0 AND position >= :start AND position < :stop
     """),
 ]
-
-LOCK_IMPORT_MEMBERS = text("""
-    SELECT count(*) FROM (
-        SELECT FROM members
-        WHERE id IN (SELECT member_id FROM orders WHERE import_id = :import_id)
-        ORDER BY id FOR NO KEY UPDATE
-    ) locked
-""")
-
-ADD_MEMBER_VISITS = text("""
-    UPDATE members m SET
-        visits = m.visits + o.visits,
-        total_spend = m.total_spend + o.spend,
-        first_visit_at = least(m.first_visit_at, o.first_at),
-        first_visit_date = least(m.first_visit_date, o.first_date),
-        last_visit_at = greatest(m.last_visit_at, o.last_at),
-        last_visit_date = greatest(m.last_visit_date, o.last_date)
-    FROM (
-        SELECT member_id, count(*) AS visits, sum(total) AS spend,
-            min(created_at) AS first_at, min(local_date) AS first_date,
-            max(created_at) AS last_at, max(local_date) AS last_date
-        FROM orders WHERE import_id = :import_id GROUP BY member_id
-    ) o
-    WHERE m.id = o.member_id
-""")
-
-SUBTRACT_MEMBER_VISITS = text("""
-    UPDATE members m SET
-        visits = m.visits - o.visits,
-        total_spend = m.total_spend - o.spend,
-        (first_visit_at, first_visit_date, last_visit_at, last_visit_date) = (
-            SELECT min(created_at), min(local_date), max(created_at), max(local_date)
-            FROM orders
-            WHERE member_id = m.id AND status = 'completed'
-                AND import_id IS DISTINCT FROM :import_id
-        )
-    FROM (
-        SELECT member_id, count(*) AS visits, sum(total) AS spend
-        FROM orders WHERE import_id = :import_id GROUP BY member_id
-    ) o
-    WHERE m.id = o.member_id
-""")

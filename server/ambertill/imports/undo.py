@@ -2,20 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
 from ambertill.brands.service import mark_catalog_changed
 from ambertill.errors import ConflictError
-from ambertill.imports import sales_sql
 from ambertill.imports.lifecycle import require_idle_brand
 from ambertill.imports.menu import select_unpriced_item_ids
+from ambertill.imports.totals import delete_orders_and_totals
 from ambertill.models.imports import Import, ImportKind, ImportStatus
 from ambertill.models.menu import Category, MenuItem
 from ambertill.models.orders import Order, OrderLine
-from ambertill.rollups.service import lock_store_periods, remove_orders_from_rollups
 
 
 async def get_undoable_import_ids(session: AsyncSession, brand_id: UUID) -> set[UUID]:
@@ -75,20 +74,13 @@ async def undo_import(context: Context, record: Import) -> None:
     await session.refresh(record)
     if record.status is ImportStatus.UNDONE:
         return
-    if record.store_id is None or record.status is not ImportStatus.COMPLETED:
+    if record.kind is not ImportKind.SALES or record.status is not ImportStatus.COMPLETED:
         raise ConflictError("import_not_undoable", "Only a completed sales import can be undone")
     if record.id not in await get_undoable_import_ids(session, record.brand_id):
         raise ConflictError("newer_import_exists", "Undo the store's newer imports first")
 
     item_ids = await find_unused_item_ids(session, record)
-    await session.execute(sales_sql.LOCK_IMPORT_MEMBERS, {"import_id": record.id})
-    await session.execute(sales_sql.SUBTRACT_MEMBER_VISITS, {"import_id": record.id})
-    await lock_store_periods(session, record.store_id)
-    await remove_orders_from_rollups(session, Order.import_id == record.id)
-    await session.execute(
-        delete(Order).where(Order.import_id == record.id),
-        execution_options={"synchronize_session": False},
-    )
+    await delete_orders_and_totals(session, record, context.now)
     await delete_unused_menu_records(context, record, item_ids)
     record.status = ImportStatus.UNDONE
     record.undone_at = context.now

@@ -47,13 +47,13 @@ def mark_as_running(cafe, record, progress_percent):
 def import_sales_with_interruption(cafe, monkeypatch, interrupt):
     """Call `interrupt(record)` while the import has written its orders and not committed them."""
     record = preview_file(cafe, "sales", SALES_FILE)
-    add_orders_to_rollups = sales.add_orders_to_rollups
+    add_order_totals = sales.add_order_totals
 
-    async def add_orders_then_interrupt(session, order_filter):
-        await add_orders_to_rollups(session, order_filter)
+    async def add_totals_then_interrupt(*arguments):
+        await add_order_totals(*arguments)
         await to_thread.run_sync(interrupt, record)
 
-    monkeypatch.setattr(sales, "add_orders_to_rollups", add_orders_then_interrupt)
+    monkeypatch.setattr(sales, "add_order_totals", add_totals_then_interrupt)
     return commit_import(cafe, record)
 
 

@@ -1,6 +1,3 @@
-from sqlalchemy import select
-
-from ambertill.rollups.definitions import DEFINITIONS
 from tests.support.imports import (
     MENU_FILE,
     SALES_FILE,
@@ -11,22 +8,25 @@ from tests.support.imports import (
     load_orders,
     post_undo,
 )
+from tests.support.reports import load_rollups, rebuild_rollups
 from tests.support.responses import read_error, read_json
 
+TWO_MONTH_SALES_FILE = SALES_FILE.replace("2026-03-01", "2026-02-28")
 LATER_SALES_FILE = "Date,Item,Total\n2026-03-05 09:00,Mocha,5\n"
 
 
-def load_rollups(cafe):
-    return [
-        set(cafe.server.query(select(model.__table__).where(model.brand_id == cafe.brand_id)))
-        for model in DEFINITIONS
-    ]
+def test_rollups_equal_a_rebuild_after_an_import_of_several_months(cafe):
+    cafe.sell()
+
+    import_file(cafe, "sales", TWO_MONTH_SALES_FILE)
+
+    assert load_rollups(cafe) == rebuild_rollups(cafe)
 
 
 def test_undo_restores_orders_and_rollups(cafe):
     cafe.sell()
     rollups = load_rollups(cafe)
-    record = import_file(cafe, "sales", SALES_FILE)
+    record = import_file(cafe, "sales", TWO_MONTH_SALES_FILE)
 
     assert read_json(post_undo(cafe, record))["status"] == "undone"
     assert len(load_orders(cafe)) == 1
