@@ -36,7 +36,7 @@ test("an owner maps, imports and undoes a sales file", async ({ shop, openApp })
 	await getButton("Back").click();
 	await getButton("march.csv").click();
 	await getButton("Undo import").click();
-	await page.getByRole("alertdialog").getByRole("button", { name: "Undo import" }).click();
+	await getButton("Remove orders").click();
 	await expect(page.getByText("Import undone")).toBeVisible();
 	expect(await getRevenue()).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { addDays } from "./dates";
+import { MAX_RANGE_YEARS } from "./reportRanges";
 
-const MAX_REPORT_DAY_COUNT = 5 * 365;
+const MAX_REPORT_DAY_COUNT = MAX_RANGE_YEARS * 365;
 
 export const MAX_FILE_MEGABYTES = 100;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;

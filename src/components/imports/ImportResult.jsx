@@ -72,7 +72,7 @@ function UndoControl({ record }) {
 		const isConfirmed = await confirmAction({
 			title: t("undo.title"),
 			message: t("undo.message", { count: record.summary.addedCount }),
-			confirmLabel: t("undo.action"),
+			confirmLabel: t("undo.confirm"),
 			destructive: true,
 		});
 		if (isConfirmed) {

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { api } from "../../../../test/api";
 import { buildImport, buildSummary, IMPORT_ID } from "../../../../test/importFactories";
@@ -89,8 +89,7 @@ test("a sales import is undone after a confirmation", async () => {
 	const { user } = await renderImport({ status: "completed", canUndo: true });
 
 	await user.press(await findButton("Undo import"));
-	const dialog = within(await screen.findByLabelText("Undo this import?"));
-	await user.press(dialog.getByRole("button", { name: "Undo import" }));
+	await user.press(await findButton("Remove orders"));
 
 	expect(await screen.findByText("2 orders were removed from your reports.")).toBeOnTheScreen();
 });
