@@ -15,6 +15,8 @@ import ShareBars from "../ShareBars";
 import TaxRatesCard from "../TaxRatesCard";
 import TileRow from "../TileRow";
 
+const compareValues = (a, b) => b.value - a.value;
+
 export default function OverviewTab({ scope }) {
 	return (
 		<ReportView name="overview" params={scope}>
@@ -92,11 +94,11 @@ function Breakdowns({ report }) {
 				</Card>
 			)}
 			<Card title={t("overview.byOrderType")}>
-				<ShareBars tone="info" items={orderTypes} />
+				<ShareBars tone="info" items={orderTypes.sort(compareValues)} />
 			</Card>
 			{methods.length > 0 && (
 				<Card title={t("overview.byPaymentMethod")} testID="payment-methods">
-					<ShareBars tone="success" items={methods} />
+					<ShareBars tone="success" items={methods.sort(compareValues)} />
 					{sumField(methods, "value") !== report.revenue && (
 						<Text variant="caption" tone="secondary">
 							{t("overview.paymentNote")}

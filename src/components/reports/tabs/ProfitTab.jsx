@@ -131,14 +131,14 @@ function ProfitTables({ report }) {
 
 	function describeGroup(group) {
 		const margin = formatPercent(group.marginExcludingTax);
+		const deductions = joinDetails(
+			t("profit.rowCost", { amount: formatMoney(group.cost) }),
+			group.discount > 0 && t("profit.rowDiscount", { amount: formatMoney(group.discount) }),
+		);
 		return {
 			key: group.id ?? group.date,
 			label: group.name ?? getLabels(group).title,
-			detail: joinDetails(
-				t("profit.rowRevenue", { amount: formatMoney(group.revenue) }),
-				t("profit.rowCost", { amount: formatMoney(group.cost) }),
-				group.discount > 0 && t("profit.rowDiscount", { amount: formatMoney(group.discount) }),
-			),
+			detail: `${t("profit.rowRevenue", { amount: formatMoney(group.revenue) })}\n${deductions}`,
 			value: formatMoney(group.profitExcludingTax),
 			tone: group.profitExcludingTax < 0 ? "danger" : undefined,
 			badge:

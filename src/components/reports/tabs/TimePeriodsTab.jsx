@@ -15,7 +15,7 @@ import ShareBars from "../ShareBars";
 export default function TimePeriodsTab({ scope }) {
 	return (
 		<ReportView name="time-periods" params={scope}>
-			{(report) => (report.heatmap.length > 0 ? <Periods report={report} /> : <NoSalesCard />)}
+			{(report) => <Periods report={report} />}
 		</ReportView>
 	);
 }
@@ -44,10 +44,18 @@ function Periods({ report: { items, heatmap, previousRange } }) {
 
 	return (
 		<>
-			<FindingCard finding={t("revenueShare", { name: getLabel(best), share })}>
-				<ShareBars items={items.map((item) => ({ label: getLabel(item), value: item.revenue }))} />
-			</FindingCard>
-			<BusiestHours cells={heatmap} />
+			{heatmap.length > 0 ? (
+				<>
+					<FindingCard finding={t("revenueShare", { name: getLabel(best), share })}>
+						<ShareBars
+							items={items.map((item) => ({ label: getLabel(item), value: item.revenue }))}
+						/>
+					</FindingCard>
+					<BusiestHours cells={heatmap} />
+				</>
+			) : (
+				<NoSalesCard />
+			)}
 			<ComparisonTable
 				title={t("periods.table")}
 				previousRange={previousRange}
@@ -60,7 +68,7 @@ function Periods({ report: { items, heatmap, previousRange } }) {
 
 function BusiestHours({ cells }) {
 	const { t } = useTranslation("reports");
-	const { formatHour, formatNumber, formatWeekday } = useFormatters();
+	const { formatClockTime, formatHour, formatNumber, formatWeekday } = useFormatters();
 	const { hours, values } = buildHeatmap(cells, "orderCount");
 	const peak = findLargest(cells, "orderCount");
 
@@ -76,7 +84,7 @@ function BusiestHours({ cells }) {
 			<Text variant="caption" tone="secondary">
 				{t("periods.peak", {
 					weekday: formatWeekday(peak.weekday, "weekday"),
-					hour: formatHour(peak.hour),
+					hour: formatClockTime(`${String(peak.hour).padStart(2, "0")}:00`),
 				})}
 			</Text>
 		</Card>

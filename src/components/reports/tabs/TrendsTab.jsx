@@ -2,6 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../../hooks/useFormatters";
+import { addDays, countDaysBetween } from "../../../utils/dates";
+import { joinDetails } from "../../../utils/text";
 import LineChart from "../../charts/LineChart";
 import SegmentedControl from "../../ui/SegmentedControl";
 import ComparisonTable from "../ComparisonTable";
@@ -44,20 +46,28 @@ export default function TrendsTab({ scope, interval, onIntervalChange }) {
 
 function Trend({ report, metric, onIntervalChange }) {
 	const { t } = useTranslation("reports");
-	const { formatCompactMoney, formatCompactNumber, formatMoney, formatNumber } = useFormatters();
+	const { formatCompactMoney, formatCompactNumber, formatMoney, formatNumber, getToday } =
+		useFormatters();
 	const { interval, items, previousRange } = report;
 	const getLabels = useIntervalLabels(interval);
 	const { field, previousField, isMoney, tone } = METRICS[metric];
 	const formatValue = isMoney ? formatMoney : formatNumber;
 
 	function describePoint(point) {
+		const offset = countDaysBetween(items[0].date, previousRange.from);
+		const previousDates = {
+			date: addDays(point.date, offset),
+			endDate: addDays(point.endDate, offset),
+		};
+		// A day still in progress would look like a fall beside a whole one.
+		const isIncomplete = point.endDate >= getToday() && !previousRange.isPartialDay;
 		return {
 			key: point.date,
-			label: getLabels(point).title,
-			detail: `${t("comparison.previous")}: ${formatValue(point[previousField])}`,
+			label: joinDetails(getLabels(point).title, isIncomplete && t("trends.soFar")),
+			detail: `${getLabels(previousDates).title}: ${formatValue(point[previousField])}`,
 			value: formatValue(point[field]),
 			current: point[field],
-			previous: point[previousField],
+			previous: isIncomplete ? null : point[previousField],
 		};
 	}
 

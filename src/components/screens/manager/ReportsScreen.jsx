@@ -26,7 +26,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	const [interval, setTrendInterval] = useState("day");
 	const [isExportOpen, setIsExportOpen] = useState(false);
 	const storeId = stores.find(({ id }) => id === params.storeId)?.id;
-	const { formatDateRange, getToday } = useFormatters(storeId);
+	const { formatDate, formatDateRange, getToday } = useFormatters(storeId);
 	// Rendering again on focus moves the presets on to the current date.
 	useIsFocused();
 
@@ -34,6 +34,13 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	const scope = { brandId: brand.id, storeId, ...range };
 	const tabs = REPORT_TABS.filter(({ permission }) => !permission || hasPermission(permission));
 	const tab = tabs.find(({ name }) => name === params.tab) ?? tabs[0];
+
+	/** The last 7 or 30 days need no years, which would not fit on the line around New Year. */
+	function describeRange() {
+		return preset === "week" || preset === "month"
+			? `${formatDate(range.from)} – ${formatDate(range.to)}`
+			: formatDateRange(range.from, range.to);
+	}
 
 	function selectTab(name) {
 		navigation.setParams({ tab: name });
@@ -56,7 +63,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 			<Header
 				icon="stats-chart-outline"
 				title={t("common:tabs.Reports")}
-				subtitle={formatDateRange(range.from, range.to)}
+				subtitle={describeRange()}
 				actions={
 					<>
 						{!isCompact && storeFilter}
