@@ -49,7 +49,9 @@ scene("menu-option-group", { path: "/menu" }, async ({ page, t }) => {
 });
 
 scene("menu-sold-out-sheet", { path: "/menu" }, async ({ page, t }) => {
-	await page.getByRole("button", { name: t("menu:soldOut.markItem", { name: "Affogato" }) }).click();
+	await page
+		.getByRole("button", { name: t("menu:soldOut.markItem", { name: "Affogato" }) })
+		.click();
 	await page.getByRole("button", { name: t("menu:soldOut.mark"), exact: true }).hover();
 });
 

@@ -1,12 +1,14 @@
+from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, TypeVar
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 from pydantic_core import PydanticCustomError
 
 from ambertill.models.stores import PaymentMethod, PeriodName, TaxMode
+from ambertill.orders.numbering import get_pickup_number
 from ambertill.schemas import (
     MAX_NAME_LENGTH,
     DecimalText,
@@ -136,3 +138,11 @@ class StoreRead(Schema):
     tax_id: str
     tips_enabled: bool
     tip_percentages: list[int]
+    pickup_date: date | None
+    next_daily_sequence: Annotated[int, Field(exclude=True)]
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def next_pickup_number(self) -> int:
+        """The pickup number of the next order on `pickup_date`. Any later date starts at 1."""
+        return get_pickup_number(self.next_daily_sequence)

@@ -1,8 +1,10 @@
 """Creates the demo café's menu and tables through the services that the API uses."""
 
+from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
+from PIL import Image, ImageOps
 from sqlalchemy import select
 
 from ambertill.auth.context import Context
@@ -17,6 +19,8 @@ from ambertill.tables.service import create_table
 from dev.demo.menu_items import MENU, DemoItem
 
 PHOTO_DIRECTORY = Path(__file__).parent / "photos"
+# A photo fills its tile, so an illustration needs a transparent margin.
+PHOTO_MARGIN_PIXELS = 70
 
 # One per store: each area with the seat counts of its tables.
 FLOOR_PLANS = [
@@ -24,6 +28,13 @@ FLOOR_PLANS = [
     {"Ground floor": [2, 2, 4, 4, 6], "Mezzanine": [2, 4, 8]},
     {"Hall": [2, 2, 2, 4], "Patio": [4, 4]},
 ]
+
+
+def load_photo(name: str) -> bytes:
+    output = BytesIO()
+    with Image.open(PHOTO_DIRECTORY / f"{name}.webp") as illustration:
+        ImageOps.expand(illustration.convert("RGBA"), PHOTO_MARGIN_PIXELS).save(output, "PNG")
+    return output.getvalue()
 
 
 def build_item_body(item: DemoItem, category_id: UUID) -> MenuItemCreate:
@@ -51,8 +62,7 @@ async def create_menu(context: Context, brand_id: UUID) -> list[MenuItem]:
         category = await create_category(context, brand_id, category_name)
         for demo_item in demo_items:
             item = await create_item(context, brand_id, build_item_body(demo_item, category.id))
-            photo_path = PHOTO_DIRECTORY / f"{demo_item.photo}.webp"
-            await set_item_photo(context, item, photo_path.read_bytes())
+            await set_item_photo(context, item, load_photo(demo_item.photo))
             items.append(item)
     return items
 

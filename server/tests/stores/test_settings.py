@@ -42,7 +42,7 @@ def test_every_setting_is_saved(cafe):
 
     store = read_json(patch_store(cafe, **settings))
 
-    assert store == {"id": str(cafe.store.id), "brandId": str(cafe.brand_id), **settings}
+    assert {name: store[name] for name in settings} == settings
     assert list_stores(cafe) == [store]
 
 
@@ -126,3 +126,11 @@ def test_a_new_store_is_open_to_the_owner_only(cafe):
     cafe.owner.post(f"/brands/{cafe.brand_id}/stores", {"name": "Pier", "timezone": "UTC"})
 
     assert (len(list_stores(cafe)), len(list_stores(cafe, manager))) == (2, 1)
+
+
+def test_a_store_reports_its_next_pickup_number(cafe):
+    cafe.check_out()
+
+    [store] = list_stores(cafe)
+
+    assert (store["pickupDate"], store["nextPickupNumber"]) == ("2026-03-10", 2)

@@ -17,7 +17,13 @@ export default function CategoryRow({ category, itemCount, onPress, onMoveUp, on
 
 	return (
 		<Card style={styles.card}>
-			<Pressable aria-hidden tabIndex={-1} onPressIn={startDrag} style={styles.handle}>
+			<Pressable
+				testID="drag-handle"
+				aria-hidden
+				tabIndex={-1}
+				onPressIn={startDrag}
+				style={styles.handle}
+			>
 				<Icon name="reorder-three" size={24} tone="secondary" />
 			</Pressable>
 			<Touchable onPress={onPress} onLongPress={startDrag} style={styles.texts}>
