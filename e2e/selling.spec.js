@@ -141,9 +141,7 @@ test("a lost checkout response is recovered after a restart, as the same order",
 	await addToCart(page, "Latte");
 	await dropCheckoutResponse(page);
 	await page.getByRole("button", { name: /^Quick pay/ }).click();
-	await expect(
-		page.getByRole("heading", { name: "This payment isn't confirmed yet" }),
-	).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Payment not confirmed" })).toBeVisible();
 	const [savedOrder] = await fetchOrders(shop);
 
 	await page.goto("/");

@@ -59,7 +59,11 @@ export default function DonutChart({
 							typography: { fontFamily: fonts.regular },
 						}}
 						sliceSeparator={{ visible: true, color: colors.card, width: 3 }}
-						activeSlice={{ strokeColor: colors.card, inactiveOpacity: 0.4, activeOffset: 0 }}
+						activeSlice={{
+							strokeColor: colors.card,
+							inactiveOpacity: selectedIndex === undefined ? 1 : 0.4,
+							activeOffset: 0,
+						}}
 						selectedIndex={selectedIndex ?? -1}
 						interaction={{
 							mode: "tap",
@@ -80,7 +84,13 @@ export default function DonutChart({
 			</View>
 			{showLegend &&
 				slices.map((slice) => (
-					<Row key={slice.key ?? slice.label} accessible>
+					<Row
+						key={slice.key ?? slice.label}
+						accessible
+						wrap
+						justify="flex-end"
+						style={styles.legendRow}
+					>
 						<View style={[styles.swatch, { backgroundColor: slice.color }]} />
 						<Text weight="semibold" numberOfLines={2} style={styles.label}>
 							{slice.label}
@@ -101,5 +111,6 @@ const styles = StyleSheet.create({
 	chart: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
 	center: { position: "absolute", width: CENTER_WIDTH, pointerEvents: "none" },
 	swatch: { width: 10, height: 10, borderRadius: 3 },
-	label: { flex: 1 },
+	legendRow: { rowGap: 0 },
+	label: { flexGrow: 1, flexShrink: 1, maxWidth: "88%" },
 });

@@ -92,7 +92,7 @@ export default function TenderEntry({ entry }) {
 						label={label}
 						selected={amount === entered}
 						onPress={() => entry.selectAmount(amount)}
-						style={styles.suggestion}
+						fill
 					/>
 				))}
 			</Row>
@@ -103,5 +103,4 @@ export default function TenderEntry({ entry }) {
 
 const styles = StyleSheet.create({
 	suggestions: { rowGap: 0, marginVertical: -2 },
-	suggestion: { flexGrow: 1, minWidth: 64 },
 });

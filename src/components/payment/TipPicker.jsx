@@ -38,14 +38,14 @@ export default function TipPicker({ total, percentages, tip, onChange }) {
 						label={choice.label}
 						selected={choice === selectedChoice}
 						onPress={() => onChange(choice.amount)}
-						style={styles.choice}
+						fill
 					/>
 				))}
 				<Chip
 					label={t("tip.custom")}
 					selected={!selectedChoice}
 					onPress={() => setIsEnteringAmount(true)}
-					style={styles.choice}
+					fill
 				/>
 			</Row>
 			{isEnteringAmount && (
@@ -86,4 +86,4 @@ function CustomTipSheet({ tip, onChange, onClose }) {
 	);
 }
 
-const styles = StyleSheet.create({ choices: { rowGap: 0 }, choice: { flexGrow: 1 } });
+const styles = StyleSheet.create({ choices: { rowGap: 0 } });

@@ -39,7 +39,7 @@ export default function MenuGrid({ posMenu, search, width, onRefresh }) {
 	);
 	const minTileWidth = (isTablet ? MIN_TILE_WIDTH.tablet : MIN_TILE_WIDTH.phone) * textScale;
 	const columnCount = Math.max(2, Math.floor((width + TILE_GAP) / minTileWidth));
-	const imageSize = Math.round(((width + TILE_GAP) / columnCount / textScale) * IMAGE_SIZE_RATIO);
+	const imageSize = Math.round(((width + TILE_GAP) / columnCount) * IMAGE_SIZE_RATIO);
 
 	const handleItemPress = useCallback(
 		(item) => {

@@ -10,6 +10,7 @@ import {
 	describeOrderType,
 } from "../../utils/orderRows";
 import { isOrderOpen } from "../../utils/orderFeed";
+import { getHeldPoints } from "../../utils/orderRules";
 import { joinDetails } from "../../utils/text";
 import Column from "../ui/Column";
 import Text from "../ui/Text";
@@ -21,6 +22,7 @@ export default function ReceiptTicket({ ref, order }) {
 	const { t } = useTranslation("payment");
 	const { paper } = useTheme();
 	const { store, format } = useStoreFormat(order.storeId);
+	const points = order.status === "cancelled" ? 0 : getHeldPoints(order);
 	const customerName = order.memberName ?? order.customerName;
 
 	const footerLines = [
@@ -64,10 +66,10 @@ export default function ReceiptTicket({ ref, order }) {
 			<TicketSection rows={buildReversalRows(order, format)} />
 			<TicketSection>
 				<Column gap="none">
-					{order.pointsEarned > 0 && order.status !== "cancelled" && (
+					{points > 0 && (
 						<Text variant="caption" weight="semibold" color={paper.primary} align="center">
 							{t(isOrderOpen(order) ? "receipt.pointsToCome" : "receipt.pointsEarned", {
-								count: order.pointsEarned,
+								count: points,
 							})}
 						</Text>
 					)}

@@ -14,7 +14,7 @@ import {
 import { buildOrder, buildTender } from "../../../test/factories";
 import { setOnline } from "../../../test/renderApp";
 
-const UNRESOLVED_TITLE = "This payment isn't confirmed yet";
+const UNRESOLVED_TITLE = "Payment not confirmed";
 
 async function renderPayment(options) {
 	const { user } = await renderPos({ route: "Payment", cart: buildCart(), ...options });

@@ -7,7 +7,7 @@ import Text from "./Text";
 export default function AmountRow({ label, value, tone, color, emphasis = false, style }) {
 	const textProps = { tone, color, size: emphasis ? 20 : undefined };
 	return (
-		<Row accessible gap="md" align="flex-start" justify="space-between" style={style}>
+		<Row accessible wrap={emphasis} gap="md" align="flex-start" style={[styles.row, style]}>
 			<Text {...textProps} weight={emphasis ? "bold" : "regular"} style={styles.label}>
 				{label}
 			</Text>
@@ -16,7 +16,7 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 				weight={emphasis ? "bold" : "semibold"}
 				align="right"
 				tabular
-				style={styles.value}
+				style={[styles.value, !emphasis && styles.limitedValue]}
 			>
 				{value}
 			</Text>
@@ -24,4 +24,9 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 	);
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1 }, value: { maxWidth: "70%" } });
+const styles = StyleSheet.create({
+	row: { rowGap: 0 },
+	label: { flexShrink: 1 },
+	value: { marginLeft: "auto" },
+	limitedValue: { maxWidth: "70%" },
+});

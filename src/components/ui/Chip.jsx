@@ -6,13 +6,17 @@ import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** A pill. With a boolean `selected` its role is "radio", unless `role` says "checkbox". */
+/**
+ * A pill. With a boolean `selected` its role is "radio", unless `role` says "checkbox". Chips with
+ * `fill` share the width of their row.
+ */
 export default function Chip({
 	label,
 	icon,
 	trailingIcon,
 	selected,
 	role,
+	fill = false,
 	style,
 	...touchableProps
 }) {
@@ -25,10 +29,10 @@ export default function Chip({
 		<Touchable
 			role={chipRole}
 			aria-checked={chipRole === "button" ? undefined : Boolean(selected)}
-			style={[styles.target, style]}
+			style={[styles.target, fill && styles.fillTarget, style]}
 			{...touchableProps}
 		>
-			<View style={[styles.pill, selected && styles.selected]}>
+			<View style={[styles.pill, fill && styles.fillPill, selected && styles.selected]}>
 				{icon && <Icon name={icon} size={16} color={color} />}
 				<Text weight="semibold" size={14} color={color} numberOfLines={1} style={styles.label}>
 					{label}
@@ -56,6 +60,8 @@ const createStyles = ({ colors, radius, sizes }) => ({
 		borderRadius: radius.pill,
 		backgroundColor: colors.elevated,
 	},
+	fillTarget: { flexGrow: 1, maxWidth: "100%" },
+	fillPill: { paddingHorizontal: 6 },
 	selected: { backgroundColor: colors.primaryFill },
 	label: { flexShrink: 1 },
 });
