@@ -5,6 +5,8 @@ import { getServerNow } from "./serverClock";
 /** Imports and member erasure take no revision, so the whole feed is reloaded at this age. */
 const RELOAD_INTERVAL_MS = 15 * 60_000;
 const ORDER_DEPENDENT_RESOURCES = ["tables", "home", "members", "coupons"];
+/** The Orders list merges the feed into its pages, so neither needs a refetch. */
+const FEED_SCOPES = ["feed", "list"];
 
 async function fetchActiveOrders(storeId) {
 	const params = { storeId, active: true, limit: RECENT_ORDER_LIMIT };
@@ -62,10 +64,11 @@ export function getOrderFeedOptions(storeId) {
 	};
 }
 
-/** Refetches everything derived from orders, except the feed itself. */
+/** Refetches everything derived from orders that the feed does not already update. */
 export function invalidateOrderQueries(queryClient) {
 	return queryClient.invalidateQueries({
 		predicate: ({ queryKey: [resource, scope] }) =>
-			ORDER_DEPENDENT_RESOURCES.includes(resource) || (resource === "orders" && scope !== "feed"),
+			ORDER_DEPENDENT_RESOURCES.includes(resource) ||
+			(resource === "orders" && !FEED_SCOPES.includes(scope)),
 	});
 }
