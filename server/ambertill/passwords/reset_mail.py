@@ -12,7 +12,7 @@ TRANSLATIONS = {
         "subject": "Reset your Ambertill password",
         "introduction": "We received a request to reset the password of your account.",
         "action_label": "Choose a new password",
-        "code_instructions": 'Or tap "Forgot password?" in Ambertill and paste this code:',
+        "code_instructions": 'Or tap "Forgot your password?" in Ambertill and paste this code:',
         "footer": "The code works for {minutes} minutes. If you didn't ask for it, ignore it.",
     },
     Language.SPANISH: {
