@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import useKitchenStore from "../src/stores/useKitchenStore";
 import { api, mockOrders } from "./api";
 import { renderApp } from "./renderApp";
 
@@ -27,6 +28,7 @@ export function mockStatusChange(order) {
 /** Renders the kitchen queue with `orders`, and waits for its first poll. */
 export async function renderKitchen(orders, options) {
 	mockOrders(orders);
+	await useKitchenStore.persist.rehydrate();
 	const result = await renderApp({ role: "kitchen", route: "Kitchen", ...options });
 	await screen.findByRole("radio", { name: /^All/ });
 	return result;

@@ -2,20 +2,17 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import useApiForm from "../../hooks/useApiForm";
-import useIsOnline from "../../hooks/useIsOnline";
 import { useChangePassword } from "../../hooks/usePasswords";
 import { showToast } from "../../stores/useToastStore";
 import { passwordRule } from "../../utils/validation";
 import PasswordField from "../auth/PasswordField";
-import SubmitButton from "../auth/SubmitButton";
 import Button from "../ui/Button";
-import Sheet from "../ui/Sheet";
+import FormSheet from "../ui/FormSheet";
 
 const schema = z.object({ currentPassword: z.string().min(1), newPassword: passwordRule });
 
 export default function ChangePasswordSheet({ onForgotPassword, onClose }) {
 	const { t } = useTranslation("account");
-	const isOnline = useIsOnline();
 	const changePassword = useChangePassword();
 	const apiForm = useApiForm({
 		schema,
@@ -29,12 +26,12 @@ export default function ChangePasswordSheet({ onForgotPassword, onClose }) {
 	const { control, form, submit } = apiForm;
 
 	return (
-		<Sheet
+		<FormSheet
 			title={t("change.title")}
 			subtitle={t("change.subtitle")}
-			isDirty={form.formState.isDirty}
+			apiForm={apiForm}
 			onClose={onClose}
-			footer={<SubmitButton apiForm={apiForm} label={t("reset.submit")} disabled={!isOnline} />}
+			submitButton={{ label: t("reset.submit") }}
 		>
 			<PasswordField
 				control={control}
@@ -58,6 +55,6 @@ export default function ChangePasswordSheet({ onForgotPassword, onClose }) {
 				label={t("auth:signIn.forgotPassword")}
 				onPress={onForgotPassword}
 			/>
-		</Sheet>
+		</FormSheet>
 	);
 }

@@ -15,6 +15,7 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export default function KitchenQueue({ orders, actions, onRefresh }) {
 	const { width, textScale, isTablet } = useLayout();
 	const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * textScale));
+	const columnCount = isTablet ? Math.max(2, fittingColumnCount) : 1;
 
 	const renderCard = ({ item: order }) => (
 		<View style={styles.cell}>
@@ -32,7 +33,9 @@ export default function KitchenQueue({ orders, actions, onRefresh }) {
 		<View style={styles.list}>
 			<FlashList
 				data={orders}
-				numColumns={isTablet ? Math.max(2, fittingColumnCount) : 1}
+				// FlashList keeps the row heights of the previous layout when numColumns changes.
+				key={columnCount}
+				numColumns={columnCount}
 				keyExtractor={(order) => order.id}
 				renderItem={renderCard}
 				refreshControl={<PullToRefresh onRefresh={onRefresh} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useSignOut } from "../../hooks/useAuth";
-import useErrorMessage from "../../hooks/useErrorMessage";
+import useErrorToast from "../../hooks/useErrorToast";
 import { useAcceptInvitation } from "../../hooks/useInvitation";
 import useSessionStore from "../../stores/useSessionStore";
 import { showToast } from "../../stores/useToastStore";
@@ -12,16 +12,15 @@ import InvitationScreenFrame from "./InvitationScreenFrame";
 /** For the signed-in `user`: accepts, or offers to switch to the invited address. */
 export default function InvitationConfirmStep({ token, invitation, user }) {
 	const { t } = useTranslation("staff");
-	const getErrorMessage = useErrorMessage();
+	const showError = useErrorToast();
 	const accept = useAcceptInvitation(token);
 	const signOut = useSignOut();
 	const setPendingRoute = useSessionStore((state) => state.setPendingRoute);
 
 	function handleAccept() {
-		return accept.mutateAsync().then(
-			() => showToast(t("accept.joined", { brandName: invitation.brandName })),
-			(error) => showToast(getErrorMessage(error), { tone: "danger" }),
-		);
+		return accept
+			.mutateAsync()
+			.then(() => showToast(t("accept.joined", { brandName: invitation.brandName })), showError);
 	}
 
 	function switchAccount() {

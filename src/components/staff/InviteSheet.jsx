@@ -2,24 +2,21 @@ import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
 import useCurrentStore from "../../hooks/useCurrentStore";
-import useIsOnline from "../../hooks/useIsOnline";
 import { useInviteStaffMember } from "../../hooks/useStaff";
 import { LANGUAGE_OPTIONS } from "../../locales/languages";
 import { showToast } from "../../stores/useToastStore";
 import { invitationSchema } from "../../utils/staff";
 import EmailField from "../auth/EmailField";
-import SubmitButton from "../auth/SubmitButton";
 import Field from "../ui/Field";
 import FormField from "../ui/FormField";
+import FormSheet from "../ui/FormSheet";
 import SegmentedControl from "../ui/SegmentedControl";
-import Sheet from "../ui/Sheet";
 import AccessFields from "./AccessFields";
 
 /** Invites a new person, or `revokedMember` again with their earlier access filled in. */
 export default function InviteSheet({ revokedMember, onClose }) {
 	const { t, i18n } = useTranslation("staff");
 	const { store } = useCurrentStore();
-	const isOnline = useIsOnline();
 	const invite = useInviteStaffMember();
 	const {
 		email = "",
@@ -36,22 +33,15 @@ export default function InviteSheet({ revokedMember, onClose }) {
 			onClose();
 		},
 	});
-	const { control, form } = apiForm;
+	const { control } = apiForm;
 
 	return (
-		<Sheet
+		<FormSheet
 			title={t(revokedMember ? "invite.againTitle" : "invite.title")}
 			subtitle={t("invite.subtitle")}
-			isDirty={form.formState.isDirty}
+			apiForm={apiForm}
 			onClose={onClose}
-			footer={
-				<SubmitButton
-					apiForm={apiForm}
-					icon="paper-plane-outline"
-					label={t("invite.submit")}
-					disabled={!isOnline}
-				/>
-			}
+			submitButton={{ icon: "paper-plane-outline", label: t("invite.submit") }}
 		>
 			<EmailField control={control} autoComplete="off" enterKeyHint="done" />
 			<AccessFields control={control} />
@@ -64,6 +54,6 @@ export default function InviteSheet({ revokedMember, onClose }) {
 					options={LANGUAGE_OPTIONS}
 				/>
 			</Field>
-		</Sheet>
+		</FormSheet>
 	);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
-import useErrorMessage from "../../hooks/useErrorMessage";
+import useErrorToast from "../../hooks/useErrorToast";
 import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
 import {
@@ -13,11 +13,10 @@ import useServerTime from "../../hooks/useServerTime";
 import { confirmAction } from "../../stores/useDialogStore";
 import { showToast } from "../../stores/useToastStore";
 import { getStaffName, isInvitationExpired, staffAccessSchema } from "../../utils/staff";
-import SubmitButton from "../auth/SubmitButton";
 import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
+import FormSheet from "../ui/FormSheet";
 import Notice from "../ui/Notice";
-import Sheet from "../ui/Sheet";
 import AccessFields from "./AccessFields";
 
 function InvitationNotice({ staffMember }) {
@@ -39,7 +38,7 @@ function InvitationNotice({ staffMember }) {
 export default function StaffMemberSheet({ staffMember, onClose }) {
 	const { t } = useTranslation("staff");
 	const isOnline = useIsOnline();
-	const getErrorMessage = useErrorMessage();
+	const showError = useErrorToast();
 	const { id, email, status, role, storeIds, canSeeProfit } = staffMember;
 	const name = getStaffName(staffMember);
 	const update = useUpdateStaffMember(id);
@@ -54,8 +53,6 @@ export default function StaffMemberSheet({ staffMember, onClose }) {
 			onClose();
 		},
 	});
-	const { isDirty } = apiForm.form.formState;
-	const showError = (error) => showToast(getErrorMessage(error), { tone: "danger" });
 
 	function handleResend() {
 		return resend.mutateAsync().then(() => showToast(t("invite.sent", { email })), showError);
@@ -77,19 +74,12 @@ export default function StaffMemberSheet({ staffMember, onClose }) {
 	}
 
 	return (
-		<Sheet
-			title={name}
-			subtitle={staffMember.name ? email : undefined}
+		<FormSheet
+			title={staffMember.name ?? t("accept.title")}
+			subtitle={email}
 			leading={<Avatar name={staffMember.name} />}
-			isDirty={isDirty}
+			apiForm={apiForm}
 			onClose={onClose}
-			footer={
-				<SubmitButton
-					apiForm={apiForm}
-					label={t("common:actions.save")}
-					disabled={!isOnline || !isDirty}
-				/>
-			}
 		>
 			{status === "invited" && (
 				<>
@@ -113,6 +103,6 @@ export default function StaffMemberSheet({ staffMember, onClose }) {
 				disabled={!isOnline}
 				onPress={handleRevoke}
 			/>
-		</Sheet>
+		</FormSheet>
 	);
 }
