@@ -10,15 +10,15 @@ from pathlib import Path
 import psycopg
 from psycopg import sql
 
-from ambertill.imports.runner import PARSED_PERCENT, STARTED_PERCENT
+from ambertill.imports.runner import STARTED_PERCENT
 from benchmarks.harness import create_scratch_database, start_server
 from benchmarks.import_client import connect_client
 from drills.checks import check_equal
 
 ORDER_COUNT = 30_000
 ORDER_TOTAL = 450
-# While the file is parsed, and after the first batch of orders is written.
-KILL_PERCENTS = (STARTED_PERCENT, PARSED_PERCENT + 1)
+# While the rows are staged, and after the first batch of orders is written.
+KILL_PERCENTS = (STARTED_PERCENT, STARTED_PERCENT + 1)
 WRITTEN_TABLES = (
     *("orders", "order_lines", "tenders", "members", "menu_items", "categories"),
     *("day_rollups", "import_file_chunks"),

@@ -4,10 +4,10 @@ from abc import ABC, abstractmethod
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import datetime
+from pathlib import Path
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.imports.parsing.job import ParsedFile
 from ambertill.imports.schemas import ImportSummary
 from ambertill.models.imports import Import
 
@@ -21,7 +21,8 @@ class Importer(ABC):
 
     session: AsyncSession
     record: Import
-    parsed: ParsedFile
+    # Holds the parser's record files.
+    directory: Path
 
     @abstractmethod
     async def preview(self) -> ImportSummary:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.dependencies import Resources
 from ambertill.errors import ConflictError
-from ambertill.imports.files import delete_upload
+from ambertill.imports.files import delete_files
 from ambertill.imports.parsing.job import FileReport
 from ambertill.models.imports import Import, ImportStatus
 
@@ -35,7 +35,7 @@ async def try_lock_brand_imports(session: AsyncSession, brand_id: UUID) -> bool:
 async def end_import(
     session: AsyncSession, record: Import, now: datetime, failure_code: str | None = None
 ) -> None:
-    """Complete or fail `record`, and delete its file and the cell values that it quotes."""
+    """Complete or fail `record`, and delete its files and the cell values that it quotes."""
     report = FileReport.model_validate(record.report)
     report.sample_values = {}
     for problem in [*report.row_errors, *report.row_warnings]:
@@ -46,7 +46,7 @@ async def end_import(
     record.finished_at = now
     if not failure_code:
         record.progress_percent = 100
-    await delete_upload(session, record.id)
+    await delete_files(session, record.id)
     await session.flush()
 
 

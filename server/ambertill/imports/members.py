@@ -46,7 +46,7 @@ RENAME_MEMBERS = text("""
 
 class MembersImporter(Importer):
     async def preview(self) -> ImportSummary:
-        await stage_records(self.session, "staged_members", self.parsed.directory)
+        await stage_records(self.session, "staged_members", self.directory)
         counts = await self.session.execute(COUNT_MEMBERS, {"brand_id": self.record.brand_id})
         return ImportSummary.model_validate(counts.one())
 

@@ -5,12 +5,14 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from anyio import to_thread
 from sqlalchemy import Select, any_, select
 
 from ambertill.brands.service import mark_catalog_changed
 from ambertill.errors import ConflictError, InvalidFieldError
 from ambertill.imports.catalog import Catalog, load_catalog
 from ambertill.imports.importer import Importer, ReportProgress
+from ambertill.imports.parsing.job import read_menu_records
 from ambertill.imports.parsing.menu import ItemRecord, validate_options
 from ambertill.imports.parsing.text import fold_name
 from ambertill.imports.schemas import ImportSummary
@@ -69,15 +71,16 @@ def compute_changes(item: MenuItem, record: ItemRecord, was_unpriced: bool) -> d
 
 class MenuImporter(Importer):
     async def plan_changes(self) -> tuple[Catalog, ItemChanges, ImportSummary]:
+        records = await to_thread.run_sync(read_menu_records, self.directory)
         catalog = await load_catalog(self.session, self.record.brand_id)
         unpriced_ids = set(await self.session.scalars(select_unpriced_item_ids(catalog.brand_id)))
-        for name in self.parsed.categories:
+        for name in records.categories:
             catalog.ensure_category(name)
 
         changes: ItemChanges = {}
         # A name may repeat in a category. Its nth item in the file is its nth item in the menu.
         occurrences: Counter[tuple[str, str]] = Counter()
-        for record in self.parsed.items:
+        for record in records.items:
             key = (fold_name(record.category), fold_name(record.name))
             matches = catalog.find_items(record.category, record.name)[occurrences[key] :]
             occurrences[key] += 1
@@ -89,7 +92,7 @@ class MenuImporter(Importer):
         summary = ImportSummary(
             added_count=len(catalog.new_items),
             updated_count=len(changes),
-            unchanged_count=len(self.parsed.items) - len(catalog.new_items) - len(changes),
+            unchanged_count=len(records.items) - len(catalog.new_items) - len(changes),
             new_category_count=len(catalog.new_categories),
         )
         return catalog, changes, summary

@@ -20,7 +20,6 @@ async def build_parse_job(session: AsyncSession, record: Import, directory: Path
     store_facts = None
     if record.store_id:
         store = await session.get_one(Store, record.store_id)
-        # The day of the upload, so that the import accepts the same dates as its preview.
         today = get_local_date(record.created_at, store.timezone)
         store_facts = StoreFacts(store.name, store.timezone, today)
     return ParseJob(

@@ -12,14 +12,16 @@ from ambertill.clock import Clock
 from ambertill.database import SessionFactory, create_database_engine, create_session_factory
 from ambertill.dependencies import Resources
 from ambertill.errors import ConflictError
-from ambertill.imports.files import load_upload, write_upload
+from ambertill.imports.files import load_files
 from ambertill.imports.importer import Importer
 from ambertill.imports.lifecycle import end_import, lock_brand_imports
 from ambertill.imports.members import MembersImporter
 from ambertill.imports.menu import MenuImporter
-from ambertill.imports.parser import build_parse_job, run_parse_job
+from ambertill.imports.parsing.job import RECORD_FILE_NAMES
 from ambertill.imports.sales import SalesImporter
+from ambertill.models.brands import Brand
 from ambertill.models.imports import Import, ImportKind, ImportStatus
+from ambertill.models.stores import Store
 
 logger = logging.getLogger(__name__)
 
@@ -29,7 +31,13 @@ IMPORTERS: dict[ImportKind, type[Importer]] = {
     ImportKind.SALES: SalesImporter,
 }
 STARTED_PERCENT = 5
-PARSED_PERCENT = 25
+
+
+async def check_settings(session: AsyncSession, record: Import) -> None:
+    brand = await session.get_one(Brand, record.brand_id)
+    store = await session.get(Store, record.store_id) if record.store_id else None
+    if brand.currency != record.currency or (store and store.timezone != record.timezone):
+        raise ConflictError("settings_changed", "currency or timezone changed after the preview")
 
 
 class ImportRun:
@@ -46,7 +54,7 @@ class ImportRun:
             )
 
     async def report_writing_progress(self, fraction: float) -> None:
-        await self.save_progress(PARSED_PERCENT + int(fraction * (100 - PARSED_PERCENT)))
+        await self.save_progress(STARTED_PERCENT + int(fraction * (100 - STARTED_PERCENT)))
 
     async def apply(self, session: AsyncSession, directory: Path) -> None:
         record = await session.get_one(Import, self.import_id)
@@ -55,19 +63,15 @@ class ImportRun:
         if record.status is not ImportStatus.RUNNING or record.started_at is None:
             return
         await self.save_progress(STARTED_PERCENT)
-        await write_upload(directory, load_upload(session, record.id))
-        parsed = await run_parse_job(await build_parse_job(session, record, directory))
-        if not parsed.report.has_records:
-            raise ConflictError("settings_changed", "The file no longer reads as in its preview")
-        await self.save_progress(PARSED_PERCENT)
+        await check_settings(session, record)
+        await load_files(session, record.id, directory, RECORD_FILE_NAMES)
 
         # An update of the import's row before the last progress report would block that report.
         session.expunge(record)
-        importer = IMPORTERS[record.kind](session, record, parsed)
+        importer = IMPORTERS[record.kind](session, record, directory)
         summary = await importer.apply(record.started_at, self.report_writing_progress)
         session.add(record)
         record.summary = summary.model_dump(mode="json")
-        record.report = parsed.report.model_dump(mode="json")
         await end_import(session, record, self.clock())
 
     async def fail(self, failure_code: str) -> None:

@@ -7,12 +7,15 @@ brand) are locked last, so that checkout and completion barely wait.
 from datetime import datetime
 from typing import Any
 
+from anyio import to_thread
+
 from ambertill.brands.service import mark_catalog_changed
 from ambertill.errors import ConflictError
 from ambertill.imports import sales_sql
 from ambertill.imports.catalog import Catalog, load_catalog
 from ambertill.imports.importer import Importer, ReportProgress
 from ambertill.imports.members import INSERT_MEMBERS
+from ambertill.imports.parsing.job import read_menu_records
 from ambertill.imports.parsing.menu import ItemRecord
 from ambertill.imports.parsing.text import fold_name
 from ambertill.imports.schemas import ImportSummary
@@ -50,13 +53,14 @@ class SalesImporter(Importer):
         """Stage the orders that the store lacks, and resolve the items that they sell."""
         session = self.session
         for table_name in STAGING_TABLES:
-            await stage_records(session, table_name, self.parsed.directory)
+            await stage_records(session, table_name, self.directory)
         known_order_count = await session.scalar(sales_sql.DELETE_KNOWN_ORDERS, self.parameters)
         await session.execute(sales_sql.DELETE_UNNEEDED_MEMBERS, self.parameters)
 
+        records = await to_thread.run_sync(read_menu_records, self.directory)
         catalog = await load_catalog(session, self.record.brand_id)
         items = {
-            index: resolve_item(catalog, self.parsed.items[index])
+            index: resolve_item(catalog, records.items[index])
             for index in await session.scalars(sales_sql.SELECT_SOLD_ITEM_INDEXES)
         }
         summary = ImportSummary(

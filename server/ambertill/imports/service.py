@@ -1,6 +1,7 @@
 """The steps of an import up to its confirmation, and its history."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from pathlib import Path
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from sqlalchemy.orm import defer
 
 from ambertill.auth.context import Context
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
-from ambertill.imports.files import load_upload, read_chunks, store_upload, write_upload
+from ambertill.imports.files import load_files, store_files, write_upload
 from ambertill.imports.lifecycle import (
     delete_surplus_previews,
     fail_dead_import,
@@ -20,7 +21,13 @@ from ambertill.imports.lifecycle import (
 )
 from ambertill.imports.parser import build_parse_job, run_parse_job
 from ambertill.imports.parsing.fields import FIELD_COLUMNS
-from ambertill.imports.parsing.job import FileReport, ParsedFile
+from ambertill.imports.parsing.job import (
+    RECORD_FILE_NAMES,
+    UPLOAD_FILE_NAME,
+    FileReport,
+    ParsedFile,
+    ParseJob,
+)
 from ambertill.imports.parsing.text import clean_text
 from ambertill.imports.runner import IMPORTERS
 from ambertill.imports.schemas import ImportUpdate
@@ -31,22 +38,27 @@ MAX_FILE_NAME_LENGTH = 200
 CURSOR_TYPE = TypeAdapter(tuple[UUID])
 
 
-async def parse_upload(context: Context, draft: Import, directory: Path) -> ParsedFile:
-    job = await build_parse_job(context.session, draft, directory)
+async def parse_upload(context: Context, job: ParseJob) -> ParsedFile:
     # Nothing is written yet. Ending the transaction frees its connection while the parser runs.
     await context.session.commit()
     return await run_parse_job(job)
 
 
-async def save_preview(context: Context, record: Import, parsed: ParsedFile) -> None:
+async def save_preview(context: Context, record: Import, job: ParseJob, parsed: ParsedFile) -> None:
+    """Save the settings with the records that they produced, which are what a commit imports."""
+    record.currency = job.currency
+    record.timezone = job.store.timezone if job.store else None
+    record.date_order = job.date_order
+    record.decimal_separator = job.decimal_separator
     record.column_mapping = parsed.column_mapping
     record.report = parsed.report.model_dump(mode="json")
     record.summary = None
     if parsed.report.has_records:
-        summary = await IMPORTERS[record.kind](context.session, record, parsed).preview()
+        summary = await IMPORTERS[record.kind](context.session, record, job.directory).preview()
         record.summary = summary.model_dump(mode="json")
     context.session.add(record)
     await context.session.flush()
+    await store_files(context.session, record, job.directory, RECORD_FILE_NAMES)
 
 
 async def create_import(
@@ -65,9 +77,10 @@ async def create_import(
     )
     async with TemporaryDirectory() as directory_name:
         directory = Path(directory_name)
-        await write_upload(directory, read_chunks(file))
-        await save_preview(context, record, await parse_upload(context, record, directory))
-        await store_upload(context.session, record, directory)
+        await write_upload(directory, file)
+        job = await build_parse_job(context.session, record, directory)
+        await save_preview(context, record, job, await parse_upload(context, job))
+        await store_files(context.session, record, directory, [UPLOAD_FILE_NAME])
     await delete_surplus_previews(context.session, brand_id)
     return record
 
@@ -99,25 +112,15 @@ def check_mapping(record: Import, mapping: dict[str, str]) -> None:
 async def update_import(context: Context, record: Import, body: ImportUpdate) -> None:
     require_preview(record)
     check_mapping(record, body.column_mapping or {})
-    # The settings are saved only together with the preview that they produce.
-    draft = Import(
-        brand_id=record.brand_id,
-        store_id=record.store_id,
-        kind=record.kind,
-        created_at=record.created_at,
-        column_mapping=record.column_mapping,
-        date_order=record.date_order,
-        decimal_separator=record.decimal_separator,
-    )
-    body.apply_to(draft)
     async with TemporaryDirectory() as directory_name:
         directory = Path(directory_name)
-        await write_upload(directory, load_upload(context.session, record.id))
-        parsed = await parse_upload(context, draft, directory)
+        await load_files(context.session, record.id, directory, [UPLOAD_FILE_NAME])
+        job = await build_parse_job(context.session, record, directory)
+        job = replace(job, **body.model_dump(exclude_unset=True))
+        parsed = await parse_upload(context, job)
         await lock_import(context, record)
         require_preview(record)
-        record.date_order, record.decimal_separator = draft.date_order, draft.decimal_separator
-        await save_preview(context, record, parsed)
+        await save_preview(context, record, job, parsed)
 
 
 async def discard_import(context: Context, record: Import) -> None:

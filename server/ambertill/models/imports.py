@@ -53,6 +53,9 @@ class Import(BrandRecord):
     # The owner's answers about an ambiguous file.
     date_order: Mapped[DateOrder | None]
     decimal_separator: Mapped[DecimalSeparator | None]
+    # The brand's currency and the store's time zone, in which the records were parsed.
+    currency: Mapped[str]
+    timezone: Mapped[str | None]
     # What the parser found: a `FileReport`. Cell values are removed when the import ends.
     report: Mapped[JsonObject] = mapped_column(default=dict)
     # What the import would change, or changed: an `ImportSummary`. None while it cannot run.
@@ -72,13 +75,14 @@ class Import(BrandRecord):
 
 
 class ImportFileChunk(Base):
-    """A part of an uploaded file. It is in the database so that any process can serve any step."""
+    """A part of an upload, or of the records parsed from it. Any process can serve any step."""
 
     __tablename__ = "import_file_chunks"
 
     import_id: Mapped[UUID] = mapped_column(
         ForeignKey("imports.id", ondelete="CASCADE"), primary_key=True
     )
+    file_name: Mapped[str] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True)
     brand_id: Mapped[UUID] = mapped_column(ForeignKey("brands.id"))
     content: Mapped[bytes]

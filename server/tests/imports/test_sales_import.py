@@ -96,6 +96,12 @@ def test_times_are_store_local_unless_they_have_an_offset(server, timestamp):
     assert order.created_at.isoformat() == "2026-03-02T01:30:00+00:00"
 
 
+def test_each_row_of_a_repeated_adjustment_is_reported(cafe):
+    content = "Date,Item,Qty,Total\n" + "2026-03-01 09:00,Beans,0.25,6\n" * 2
+
+    assert preview_file(cafe, "sales", content)["rowWarningCount"] == 2
+
+
 def test_rows_without_a_time_are_reported(cafe):
     record = preview_file(cafe, "sales", "Date,Item,Total\n2026-03-01,Latte,4.50\n")
 

@@ -1,9 +1,11 @@
-"""The worker process's entry point. Bulk records go to CSV files, ready for COPY."""
+"""The worker process's entry point. It writes the records to files, bulk ones ready for COPY."""
 
 import csv
 from collections.abc import Iterable
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from pathlib import Path
+
+from pydantic import BaseModel
 
 from ambertill.imports.parsing.ambiguity import Question, infer_date_order, infer_decimal_separator
 from ambertill.imports.parsing.mapping import find_missing_fields, recognize_format, suggest_mapping
@@ -28,6 +30,8 @@ UPLOAD_FILE_NAME = "upload"
 MEMBERS_FILE_NAME = "members.csv"
 ORDERS_FILE_NAME = "orders.csv"
 LINES_FILE_NAME = "lines.csv"
+MENU_FILE_NAME = "menu.json"
+RECORD_FILE_NAMES = (MEMBERS_FILE_NAME, ORDERS_FILE_NAME, LINES_FILE_NAME, MENU_FILE_NAME)
 
 
 @dataclass(frozen=True)
@@ -64,13 +68,25 @@ class FileReport(Schema):
         return not self.missing_fields and self.question is None
 
 
-@dataclass
+@dataclass(frozen=True)
 class ParsedFile:
-    directory: Path
     report: FileReport
     column_mapping: dict[str, str]
-    categories: list[str] = field(default_factory=list)
-    items: list[ItemRecord] = field(default_factory=list)
+
+
+class MenuRecords(BaseModel):
+    """The categories and items of a menu file, or the items that a sales file names."""
+
+    categories: list[str] = []
+    items: list[ItemRecord]
+
+
+def write_menu_records(directory: Path, records: MenuRecords) -> None:
+    (directory / MENU_FILE_NAME).write_text(records.model_dump_json(), encoding="utf-8")
+
+
+def read_menu_records(directory: Path) -> MenuRecords:
+    return MenuRecords.model_validate_json((directory / MENU_FILE_NAME).read_bytes())
 
 
 def write_records(path: Path, records: Iterable[tuple[object, ...]]) -> None:
@@ -87,19 +103,18 @@ def get_sample_values(table: Table) -> dict[str, str]:
     return samples
 
 
-def read_records(
-    job: ParseJob, reader: RowReader, date_order: DateOrder, parsed: ParsedFile
-) -> None:
+def convert_rows(job: ParseJob, reader: RowReader, date_order: DateOrder) -> None:
     if job.kind is ImportKind.MENU:
         menu = MenuReader(reader)
-        parsed.items = menu.read_items()
-        parsed.categories = list(menu.categories.values())
+        items = menu.read_items()
+        categories = list(menu.categories.values())
+        write_menu_records(job.directory, MenuRecords(categories=categories, items=items))
     elif job.store:
         sales = SalesReader(SaleRowReader(reader, job.store, date_order))
         write_records(job.directory / LINES_FILE_NAME, sales.read_lines())
         write_records(job.directory / ORDERS_FILE_NAME, sales.build_orders())
         write_records(job.directory / MEMBERS_FILE_NAME, sales.members.values())
-        parsed.items = sales.items
+        write_menu_records(job.directory, MenuRecords(items=sales.items))
     else:
         write_records(job.directory / MEMBERS_FILE_NAME, read_members(reader))
 
@@ -120,7 +135,7 @@ def parse_file(job: ParseJob) -> ParsedFile:
         missing_fields=find_missing_fields(job.kind, mapping),
         row_count=len(cells.row_numbers) + log.skipped_row_counts.total(),
     )
-    parsed = ParsedFile(job.directory, report, mapping)
+    parsed = ParsedFile(report, mapping)
     if report.missing_fields:
         return parsed
 
@@ -137,7 +152,7 @@ def parse_file(job: ParseJob) -> ParsedFile:
     else:
         reader = RowReader(cells, mapping, log, job.currency, separator)
         try:
-            read_records(job, reader, date_order, parsed)
+            convert_rows(job, reader, date_order)
         except FileError:
             # The item limit: a guessed item column, such as `Name`, may hold customers instead.
             if job.kind is not ImportKind.SALES or job.column_mapping or file_format:

@@ -100,6 +100,24 @@ class RowReader:
             self.index = index
             yield row_number
 
+    def memoize(self, read: Callable[[], T], *field_names: str) -> Callable[[], T]:
+        """Cache `read`, which depends only on the cells of `field_names`, by their text."""
+        columns = [self.cells.columns[name] for name in field_names if name in self.mapping]
+        results: dict[tuple[str, ...], T] = {}
+
+        def read_cached() -> T:
+            key = tuple([values[self.index] for values in columns])
+            if key in results:
+                return results[key]
+            warning_count = self.log.warnings.count
+            result = read()
+            # A result with a warning is read again, so that each of its rows is reported.
+            if self.log.warnings.count == warning_count and len(results) < CACHE_SIZE:
+                results[key] = result
+            return result
+
+        return read_cached
+
     def get_text(self, field_name: str) -> str:
         """Return the cell's text, which is empty if the field is not mapped."""
         values = self.cells.columns.get(field_name)

@@ -19,6 +19,7 @@ MAX_QTY = 99_999
 MAX_LINE_AMOUNT = MAX_PRICE * 999
 EARLIEST_DATE = date(1970, 1, 2)
 DEFAULT_TIME = time(12)
+AMOUNT_FIELDS = ("qty", "unitPrice", "lineSubtotal", "lineTotal", "lineCost")
 STATUS_FIELDS = ("status", "transactionType")
 
 
@@ -27,6 +28,11 @@ class StoreFacts:
     name: str
     timezone: str
     today: date
+
+
+class Moment(NamedTuple):
+    local_time: datetime
+    has_time: bool
 
 
 class LineAmounts(NamedTuple):
@@ -43,12 +49,13 @@ class SaleRowReader:
         self.zone = ZoneInfo(store.timezone)
         self.parse_date = lru_cache(CACHE_SIZE)(partial(parse_date, order=date_order))
         self.parse_time = lru_cache(CACHE_SIZE)(parse_time)
-        self.parse_phone = lru_cache(CACHE_SIZE)(parse_phone)
-        self.split_timestamp = lru_cache(CACHE_SIZE)(split_timestamp)
         self.status_fields = [name for name in STATUS_FIELDS if name in reader.mapping]
-        self.untimed_row_indexes: set[int] = set()
+        self.read_skip_reason = reader.memoize(self._read_skip_reason, *STATUS_FIELDS)
+        self.read_moment = reader.memoize(self._read_moment, "date", "time")
+        self.read_amounts = reader.memoize(self._read_amounts, *AMOUNT_FIELDS)
+        self.read_phone = reader.memoize(self._read_phone, "memberPhone")
 
-    def read_skip_reason(self) -> SkipReason | None:
+    def _read_skip_reason(self) -> SkipReason | None:
         """Return why the row is not a sale. A column named `Void?` holds yes or no."""
         for field_name in self.status_fields:
             word = self.reader.get_keyword(field_name)
@@ -65,10 +72,10 @@ class SaleRowReader:
 
     def parse_time_cell(self, text: str) -> time:
         """Parse a time, or the time within a full timestamp."""
-        return self.parse_time(self.split_timestamp(text)[1] or text)
+        return self.parse_time(split_timestamp(text)[1] or text)
 
     def parse_date_cell(self, text: str) -> tuple[date, time | None]:
-        date_text, time_text = self.split_timestamp(text)
+        date_text, time_text = split_timestamp(text)
         day = self.parse_date(date_text)
         # An offset can still move the date by a day, so the exact check comes later.
         if day < EARLIEST_DATE or day.year > self.store.today.year + 1:
@@ -79,26 +86,23 @@ class SaleRowReader:
         message = f"date is not between {EARLIEST_DATE} and today, {self.store.today}"
         return CellError("date_out_of_range", message)
 
-    def read_local_time(self) -> datetime:
-        """Return the row's moment in the store's time zone."""
+    def _read_moment(self) -> Moment:
         reader = self.reader
         date_cell = reader.read_value("date", self.parse_date_cell)
         if date_cell is None:
             raise reader.build_error("date", "required", "date is empty")
         day, time_in_date = date_cell
         time_of_day = reader.read_value("time", self.parse_time_cell) or time_in_date
-        if time_of_day is None:
-            self.untimed_row_indexes.add(reader.index)
-            time_of_day = DEFAULT_TIME
-        moment = datetime.combine(day, time_of_day, time_of_day.tzinfo or self.zone)
+        wall_time = time_of_day or DEFAULT_TIME
+        moment = datetime.combine(day, wall_time, wall_time.tzinfo or self.zone)
         # The round trip through UTC moves a time that daylight saving skips to one that exists.
         local_time = moment.astimezone(UTC).astimezone(self.zone)
         if local_time.date() > self.store.today:
             error = self.build_range_error()
             raise reader.build_error("date", error.code, error.message)
-        return local_time
+        return Moment(local_time, has_time=time_of_day is not None)
 
-    def read_amounts(self) -> LineAmounts | None:
+    def _read_amounts(self) -> LineAmounts | None:
         """Return the line's amounts, or None for a refund: a negative quantity or amount."""
         reader = self.reader
         for field_name in ("qty", "lineTotal"):
@@ -139,10 +143,10 @@ class SaleRowReader:
             raise reader.build_error("unitPrice", "number_too_large", message)
         return subtotal
 
-    def read_phone(self) -> Phone | None:
+    def _read_phone(self) -> Phone | None:
         """Return the member's phone. A sale with an invalid one is imported without a member."""
         try:
-            return self.reader.read_value("memberPhone", self.parse_phone)
+            return self.reader.read_value("memberPhone", parse_phone)
         except RowError as error:
             self.reader.warn("memberPhone", "member_ignored", error.problem.message)
             return None

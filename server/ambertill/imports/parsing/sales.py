@@ -6,15 +6,15 @@ from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import date, datetime
-from functools import lru_cache
 from typing import NamedTuple
-from uuid import UUID
+
+# The native type, whose text form is several times faster to make than `generate_id`'s.
+from uuid_utils import uuid7
 
 from ambertill.imports.parsing.fields import ORDER_TYPE_WORDS, PAYMENT_METHOD_WORDS
 from ambertill.imports.parsing.members import MemberRecord, parse_identifier
 from ambertill.imports.parsing.menu import ItemRecord, check_item_count
 from ambertill.imports.parsing.problems import RowError, SkipReason
-from ambertill.imports.parsing.rows import CACHE_SIZE
 from ambertill.imports.parsing.sale_rows import DEFAULT_TIME, LineAmounts, SaleRowReader
 from ambertill.imports.parsing.text import fold_name
 from ambertill.models.base import generate_id
@@ -25,7 +25,7 @@ ROW_HASH_LENGTH = 10
 
 
 class OrderRecord(NamedTuple):
-    id: UUID
+    id: str
     position: int
     number: str
     created_at: datetime
@@ -40,7 +40,7 @@ class OrderRecord(NamedTuple):
 
 
 class LineRecord(NamedTuple):
-    id: UUID
+    id: str
     order_position: int
     position: int
     # An index into `SalesReader.items`.
@@ -71,8 +71,10 @@ class SalesReader:
     def __init__(self, row: SaleRowReader) -> None:
         self.row = row
         self.reader = row.reader
-        self.fold_name = lru_cache(CACHE_SIZE)(fold_name)
-        self.parse_identifier = lru_cache(CACHE_SIZE)(parse_identifier)
+        self.read_item_key = self.reader.memoize(self._read_item_key, "category", "itemName")
+        self.read_order_key = self.reader.memoize(self._read_order_key, "orderKey")
+        self.read_labels = self.reader.memoize(self._read_labels, "orderType", "paymentMethod")
+        self.untimed_row_count = 0
         self.orders: dict[tuple[date, str], OrderDraft] = {}
         # The orders that have an invalid row. The date is None if that cell is the invalid one.
         self.invalid_orders: set[tuple[date | None, str]] = set()
@@ -98,7 +100,7 @@ class SalesReader:
                 log.skip_rows(result)
             else:
                 yield result
-        if row_count := len(self.row.untimed_row_indexes):
+        if row_count := self.untimed_row_count:
             message = f"{row_count} rows have no time and are placed at {DEFAULT_TIME:%H:%M}"
             log.warn_about_file("time_missing", message, count=row_count)
 
@@ -113,14 +115,14 @@ class SalesReader:
             self.reader.log.warn_about_file("several_stores", message, count=len(names))
         return set()
 
-    def read_order_key(self) -> str:
-        order_key = self.reader.read_value("orderKey", self.parse_identifier) or ""
+    def _read_order_key(self) -> str:
+        order_key = self.reader.read_value("orderKey", parse_identifier) or ""
         return self.reader.fit_name("orderKey", order_key)
 
     def mark_order_invalid(self) -> None:
         local_date = None
         with suppress(RowError):
-            local_date = self.row.read_local_time().date()
+            local_date = self.row.read_moment().local_time.date()
         with suppress(RowError):
             self.invalid_orders.add((local_date, self.read_order_key()))
 
@@ -130,21 +132,23 @@ class SalesReader:
         amounts = self.row.read_amounts()
         if amounts is None:
             return SkipReason.REFUND
-        local_time = self.row.read_local_time()
-        reader.require_value("itemName")
+        local_time, has_time = self.row.read_moment()
+        item_key = self.read_item_key()
         order = self.find_order(local_time, amounts)
-        line = LineRecord(
-            generate_id(), order.position, order.line_count, self.find_item_index(amounts), *amounts
-        )
+        self.untimed_row_count += not has_time
+        item_index = self.item_indexes.get(item_key)
+        if item_index is None:
+            item_index = self.add_item(item_key, amounts)
+        line = LineRecord(str(uuid7()), order.position, order.line_count, item_index, *amounts)
         order.line_count += 1
         order.subtotal += amounts.subtotal
         order.total += amounts.total
         order.cost += amounts.cost
         order.local_time = min(order.local_time, local_time)
         order.phone_digits = order.phone_digits or self.read_member_digits()
-        order.type = order.type or ORDER_TYPE_WORDS.get(reader.get_keyword("orderType"))
-        if order.payment_method is None:
-            order.payment_method = PAYMENT_METHOD_WORDS.get(reader.get_keyword("paymentMethod"))
+        order_type, payment_method = self.read_labels()
+        order.type = order.type or order_type
+        order.payment_method = order.payment_method or payment_method
         return line
 
     def find_order(self, local_time: datetime, amounts: LineAmounts) -> OrderDraft:
@@ -161,22 +165,28 @@ class SalesReader:
 
     def derive_number(self, local_time: datetime, amounts: LineAmounts) -> str:
         """Number a row without a key by its values and its occurrence, whatever its spelling."""
-        item_name = self.fold_name(self.reader.get_text("itemName"))
+        _, item_name = self.read_item_key()
         values = f"{local_time:%F %T}|{item_name}|{amounts.qty}|{amounts.total}"
         row_hash = hashlib.sha256(values.encode()).hexdigest()[:ROW_HASH_LENGTH]
         self.row_hash_counts[row_hash] += 1
         return f"{row_hash}-{self.row_hash_counts[row_hash]}"
 
-    def find_item_index(self, amounts: LineAmounts) -> int:
+    def _read_labels(self) -> tuple[str | None, str | None]:
+        order_type = ORDER_TYPE_WORDS.get(self.reader.get_keyword("orderType"))
+        return order_type, PAYMENT_METHOD_WORDS.get(self.reader.get_keyword("paymentMethod"))
+
+    def _read_item_key(self) -> tuple[str, str]:
         reader = self.reader
-        category, name = reader.read_name("category"), reader.read_name("itemName")
-        key = (self.fold_name(category), self.fold_name(name))
-        if key not in self.item_indexes:
-            self.item_indexes[key] = len(self.items)
-            price, cost = amounts.subtotal // amounts.qty, amounts.cost // amounts.qty
-            self.items.append(ItemRecord(category, name, is_unpriced=True, price=price, cost=cost))
-            check_item_count(len(self.items))
-        return self.item_indexes[key]
+        reader.require_value("itemName")
+        return fold_name(reader.read_name("category")), fold_name(reader.read_name("itemName"))
+
+    def add_item(self, item_key: tuple[str, str], amounts: LineAmounts) -> int:
+        category, name = self.reader.read_name("category"), self.reader.read_name("itemName")
+        price, cost = amounts.subtotal // amounts.qty, amounts.cost // amounts.qty
+        self.item_indexes[item_key] = len(self.items)
+        self.items.append(ItemRecord(category, name, is_unpriced=True, price=price, cost=cost))
+        check_item_count(len(self.items))
+        return self.item_indexes[item_key]
 
     def read_member_digits(self) -> str | None:
         phone = self.row.read_phone()
@@ -196,7 +206,7 @@ class SalesReader:
                 self.reader.log.skip_rows(SkipReason.INCOMPLETE, order.line_count)
                 continue
             yield OrderRecord(
-                id=generate_id(),
+                id=str(uuid7()),
                 position=order.position,
                 number=number,
                 created_at=order.local_time,
