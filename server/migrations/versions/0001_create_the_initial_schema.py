@@ -508,6 +508,8 @@ def upgrade() -> None:
             sa.Enum("point", "comma", name="decimalseparator", native_enum=False, length=32),
             nullable=True,
         ),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=True),
         sa.Column("report", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("progress_percent", sa.SmallInteger(), nullable=False),
@@ -624,6 +626,7 @@ def upgrade() -> None:
     op.create_table(
         "import_file_chunks",
         sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("brand_id", sa.Uuid(), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
@@ -636,7 +639,9 @@ def upgrade() -> None:
             name=op.f("fk_import_file_chunks_import_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("import_id", "position", name=op.f("pk_import_file_chunks")),
+        sa.PrimaryKeyConstraint(
+            "import_id", "file_name", "position", name=op.f("pk_import_file_chunks")
+        ),
     )
     op.create_table(
         "orders",
