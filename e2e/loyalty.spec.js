@@ -1,10 +1,17 @@
+const {
+	addToCart,
+	expectReceipt,
+	getCartBar,
+	getConfirmButton,
+	openPayment,
+} = require("./support/counter");
 const { expect, openFromMore, openTab, test } = require("./support/fixtures");
 
 function addMember(shop, name = "Ana Ruiz", phone = "5550001") {
 	return shop.api.post(`/brands/${shop.brand.id}/members`, { name, phone });
 }
 
-/** Gives every member a coupon of 10% with a minimum spend of 500, and returns the first issue. */
+/** Distributes a 10% coupon with a minimum spend of 500, and returns the issue of `member`. */
 async function issueCoupon(shop, member) {
 	const coupon = await shop.api.post(`/brands/${shop.brand.id}/coupons`, {
 		title: "Spring offer",
@@ -22,22 +29,21 @@ async function issueCoupon(shop, member) {
 /** Adds two lattes, attaches the member whose phone has 0001, and returns the open cart. */
 async function fillCart(page) {
 	await openTab(page, "POS");
-	await page.getByRole("button", { name: /^Latte,/ }).click();
-	await page.getByRole("button", { name: /^Latte,/ }).click();
+	await addToCart(page, "Latte", 2);
 	await page.getByRole("button", { name: "Add member" }).click();
 	const picker = page.getByRole("dialog", { name: "Find a member" });
 	await expect(picker.getByText("Ben Ito")).toBeVisible();
 	await picker.getByRole("searchbox").fill("0001");
 	await expect(picker.getByText("Ben Ito")).toBeHidden();
 	await picker.getByRole("button", { name: /Ana Ruiz/ }).click();
-	await page.getByRole("button", { name: /^Open cart/ }).click();
+	await getCartBar(page).click();
 	return page.getByRole("dialog", { name: "Cart" });
 }
 
-async function payCart(page, cart) {
-	await cart.getByRole("button", { name: "Checkout" }).click();
-	await page.getByRole("button", { name: "Confirm payment" }).click();
-	await expect(page.getByRole("button", { name: "New order" })).toBeVisible();
+async function payCart(page) {
+	await openPayment(page);
+	await getConfirmButton(page).click();
+	await expectReceipt(page, 1);
 }
 
 async function openProfileTab(page, member, tabName) {
@@ -58,7 +64,7 @@ test("a 10% coupon takes 90 off a cart of 900 and is then used", async ({ shop, 
 
 	await expect(cart.getByText("−$0.90")).toBeVisible();
 	await expect(cart.getByText("$8.10")).toBeVisible();
-	await payCart(page, cart);
+	await payCart(page);
 	await openProfileTab(page, member, "Coupons");
 	await expect(page.getByText("Used", { exact: true })).toBeVisible();
 });
@@ -99,7 +105,7 @@ test("a member found by 0001 earns points when the order completes", async ({ sh
 
 	const cart = await fillCart(page);
 	await expect(cart.getByText("Ana Ruiz")).toBeVisible();
-	await payCart(page, cart);
+	await payCart(page);
 	await openProfileTab(page, member, "Points");
 	await expect(page.getByText("No points yet")).toBeVisible();
 
@@ -140,13 +146,13 @@ test("a cashier enrols a member without leaving the sale", async ({ shop, openAp
 	const page = await openApp(await shop.addStaff("cashier"));
 
 	await openTab(page, "POS");
-	await page.getByRole("button", { name: /^Latte,/ }).click();
+	await addToCart(page, "Latte");
 	await page.getByRole("button", { name: "Add member" }).click();
 	await page.getByRole("searchbox", { name: "Name or phone" }).fill("555 0003");
 	await page.getByRole("button", { name: "New member" }).click();
 	await page.getByRole("textbox", { name: "Name", exact: true }).fill("Noor Haddad");
 	await page.getByRole("button", { name: "Save" }).click();
-	await page.getByRole("button", { name: /^Open cart/ }).click();
+	await getCartBar(page).click();
 
 	await expect(page.getByRole("dialog", { name: "Cart" }).getByText("Noor Haddad")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 const { createShop } = require("../../support/accounts");
-const { setApiReachable } = require("../../support/fixtures");
+const { addToCart } = require("../../support/counter");
+const { openTab, setApiReachable } = require("../../support/fixtures");
 const { scene } = require("../scene");
 
 const EMPTY_BRAND = { createAccount: async () => (await createShop()).owner };
@@ -28,7 +29,8 @@ async function openCoupon(page, t, title) {
 }
 
 async function openMemberPicker(page, t) {
-	await page.getByRole("button", { name: /^Croissant,/ }).click();
+	await openTab(page, t("common:tabs.Pos"));
+	await addToCart(page, "Croissant", 2);
 	await page.getByRole("button", { name: t("pos:member.add") }).click();
 }
 
@@ -59,13 +61,12 @@ scene("member-editor", { path: "/members" }, async ({ page, t }) => {
 	await page.getByRole("button", { name: t("members:erase.action") }).hover();
 });
 
-scene("member-picker", { role: "cashier", path: "/pos" }, async ({ page, t }) => {
+scene("member-picker", { role: "cashier" }, async ({ page, t }) => {
 	await openMemberPicker(page, t);
 	await page.getByText("555-01").first().hover();
 });
 
-scene("coupon-picker", { role: "cashier", path: "/pos" }, async ({ page, t }) => {
-	await page.getByRole("button", { name: /^Croissant,/ }).click();
+scene("coupon-picker", { role: "cashier" }, async ({ page, t }) => {
 	await openMemberPicker(page, t);
 	await chooseMember(page, t);
 	await page.getByRole("button", { name: t("pos:cart.itemCount", { count: 2 }) }).click();

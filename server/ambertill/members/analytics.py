@@ -14,6 +14,7 @@ from ambertill.models.members import Member
 from ambertill.models.menu import MenuItem
 from ambertill.models.orders import Order, OrderLine, OrderStatus
 from ambertill.models.refunds import Refund
+from ambertill.reports.ratios import calculate_average_order_value
 
 FAVORITE_ITEM_COUNT = 3
 MONTH_COUNT = 12
@@ -21,10 +22,6 @@ MONTH_COUNT = 12
 
 def build_visit_filter(member: Member) -> ColumnElement[bool]:
     return (Order.member_id == member.id) & (Order.status == OrderStatus.COMPLETED)
-
-
-def calculate_average(total: int, count: int) -> int | None:
-    return (2 * total + count) // (2 * count) if count else None
 
 
 async def load_segment(session: AsyncSession, member: Member, today: date) -> Segment | None:
@@ -71,7 +68,7 @@ async def load_member_analytics(context: Context, member: Member) -> MemberAnaly
     today = await get_brand_today(session, member.brand_id, context.now)
     return MemberAnalyticsRead(
         segment=await load_segment(session, member, today),
-        average_order_value=calculate_average(member.total_spend, member.visits),
+        average_order_value=calculate_average_order_value(member.total_spend, member.visits),
         favorite_items=await load_favorite_items(session, member),
         monthly_spend=await load_monthly_spend(session, member, today),
     )

@@ -5,7 +5,7 @@ import useIsOnline from "../../hooks/useIsOnline";
 import { useEraseMember } from "../../hooks/useMembers";
 import { confirmAction } from "../../stores/useDialogStore";
 import { showToast } from "../../stores/useToastStore";
-import Button from "../ui/Button";
+import IconButton from "../ui/IconButton";
 
 export default function EraseMemberButton({ member, onErased }) {
 	const { t } = useTranslation("members");
@@ -32,9 +32,8 @@ export default function EraseMemberButton({ member, onErased }) {
 	}
 
 	return (
-		<Button
-			variant="danger"
-			size="small"
+		<IconButton
+			tone="danger"
 			icon="trash-outline"
 			label={t("erase.action")}
 			loading={erase.isPending}

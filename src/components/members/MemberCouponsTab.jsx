@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { useCouponIssues } from "../../hooks/useCoupons";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
-import { joinDetails } from "../../utils/text";
 import RewardList from "../coupons/RewardList";
 import Badge from "../ui/Badge";
 import EmptyState from "../ui/EmptyState";
@@ -49,13 +48,14 @@ export default function MemberCouponsTab({ member }) {
 function IssueRow({ issue: { status, coupon } }) {
 	const { t } = useTranslation("coupons");
 	const { describeOffer, formatLastDay } = useLoyaltyFormatters();
+	const offer = describeOffer(coupon);
 
 	return (
 		<ListRow
 			icon="ticket-outline"
 			tone={status === "issued" ? "success" : "neutral"}
 			title={coupon.title}
-			subtitle={joinDetails(describeOffer(coupon), status !== "used" && formatLastDay(coupon))}
+			subtitle={status === "used" ? offer : `${offer}\n${formatLastDay(coupon)}`}
 			trailing={<Badge label={t(`issues.status.${status}`)} tone={STATUS_TONES[status]} />}
 		/>
 	);

@@ -7,8 +7,8 @@ import { memberSchema } from "../../utils/memberRules";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
 
-/** Edits `member`, or enrols one from the values of `draft`. `children` follow the fields. */
-export default function MemberFormSheet({ member, draft, onSaved, onClose, children }) {
+/** Edits `member`, or enrols one from the values of `draft`. `actions` go in the header. */
+export default function MemberFormSheet({ member, draft, onSaved, onClose, actions }) {
 	const { t } = useTranslation("members");
 	const { name, phone } = member ?? draft;
 	const save = useSaveMember(member?.id);
@@ -27,6 +27,7 @@ export default function MemberFormSheet({ member, draft, onSaved, onClose, child
 	return (
 		<FormSheet
 			apiForm={apiForm}
+			actions={actions}
 			title={member ? t("editMember") : t("newMember")}
 			onClose={onClose}
 		>
@@ -52,7 +53,6 @@ export default function MemberFormSheet({ member, draft, onSaved, onClose, child
 				enterKeyHint="done"
 				onSubmitEditing={submit}
 			/>
-			{children}
 		</FormSheet>
 	);
 }

@@ -33,7 +33,7 @@ async function enrolBen(user) {
 test("a member found by phone digits is selected", async () => {
 	const { user, onSelect } = await searchInPicker("0001");
 
-	await user.press(await screen.findByRole("button", { name: /Base · 120 points/ }));
+	await user.press(await screen.findByRole("button", { name: /120 points/ }));
 
 	expect(onSelect).toHaveBeenCalledWith(ana);
 });

@@ -92,11 +92,15 @@ export default function MemberProfileScreen({ route }) {
 				)}
 			</QueryView>
 			{isEditing && (
-				<MemberFormSheet member={member} onClose={closeEditor}>
-					{hasPermission("manage_brand") && (
-						<EraseMemberButton member={member} onErased={closeEditor} />
-					)}
-				</MemberFormSheet>
+				<MemberFormSheet
+					member={member}
+					onClose={closeEditor}
+					actions={
+						hasPermission("manage_brand") && (
+							<EraseMemberButton member={member} onErased={closeEditor} />
+						)
+					}
+				/>
 			)}
 		</Screen>
 	);
