@@ -1,7 +1,13 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
+import { fetchCouponIssues } from "../services/couponService";
+import { showToast } from "../stores/useToastStore";
+import { getUnusableReason } from "../utils/couponRules";
 import { resolveCurrentStore } from "../utils/currentStore";
+import { useCartActions } from "./useCart";
 import useCurrentStore from "./useCurrentStore";
+import useFormatters from "./useFormatters";
 import useMenu from "./useMenu";
 
 export const PAYMENT_CATALOG_KEY = ["paymentCatalog"];
@@ -14,12 +20,29 @@ export const PAYMENT_CATALOG_KEY = ["paymentCatalog"];
 export default function usePaymentCatalog() {
 	const queryClient = useQueryClient();
 	const { store } = useCurrentStore();
+	const { t } = useTranslation("pos");
+	const { getToday } = useFormatters();
+	const { getCart, editCart } = useCartActions();
 	const menuQuery = useMenu();
+
+	/** Drops a coupon that was spent elsewhere, or has expired, since it was applied. */
+	async function checkCoupon() {
+		const { member, couponIssue } = getCart();
+		// Without an answer the coupon stays, and the server checks it at Confirm.
+		const issues = couponIssue && (await fetchCouponIssues(member.id).catch(() => null));
+		const issue = issues?.find(({ id }) => id === couponIssue.id);
+		if (issue && !getCart().pendingCheckout && getUnusableReason(issue, Infinity, getToday())) {
+			editCart((cart) => ({ ...cart, couponIssue: null }));
+			showToast(t("coupon.droppedUnusable", { title: issue.coupon.title }), { tone: "primary" });
+		}
+	}
 
 	async function fetchCatalog() {
 		const [{ data: menu }] = await Promise.all([
 			menuQuery.refetch(),
 			queryClient.refetchQueries({ queryKey: ["me"] }),
+			queryClient.refetchQueries({ queryKey: ["tables"] }),
+			checkCoupon(),
 		]);
 		return {
 			menu,

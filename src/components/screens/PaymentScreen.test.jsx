@@ -117,6 +117,17 @@ test("a price that changed before Payment opened is charged", async () => {
 	expect(await screen.findByText("The total changed from $9.00 to $10.00.")).toBeOnTheScreen();
 });
 
+test("a coupon that was spent elsewhere is dropped before the customer pays", async () => {
+	const couponIssue = buildCouponIssue();
+	api
+		.onGet(`/members/${member.id}/coupon-issues`)
+		.reply(200, { items: [{ ...couponIssue, status: "used" }] });
+
+	await renderPayment({ cart: buildCart({ member, couponIssue }) });
+
+	expect(screen.getByLabelText("Amount due $9.00")).toBeOnTheScreen();
+});
+
 test("a price that fell after the payment shows what to give back", async () => {
 	api.onPost("/orders").reply(409, { code: "price_changed" });
 	const { pressButton } = await renderPayment();

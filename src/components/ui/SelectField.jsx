@@ -91,7 +91,7 @@ export default function SelectField({
 					{text ?? emptyText}
 				</Text>
 				<Icon name="chevron-down" size={18} tone="secondary" />
-				{renderPicker({ enabled: !disabled, prompt: label, style: [styles.overlay, { color: colors.text, backgroundColor: colors.elevated }] })}
+				{renderPicker({ enabled: !disabled, prompt: label, style: styles.overlay })}
 			</View>
 		</Field>
 	);
@@ -100,5 +100,12 @@ export default function SelectField({
 const styles = StyleSheet.create({
 	// A transparent picker covers the themed box and opens the system list. Android's screen
 	// reader skips a view whose opacity is exactly 0.
-	overlay: { position: "absolute", top: 0, left: 0, width: "100%", height: "100%", opacity: 0.01 },
+	overlay: {
+		position: "absolute",
+		top: 0,
+		left: 0,
+		width: "100%",
+		height: "100%",
+		opacity: Platform.select({ android: 0.01, default: 0 }),
+	},
 });
