@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import CTE, func, select, text, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.members.segments import Segment, build_segment_filter, get_brand_today
@@ -23,10 +23,14 @@ TOP_SPENDER_COUNT = 20
 
 
 async def build_members(session: AsyncSession, scope: ReportScope) -> MembersReport:
+    # With the default of 4 MB, grouping tens of thousands of members spills to disk.
+    await session.execute(text("SET LOCAL work_mem = '32MB'"))
     spenders = await load_top_spenders(session, scope)
     member_counts = (spenders[0].member_count, spenders[0].repeat_count) if spenders else (0, 0)
     previous_scope = scope.get_previous()
-    previous_counts = await count_members(session, previous_scope)
+    [previous_counts] = await session.execute(
+        select_member_counts(build_member_sales(previous_scope))
+    )
     return MembersReport(
         **await load_activity_fields(session, scope, *member_counts),
         previous_range=PreviousRange.from_scope(scope),
@@ -38,40 +42,39 @@ async def build_members(session: AsyncSession, scope: ReportScope) -> MembersRep
     )
 
 
-def select_member_sales(scope: ReportScope) -> RowQuery:
+def build_member_sales(scope: ReportScope) -> CTE:
     return (
         select(
             Order.member_id, func.count().label("order_count"), build_sum(Order.total, "revenue")
         )
         .where(scope.build_order_filter(), Order.member_id.is_not(None))
         .group_by(Order.member_id)
+        .cte("member_sales")
     )
 
 
-async def count_members(session: AsyncSession, scope: ReportScope) -> tuple[int, int]:
+def select_member_counts(sales: CTE) -> RowQuery:
     """Count the members with at least one order, and those with at least two."""
-    sales = select_member_sales(scope).subquery()
-    query = select(func.count(), func.count().filter(sales.c.order_count > 1)).select_from(sales)
-    member_count, repeat_count = (await session.execute(query)).one()
-    return member_count, repeat_count
+    return select(
+        func.count().label("member_count"),
+        func.count().filter(sales.c.order_count > 1).label("repeat_count"),
+    ).select_from(sales)
 
 
 async def load_top_spenders(session: AsyncSession, scope: ReportScope) -> Sequence[SumRow]:
-    """Each row also has the figures of `count_members`, so that the orders are read once."""
-    sales = select_member_sales(scope).subquery()
+    """Each row also has the member counts, so that the orders are read once."""
+    sales = build_member_sales(scope)
+    counts = select_member_counts(sales).subquery()
     ranked = (
-        select(
-            sales,
-            func.count().over().label("member_count"),
-            func.count().filter(sales.c.order_count > 1).over().label("repeat_count"),
-        )
+        select(sales)
         .order_by(sales.c.revenue.desc())
         .fetch(TOP_SPENDER_COUNT, with_ties=True)
         .subquery()
     )
     rows = await session.execute(
-        select(Member.id, Member.name, ranked)
-        .join(ranked, ranked.c.member_id == Member.id)
+        select(Member.id, Member.name, ranked, counts)
+        .join_from(ranked, Member, Member.id == ranked.c.member_id)
+        .join(counts, true())
         .order_by(ranked.c.revenue.desc(), Member.folded_name, Member.id)
         .limit(TOP_SPENDER_COUNT)
     )

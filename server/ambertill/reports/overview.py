@@ -46,8 +46,13 @@ async def build_overview(session: AsyncSession, scope: ReportScope) -> OverviewR
         refunded_tips=sum(row.tip for row in refunds),
         net_revenue=sales.revenue - refund_total,
         days=[
-            DaySales(date=day, previous_revenue=previous_days[day].revenue, **sums._asdict())
-            for day, sums in days.items()
+            DaySales(
+                date=day,
+                revenue=revenue,
+                order_count=order_count,
+                previous_revenue=previous_days[day].revenue,
+            )
+            for day, (revenue, order_count) in days.items()
         ],
         hours=await list_hours(session, scope) if scope.day_count == 1 else [],
         stores=await list_stores(session, scope),

@@ -19,7 +19,11 @@ class SalesSums(NamedTuple):
 
 
 def add_sales(parts: Iterable[SalesSums]) -> SalesSums:
-    return SalesSums(*map(sum, zip(*parts, strict=True)))
+    revenue = order_count = 0
+    for part in parts:
+        revenue += part.revenue
+        order_count += part.order_count
+    return SalesSums(revenue, order_count)
 
 
 def build_comparison_fields(current: SalesSums, previous: SalesSums) -> dict[str, Any]:

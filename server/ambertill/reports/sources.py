@@ -1,11 +1,25 @@
 """Reads a scope's sums from the rollups, choosing the fewest rows that give the exact result."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import BigInteger, Label, Row, Select, SQLColumnExpression, cast, func, select
+from sqlalchemy import (
+    BigInteger,
+    Label,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    cast,
+    column,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.models.rollups import ItemMonthRollup, ItemRollup, Rollup
@@ -20,6 +34,12 @@ RowQuery = Select[*tuple[Any, ...]]
 def build_sum(value: SQLColumnExpression[Any], name: str) -> Label[int]:
     """Return the sum of `value` as an integer, which is 0 for no rows."""
     return cast(func.coalesce(func.sum(value), 0), BigInteger).label(name)
+
+
+@cache
+def build_column_sum(name: str) -> Label[int]:
+    """Like `build_sum` for a rollup's column. As cached SQL text, it saves each report some ms."""
+    return literal_column(f"coalesce(sum({name}), 0)::bigint", BigInteger).label(name)
 
 
 def select_rollup_rows(scope: ReportScope, model: type[Rollup], by_store: bool = False) -> RowQuery:
@@ -44,10 +64,10 @@ async def load_sums(
     sums: Sequence[str] | None = None,
 ) -> Sequence[SumRow]:
     """Return the `sums` columns of `model` (by default, all) for each value of `group_by`."""
-    rows = select_rollup_rows(scope, model, by_store="scope_id" in group_by).subquery()
-    keys = [rows.c[name] for name in group_by]
-    totals = [build_sum(rows.c[name], name) for name in sums or DEFINITIONS[model].sums]
-    return (await session.execute(select(*keys, *totals).group_by(*keys))).all()
+    rows = select_rollup_rows(scope, model, by_store="scope_id" in group_by)
+    keys = [column(name, model.__table__.c[name].type) for name in group_by]
+    totals = map(build_column_sum, sums or DEFINITIONS[model].sums)
+    return (await session.execute(rows.with_only_columns(*keys, *totals).group_by(*keys))).all()
 
 
 def list_item_row_queries(scope: ReportScope) -> list[RowQuery]:
@@ -68,8 +88,8 @@ async def load_item_sums(
     session: AsyncSession, scope: ReportScope, sums: Sequence[str] | None = None
 ) -> dict[UUID, SumRow]:
     """Return the `sums` columns of `ItemRollup` (by default, all) for each item that was sold."""
-    first_query, *other_queries = list_item_row_queries(scope)
-    rows = first_query.union_all(*other_queries).subquery()
-    totals = [build_sum(rows.c[name], name) for name in sums or DEFINITIONS[ItemRollup].sums]
-    result = await session.execute(select(rows.c.menu_item_id, *totals).group_by("menu_item_id"))
+    rows = union_all(*list_item_row_queries(scope)).subquery()
+    item_id = column("menu_item_id", Uuid)
+    totals = map(build_column_sum, sums or DEFINITIONS[ItemRollup].sums)
+    result = await session.execute(select(item_id, *totals).select_from(rows).group_by(item_id))
     return {row.menu_item_id: row for row in result}

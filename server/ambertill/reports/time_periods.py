@@ -26,7 +26,7 @@ async def list_heatmap_cells(session: AsyncSession, scope: ReportScope) -> list[
     rows = select_rollup_rows(scope, HourRollup).subquery()
     cells = await session.execute(
         select(
-            (func.extract("isodow", rows.c.local_date).cast(Integer) - 1).label("weekday"),
+            (func.date_part("isodow", rows.c.local_date).cast(Integer) - 1).label("weekday"),
             rows.c.hour,
             build_sum(rows.c.revenue, "revenue"),
             build_sum(rows.c.order_count, "order_count"),
