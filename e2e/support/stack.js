@@ -14,6 +14,7 @@ const {
 
 const STARTUP_TIMEOUT_MS = 600_000;
 const CHROMIUM_PATHS = [
+	"/usr/bin/chromium-headless-shell",
 	"/usr/bin/chromium",
 	"/usr/bin/chromium-browser",
 	"/Applications/Chromium.app/Contents/MacOS/Chromium",

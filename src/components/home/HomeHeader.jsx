@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import useRoutes from "../../hooks/useRoutes";
 import { sizes } from "../../styles/tokens";
 import Avatar from "../ui/Avatar";
@@ -16,6 +17,7 @@ export default function HomeHeader({ localDate }) {
 	const { t } = useTranslation("home");
 	const { user, store } = useCurrentStore();
 	const { formatDate, getToday } = useFormatters();
+	const { isCompact } = useLayout();
 	const { openRoute } = useRoutes();
 
 	return (
@@ -29,7 +31,12 @@ export default function HomeHeader({ localDate }) {
 					{formatDate(localDate ?? getToday(), "full")}
 				</Text>
 				<Row gap="xs">
-					<Text variant="display" numberOfLines={2} style={styles.storeName}>
+					<Text
+						variant="display"
+						size={isCompact ? 18 : undefined}
+						numberOfLines={2}
+						style={styles.storeName}
+					>
 						{store.name}
 					</Text>
 					<Icon name="chevron-down" size={18} tone="secondary" />
