@@ -4,7 +4,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
  * A mutation that stays pending until the queries of `resources` have refetched, so that a form
  * closes onto a list that already shows its change.
  */
-export default function useCatalogMutation(resources, mutationFn) {
+export default function useCatalogMutation(resources, mutationFn, options) {
 	const queryClient = useQueryClient();
 
 	function refetchResources() {
@@ -14,6 +14,7 @@ export default function useCatalogMutation(resources, mutationFn) {
 	}
 
 	return useMutation({
+		...options,
 		mutationFn,
 		onSuccess: refetchResources,
 		// A refusal often means that the cached data is stale. The error does not wait for it.

@@ -15,13 +15,13 @@ export function useSaveCategory() {
 	);
 }
 
+/** Requests are sent one at a time, so that the last order of several quick moves is saved. */
 export function useReorderCategories() {
 	const { brand } = useCurrentStore();
-	return useCatalogMutation(RESOURCES, (categories) =>
-		menuService.reorderCategories(
-			brand.id,
-			categories.map(({ id }) => id),
-		),
+	return useCatalogMutation(
+		RESOURCES,
+		(categoryIds) => menuService.reorderCategories(brand.id, categoryIds),
+		{ scope: { id: "categoryOrder" } },
 	);
 }
 

@@ -81,7 +81,7 @@ export default function TablesScreen() {
 						canManage &&
 						hasTables && (
 							<IconButton
-								icon={isEditing ? "checkmark" : "pencil-outline"}
+								icon={isEditing ? "checkmark" : "create-outline"}
 								label={t(isEditing ? "common:actions.done" : "editAll")}
 								active={isEditing}
 								onPress={() => setIsEditing(!isEditing)}

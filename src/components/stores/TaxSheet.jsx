@@ -5,6 +5,8 @@ import { StyleSheet } from "react-native";
 import useMenu from "../../hooks/useMenu";
 import useStoreForm from "../../hooks/useStoreForm";
 import { taxSchema } from "../../utils/storeForms";
+import Column from "../ui/Column";
+import Divider from "../ui/Divider";
 import Field from "../ui/Field";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
@@ -22,10 +24,13 @@ function CategoryRateFields({ control, categories }) {
 
 	return (
 		<>
-			<SectionLabel>{t("tax.categoryRates")}</SectionLabel>
-			<Text variant="caption" tone="secondary">
-				{t("tax.categoryRatesHint")}
-			</Text>
+			<Divider />
+			<Column gap="xs">
+				<SectionLabel>{t("tax.categoryRates")}</SectionLabel>
+				<Text variant="caption" tone="secondary">
+					{t("tax.categoryRatesHint")}
+				</Text>
+			</Column>
 			{categories.map(({ id, name }) => (
 				<Row key={id}>
 					<Text weight="semibold" style={styles.column}>

@@ -12,7 +12,7 @@ import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import SwitchRow from "../ui/SwitchRow";
 
-const COMMON_PERCENTAGES = [3, 5, 8, 10, 12, 15, 18, 20, 22, 25, 30];
+const COMMON_PERCENTAGES = [5, 8, 10, 12, 15, 18, 20, 22, 25, 30];
 
 function sortDistinct(numbers) {
 	return [...new Set(numbers)].sort((first, second) => first - second);

@@ -17,26 +17,31 @@ export default function TableTile({ table, isEditing, onPress }) {
 	const tone = isOccupied ? "primary" : "success";
 	const status = t(isOccupied ? "occupied" : "free");
 	const seats = t("seatCount", { count: table.seats });
-	const order =
-		isOccupied && joinDetails(`#${table.occupiedPickupNumber}`, formatTime(table.occupiedSince));
+	const pickupNumber = isOccupied && `#${table.occupiedPickupNumber}`;
+	const orderTime = isOccupied && formatTime(table.occupiedSince);
 
 	return (
 		<Card
 			accessible
 			role={onPress ? "button" : "group"}
-			aria-label={joinDetails(table.label, status, seats, order)}
+			aria-label={joinDetails(table.label, status, seats, pickupNumber, orderTime)}
 			tone={isOccupied ? "primary" : undefined}
 			onPress={onPress}
 			style={[styles.tile, isOccupied && styles.occupied]}
 		>
-			<Row gap="xs" align="flex-start">
+			<Row gap="xs">
 				<Text variant="heading" weight="bold" numberOfLines={3} style={styles.text}>
 					{table.label}
 				</Text>
-				{isEditing && <Icon name="pencil" size={16} tone="secondary" />}
+				{isEditing && <Icon name="create-outline" size={18} tone="secondary" />}
+				{isOccupied && !isEditing && (
+					<Text variant="caption" weight="bold" tone="primary" tabular>
+						{pickupNumber}
+					</Text>
+				)}
 			</Row>
 			<Text variant="caption" tone="secondary">
-				{order || seats}
+				{orderTime || seats}
 			</Text>
 			<Row gap="xs" style={styles.status}>
 				<Icon name={isOccupied ? "restaurant" : "checkmark-circle"} size={14} tone={tone} />

@@ -23,12 +23,19 @@ export default function CategoriesScreen() {
 	const reorder = useReorderCategories();
 	// `{ category }` while the sheet is open; `category` is undefined for a new one.
 	const [sheet, setSheet] = useState(null);
-	const categories = reorder.isPending ? reorder.variables : query.data?.categories;
+	// The list shows a dropped row in its new position before the server confirms it.
+	const [unsavedOrder, setUnsavedOrder] = useState(null);
+	const categories = unsavedOrder ?? query.data?.categories;
 	const itemsByCategoryId = groupItemsByCategory(query.data?.items ?? []);
 	const countItems = (category) => itemsByCategoryId.get(category?.id)?.length ?? 0;
 
 	function moveCategory({ from, to }) {
-		reorder.mutate(reorderItems(categories, from, to), { onError: showErrorToast });
+		const reordered = reorderItems(categories, from, to);
+		setUnsavedOrder(reordered);
+		reorder.mutate(
+			reordered.map(({ id }) => id),
+			{ onError: showErrorToast, onSettled: () => setUnsavedOrder(null) },
+		);
 	}
 
 	function createMoveHandler(from, to) {
