@@ -7,7 +7,7 @@ Distribution locks only the coupon row, which checkout never locks. Its foreign 
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, insert, literal, select, true
+from sqlalchemy import ColumnElement, Subquery, func, insert, literal, select, true
 
 from ambertill.auth.context import Context
 from ambertill.coupons.issues import add_to_issued_count, check_issuable
@@ -55,13 +55,16 @@ async def build_audience_filter(
     return (Member.brand_id == brand_id) & Member.erased_at.is_(None) & condition
 
 
-def build_holder_filter(coupon: Coupon) -> ColumnElement[bool]:
-    """Return the condition on `Member` that it holds an unused issue of `coupon`."""
-    return exists().where(
-        CouponIssue.coupon_id == coupon.id,
-        CouponIssue.member_id == Member.id,
-        CouponIssue.used_order_id.is_(None),
+def select_recipients(coupon: Coupon, in_audience: ColumnElement[bool]) -> Subquery:
+    """Select the `id` of the audience's members who hold no unused issue of `coupon`.
+
+    Statistics lag behind a distribution, so `NOT EXISTS` could be planned as a quadratic nested
+    loop. `EXCEPT` always hashes or sorts.
+    """
+    holder_ids = select(CouponIssue.member_id).where(
+        CouponIssue.coupon_id == coupon.id, CouponIssue.used_order_id.is_(None)
     )
+    return select(Member.id).where(in_audience).except_(holder_ids).subquery()
 
 
 async def preview_distribution(
@@ -70,14 +73,14 @@ async def preview_distribution(
     today = await get_brand_today(context.session, coupon.brand_id, context.now)
     in_audience = await build_audience_filter(context, coupon.brand_id, body, today)
     count_audience = select(func.count()).select_from(Member).where(in_audience)
-    count_holders = count_audience.where(build_holder_filter(coupon))
+    count_recipients = select(func.count()).select_from(select_recipients(coupon, in_audience))
     result = await context.session.execute(
-        select(count_audience.scalar_subquery(), count_holders.scalar_subquery())
+        select(count_audience.scalar_subquery(), count_recipients.scalar_subquery())
     )
-    audience_count, holder_count = result.one()
+    audience_count, recipient_count = result.one()
     return DistributionPreviewRead(
-        recipient_count=audience_count - holder_count,
-        skipped_count=holder_count,
+        recipient_count=recipient_count,
+        skipped_count=audience_count - recipient_count,
         remaining_count=coupon.remaining_count,
     )
 
@@ -89,9 +92,14 @@ async def distribute_coupon(context: Context, coupon: Coupon, body: Distribution
     await context.lock(coupon)
     check_issuable(coupon, today)
 
+    recipients = select_recipients(coupon, in_audience)
     new_issues = select(
-        func.gen_random_uuid(), Member.brand_id, literal(coupon.id), Member.id, literal(context.now)
-    ).where(in_audience, ~build_holder_filter(coupon))
+        func.gen_random_uuid(),
+        literal(coupon.brand_id),
+        literal(coupon.id),
+        recipients.c.id,
+        literal(context.now),
+    )
     inserted = (
         insert(CouponIssue)
         .from_select(["id", "brand_id", "coupon_id", "member_id", "issued_at"], new_issues)

@@ -94,3 +94,18 @@ def test_a_manager_sees_the_revenue_of_their_own_stores(cafe):
     cafe.sell(total=810, storeId=cafe.add_store().id, **issue_coupon(cafe, coupon)[1])
 
     assert read_json(cafe.manager.get(f"/coupons/{coupon.id}"))["revenue"] == 810
+
+
+def test_reports_show_the_same_rounded_total_as_the_order(cafe):
+    _, fields = issue_coupon(cafe, cafe.add_coupon("percent", 5))
+    cafe.sell([(cafe.add_item("Espresso", 230), 1)], total=219, **fields)
+    params = {"brandId": cafe.brand_id, "from": "2026-03-10", "to": "2026-03-10"}
+
+    def get_report(name):
+        return read_json(cafe.owner.get(f"/reports/{name}", params=params))
+
+    for name in ["time-periods", "categories", "trends"]:
+        assert sum(item["revenue"] for item in get_report(name)["items"]) == 219
+    assert get_report("overview")["revenue"] == get_report("profit")["revenue"] == 219
+    assert get_report("menu-ranking")["bestSellers"][0]["revenue"] == 219
+    assert get_report("profit")["discount"] == 11

@@ -98,3 +98,15 @@ def test_a_second_erasure_keeps_the_first_time(cafe, clock):
     clock.advance(days=1)
 
     assert read_json(post_erasure(cafe, member)) == first_result == get_member(cafe, member)
+
+
+def test_a_refund_reason_is_redacted(cafe):
+    member = cafe.add_member("Ximena")
+    order = cafe.sell(memberId=member.id)
+    lines = [{"orderLineId": order["lines"][0]["id"], "qty": 1}]
+    body = {"lines": lines, "method": "cash", "reason": "Ximena found it cold"}
+    read_json(cafe.owner.post(f"/orders/{order['id']}/refunds", body))
+
+    post_erasure(cafe, member)
+
+    assert "ximena" not in dump_brand_rows(cafe)

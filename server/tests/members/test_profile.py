@@ -100,3 +100,16 @@ def test_order_history_pages_newest_first(cafe):
 
     orders = first_page["items"] + second_page["items"]
     assert [order["pickupNumber"] for order in orders] == [3, 2, 1]
+
+
+def test_a_refund_lowers_the_month_of_its_order(cafe, clock):
+    member = cafe.add_member()
+    order = cafe.sell(memberId=member.id)
+    clock.set("2026-04-02T12:00Z")
+    lines = [{"orderLineId": order["lines"][0]["id"], "qty": 1}]
+    body = {"lines": lines, "method": "cash", "reason": "Cold"}
+    read_json(cafe.owner.post(f"/orders/{order['id']}/refunds", body))
+
+    months = get_analytics(cafe, member)["monthlySpend"]
+
+    assert [month["spend"] for month in months[-2:]] == [450, 0]
