@@ -1,16 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCart, useCartActions } from "../../hooks/useCart";
 import useCheckout, { useCheckoutStatus } from "../../hooks/useCheckout";
 import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLayout from "../../hooks/useLayout";
+import { sizes, spacing } from "../../styles/tokens";
 import { getOrderDetails, isTableMissing } from "../../utils/cart";
 import { describeOrderType } from "../../utils/orderRows";
 import { createQuote } from "../../utils/quote";
 import { joinDetails } from "../../utils/text";
 import Button from "../ui/Button";
+import Column from "../ui/Column";
 import Header from "../ui/Header";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
@@ -28,7 +30,8 @@ import useTenderEntry from "./useTenderEntry";
 export default function PaymentForm({ menu, store, isRefreshing }) {
 	const { t } = useTranslation("payment");
 	const { formatMoney } = useFormatters();
-	const { isCompact } = useLayout();
+	const { isCompact, textScale, width } = useLayout();
+	const hasTwoColumns = width / textScale >= sizes.contentWidth;
 	const isOnline = useIsOnline();
 	const cart = useCart();
 	const { editCart } = useCartActions();
@@ -96,33 +99,45 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 	return (
 		<Screen header={header} footer={footer} contentStyle={isSubmitting && styles.locked}>
 			<PaymentNotice cart={cart} quote={quote} />
-			<AmountDue quote={quote} remaining={entry.remaining} isRefreshing={isRefreshing}>
-				{store.tipsEnabled && (
-					<TipPicker
-						total={quote.total}
-						percentages={store.tipPercentages}
-						tip={cart.tip}
-						onChange={(tip) => editCart((current) => ({ ...current, tip }))}
-					/>
+			<View style={[styles.columns, hasTwoColumns && styles.twoColumns]}>
+				<Column fill={hasTwoColumns}>
+					<AmountDue quote={quote} remaining={entry.remaining} isRefreshing={isRefreshing}>
+						{store.tipsEnabled && (
+							<TipPicker
+								total={quote.total}
+								percentages={store.tipPercentages}
+								tip={cart.tip}
+								onChange={(tip) => editCart((current) => ({ ...current, tip }))}
+							/>
+						)}
+					</AmountDue>
+					<TenderList tenders={entry.tenders} onRemove={entry.removeTender} />
+					{isCollecting && (
+						<MethodPicker
+							methods={store.paymentMethods}
+							value={entry.method}
+							onChange={entry.selectMethod}
+						/>
+					)}
+
+					{quote.amountDue === 0 && entry.remaining === 0 && (
+						<Notice tone="success" message={t("nothingToPay")} />
+					)}
+				</Column>
+				{isCollecting && (
+					<Column fill={hasTwoColumns} style={styles.entry}>
+						<TenderEntry entry={entry} />
+					</Column>
 				)}
-			</AmountDue>
-			<TenderList tenders={entry.tenders} onRemove={entry.removeTender} />
-			{isCollecting && (
-				<MethodPicker
-					methods={store.paymentMethods}
-					value={entry.method}
-					onChange={entry.selectMethod}
-				/>
-			)}
-			{isCollecting && <TenderEntry entry={entry} />}
-			{quote.amountDue === 0 && entry.remaining === 0 && (
-				<Notice tone="success" message={t("nothingToPay")} />
-			)}
+			</View>
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
-	action: { flex: 1, paddingHorizontal: 8 },
+	columns: { flexGrow: 1, gap: spacing.md },
+	twoColumns: { flexDirection: "row" },
+	entry: { flexGrow: 1 },
+	action: { flex: 1, paddingHorizontal: spacing.sm },
 	locked: { pointerEvents: "none" },
 });

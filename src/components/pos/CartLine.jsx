@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
 	details: {
 		flexGrow: 1,
 		flexShrink: 1,
-		flexBasis: 160,
+		flexBasis: 144,
 		minHeight: sizes.touchTarget,
 		flexDirection: "row",
 		alignItems: "center",
