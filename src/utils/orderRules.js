@@ -35,6 +35,13 @@ export function isTipRefundable({ tip, refunds }) {
 	return tip > 0 && refunds.every((refund) => refund.tip === 0);
 }
 
+/** Returns what `method` paid for `order`, less what refunds have returned by it. */
+export function getMethodBalance({ tenders, refunds }, method) {
+	const sumAmounts = (payments) =>
+		payments.reduce((sum, payment) => sum + (payment.method === method ? payment.amount : 0), 0);
+	return Math.max(0, sumAmounts(tenders) - sumAmounts(refunds));
+}
+
 export function hasRefundableLines(order) {
 	return order.lines.some((line) => getRefundableQty(order, line) > 0);
 }

@@ -1,17 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 
 export default function ShareAndPrintButtons({ isSharing, onShare, onPrint }) {
 	const { t } = useTranslation();
+	const { isCompact } = useLayout();
 
 	return (
 		<Row gap="md" align="stretch">
 			<Button
 				variant="secondary"
-				icon="share-outline"
+				icon={isCompact ? undefined : "share-outline"}
 				label={t("actions.share")}
 				loading={isSharing}
 				onPress={onShare}
@@ -19,7 +21,7 @@ export default function ShareAndPrintButtons({ isSharing, onShare, onPrint }) {
 			/>
 			<Button
 				variant="secondary"
-				icon="print-outline"
+				icon={isCompact ? undefined : "print-outline"}
 				label={t("actions.print")}
 				onPress={onPrint}
 				style={styles.button}

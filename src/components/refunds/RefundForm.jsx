@@ -9,7 +9,7 @@ import useStoreFormat from "../../hooks/useStoreFormat";
 import useUnsavedChangesGuard from "../../hooks/useUnsavedChangesGuard";
 import { confirmAction } from "../../stores/useDialogStore";
 import { buildRepaymentRows } from "../../utils/orderRows";
-import { isOrderRefundable, reasonRule } from "../../utils/orderRules";
+import { getMethodBalance, isOrderRefundable, reasonRule } from "../../utils/orderRules";
 import { EMPTY_SELECTION, isSelectionEmpty, limitSelection } from "../../utils/refundSelection";
 import MethodField from "../orders/MethodField";
 import ReasonField from "../orders/ReasonField";
@@ -39,9 +39,13 @@ export default function RefundForm({ order, header, onRefunded }) {
 	const payments = buildRepaymentRows(order, format).map(({ label, value }) => `${label} ${value}`);
 
 	async function saveRefund(values) {
+		const excess = preview.data.amount - getMethodBalance(order, values.method);
 		const isConfirmed = await confirmAction({
 			title: t("refund.confirmTitle", { amount }),
-			message: t("refund.confirmMessage", { method: t(`common:paymentMethod.${values.method}`) }),
+			message: t(excess > 0 ? "refund.confirmExcess" : "refund.confirmMessage", {
+				method: t(`common:paymentMethod.${values.method}`),
+				excess: format.formatMoney(excess),
+			}),
 			confirmLabel: t("refund.confirm"),
 			destructive: true,
 		});

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useDebouncedValue from "../../hooks/useDebouncedValue";
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { useOrderList } from "../../hooks/useOrders";
 import useRoutes from "../../hooks/useRoutes";
 import { RECENT_ORDER_LIMIT } from "../../utils/orderFeed";
@@ -54,6 +55,7 @@ export default function OrdersScreen({ navigation }) {
 	const { t } = useTranslation("orders");
 	const { store } = useCurrentStore();
 	const { formatDay, formatTime, formatDateTime, getLocalDate, getToday } = useFormatters();
+	const { isCompact } = useLayout();
 	const [searchText, setSearchText] = useState("");
 	const [filters, setFilters] = useState(NO_FILTERS);
 	const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -103,7 +105,7 @@ export default function OrdersScreen({ navigation }) {
 				}
 			/>
 			<SearchField
-				label={t("list.search")}
+				label={t(isCompact ? "list.searchCompact" : "list.search")}
 				value={searchText}
 				onChange={setSearchText}
 				maxLength={MAX_SEARCH_LENGTH}

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { api, getRequestBodies } from "../../../test/api";
 import { buildRefund, getIdempotencyKeys, mockOrder } from "../../../test/closingFactories";
-import { buildOrder, buildOrderLine } from "../../../test/factories";
+import { buildOrder, buildOrderLine, buildTender } from "../../../test/factories";
 import { renderApp, setOnline } from "../../../test/renderApp";
 
 const order = buildOrder({ status: "completed", lines: [buildOrderLine({ qty: 2 })], tip: 100 });
@@ -56,6 +56,16 @@ test("Select all takes only what earlier refunds have left, and the tip", async 
 	expect(getRequestBodies("post", `${REFUNDS_URL}/preview`)).toEqual([
 		{ lines: [{ orderLineId, qty: 1 }], includeTip: true },
 	]);
+});
+
+test("warns when a method would return more than it paid", async () => {
+	const tenders = [buildTender({ amount: 300 }), buildTender({ method: "other", amount: 700 })];
+	const { user } = await renderRefund({ tenders });
+
+	await selectOneLatte(user);
+	await user.press(await screen.findByRole("button", { name: "Refund $4.95" }));
+
+	expect(await screen.findByText(/\$1\.95 more than the customer paid/)).toBeOnTheScreen();
 });
 
 test("a retry after a timeout sends the same idempotency key", async () => {
