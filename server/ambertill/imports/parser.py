@@ -2,14 +2,15 @@
 
 from pathlib import Path
 
-from anyio import to_process
+from anyio import BrokenWorkerProcess, to_process
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.clock import get_local_date
-from ambertill.errors import InvalidFieldError
-from ambertill.imports.parsing.job import ParsedFile, ParseJob, parse_file
+from ambertill.errors import InvalidFieldError, ServerBusyError
+from ambertill.imports.parsing.job import ParsedFile, ParseJob
 from ambertill.imports.parsing.problems import FileError
 from ambertill.imports.parsing.sale_rows import StoreFacts
+from ambertill.imports.parsing.worker import parse_file_in_worker
 from ambertill.models.brands import Brand
 from ambertill.models.imports import Import
 from ambertill.models.stores import Store
@@ -35,6 +36,8 @@ async def build_parse_job(session: AsyncSession, record: Import, directory: Path
 
 async def run_parse_job(job: ParseJob) -> ParsedFile:
     try:
-        return await to_process.run_sync(parse_file, job, cancellable=True)
+        return await to_process.run_sync(parse_file_in_worker, job, cancellable=True)
     except FileError as error:
         raise InvalidFieldError("file", error.code, error.message, **error.params) from error
+    except BrokenWorkerProcess as error:
+        raise ServerBusyError from error

@@ -1,4 +1,4 @@
-"""The worker process's entry point. It writes the records to files, bulk ones ready for COPY."""
+"""Parses an upload, and writes its records to files. The bulk ones are ready for COPY."""
 
 import csv
 from collections.abc import Iterable

@@ -82,7 +82,7 @@ def read_workbook_rows(path: Path, log: ProblemLog) -> Iterator[list[str]]:
             workbook = load_workbook(file, read_only=True, data_only=True, keep_links=False)
             for row in choose_sheet(workbook, log).iter_rows():
                 yield [format_cell(cell) for cell in row]
-    except FileError:
+    except (FileError, MemoryError):
         raise
     except Exception as error:  # A damaged workbook raises any type, from zlib to KeyError.
         raise FileError("unsupported_file", "The file is not a readable XLSX workbook") from error
