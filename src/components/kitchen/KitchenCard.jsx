@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useIsOnline from "../../hooks/useIsOnline";
+import useLayout from "../../hooks/useLayout";
 import usePrinting from "../../hooks/usePrinting";
 import useServerTime from "../../hooks/useServerTime";
 import useTheme from "../../hooks/useTheme";
@@ -65,12 +66,18 @@ function OrderActions({ order, isSending, onPress }) {
 function KitchenCard({ order, actionState, onStart, onFinish, onUndo }) {
 	const { t } = useTranslation("kitchen");
 	const { tones } = useTheme();
+	const { isCompact } = useLayout();
 	const tone = useServerTime((now) => getTimerTone(getElapsedSeconds(order.createdAt, now)));
 	const customerName = order.customerName ?? order.memberName;
+	const details = (
+		<Text variant="caption" tone="secondary" numberOfLines={3} style={!isCompact && styles.fill}>
+			{joinDetails(describeOrderType(order, t), customerName)}
+		</Text>
+	);
 
 	return (
 		<Card style={[styles.card, { borderTopColor: tones[tone].fill }]}>
-			<Row>
+			<Row justify="space-between">
 				<Text
 					variant="title"
 					size={28}
@@ -80,12 +87,11 @@ function KitchenCard({ order, actionState, onStart, onFinish, onUndo }) {
 				>
 					{order.pickupNumber}
 				</Text>
-				<Text variant="caption" tone="secondary" numberOfLines={3} style={styles.fill}>
-					{joinDetails(describeOrderType(order, t), customerName)}
-				</Text>
+				{!isCompact && details}
 				<OrderTimer createdAt={order.createdAt} />
 			</Row>
 			<Column gap="sm" style={styles.grow}>
+				{isCompact && details}
 				{order.lines.map((line) => (
 					<KitchenLine key={line.id} line={line} />
 				))}

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import useActiveOrders from "../../hooks/useActiveOrders";
 import useCurrentStore from "../../hooks/useCurrentStore";
+import useLayout from "../../hooks/useLayout";
 import { sizes } from "../../styles/tokens";
 import Board from "../kitchen/Board";
 import FeedView from "../kitchen/FeedView";
@@ -21,13 +22,14 @@ export default function PickupBoardScreen({ navigation }) {
 	const { store } = useCurrentStore();
 	const feed = useActiveOrders();
 	const isFocused = useIsFocused();
+	const { isCompact } = useLayout();
 
 	const header = (
 		<>
 			<Row>
 				<Text
 					variant="display"
-					size={28}
+					size={isCompact ? 18 : 28}
 					align="center"
 					role="heading"
 					aria-level={1}

@@ -30,11 +30,12 @@ export default function StaffScreen() {
 	const { brand } = useCurrentStore();
 	const isOnline = useIsOnline();
 	const query = useStaffList();
-	// Null when closed; `staffId` is unset for a new invitation.
+	// Null when closed; `staffId` is null for a new invitation.
 	const [sheet, setSheet] = useState(null);
 	const staff = query.data?.items;
 	const rows = useMemo(() => buildRows(staff ?? []), [staff]);
 	const selectedMember = staff?.find(({ id }) => id === sheet?.staffId);
+	const isEditable = Boolean(selectedMember) && selectedMember.status !== "revoked";
 	const closeSheet = () => setSheet(null);
 
 	const renderRow = ({ item }) =>
@@ -43,10 +44,7 @@ export default function StaffScreen() {
 				{t(`sections.${item.id}`, { memberCount: item.memberCount })}
 			</SectionLabel>
 		) : (
-			<StaffRow
-				staffMember={item}
-				onPress={() => setSheet({ staffId: item.id, isInvite: item.status === "revoked" })}
-			/>
+			<StaffRow staffMember={item} onPress={() => setSheet({ staffId: item.id })} />
 		);
 
 	return (
@@ -58,7 +56,7 @@ export default function StaffScreen() {
 					icon="person-add-outline"
 					label={t("invite.title")}
 					disabled={!isOnline}
-					onPress={() => setSheet({ isInvite: true })}
+					onPress={() => setSheet({ staffId: null })}
 				/>
 			}
 		>
@@ -77,10 +75,8 @@ export default function StaffScreen() {
 					)
 				}
 			/>
-			{sheet?.isInvite && <InviteSheet revokedMember={selectedMember} onClose={closeSheet} />}
-			{selectedMember && !sheet.isInvite && (
-				<StaffMemberSheet staffMember={selectedMember} onClose={closeSheet} />
-			)}
+			{sheet && !isEditable && <InviteSheet revokedMember={selectedMember} onClose={closeSheet} />}
+			{isEditable && <StaffMemberSheet staffMember={selectedMember} onClose={closeSheet} />}
 		</Screen>
 	);
 }
