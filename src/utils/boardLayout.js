@@ -1,5 +1,5 @@
 export const TILE_GAP = 10;
-const MIN_TILE_WIDTH = 72;
+const MIN_TILE_WIDTH = 64;
 const MIN_TILE_HEIGHT = 44;
 // Tiles keep one size up to this count, so that a quiet board does not resize on every order.
 const MIN_SLOT_COUNT = 6;

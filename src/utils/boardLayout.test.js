@@ -12,6 +12,7 @@ test.each([
 	[PHONE_COLUMN, 1],
 	[PHONE_COLUMN, 7],
 	[PHONE_COLUMN, 24],
+	[{ width: 138, height: 520 }, 17],
 	[LANDSCAPE_COLUMN, 6],
 	[LANDSCAPE_COLUMN, 20],
 ])("an area of %j shows %i tiles without scrolling", (area, tileCount) => {

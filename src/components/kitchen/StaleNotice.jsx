@@ -16,7 +16,6 @@ export default function StaleNotice({ feed }) {
 			tone="primary"
 			icon="time-outline"
 			message={t("stale", { time: formatDateTime(new Date(feed.updatedAt).toISOString()) })}
-			action={{ label: t("common:actions.retry"), onPress: feed.refetch }}
 		/>
 	);
 }
