@@ -18,7 +18,6 @@ from sqlalchemy import (
 
 from ambertill.exports.csv_writer import convert_to_major_units
 from ambertill.exports.schemas import ExportName
-from ambertill.models.accounts import User
 from ambertill.models.members import Member
 from ambertill.models.menu import Category
 from ambertill.models.orders import Order, OrderLine, Tender
@@ -121,7 +120,7 @@ class RecordQueries:
                 Order.local_date.label("Order date"),
                 Refund.method.label("Payment method"),
                 Refund.reason.label("Reason"),
-                User.name.label("Refunded by"),
+                Refund.created_by_name.label("Refunded by"),
                 self._label_money(Refund.total, "Total"),
                 self._label_money(Refund.tax_total, "Tax"),
                 self._label_money(Refund.tip, "Tip"),
@@ -130,7 +129,6 @@ class RecordQueries:
             .select_from(Refund)
             .join(Store, Store.id == Refund.store_id)
             .join(Order, Order.id == Refund.order_id)
-            .join(User, User.id == Refund.created_by)
             .where(build_refund_filter(scope))
             .order_by(Refund.local_date, Refund.created_at, Refund.id)
         )
