@@ -7,11 +7,11 @@ import { getUnusableReason, rankIssues } from "../../utils/couponRules";
 import { joinDetails } from "../../utils/text";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
-import ListRow from "../ui/ListRow";
 import QueryView from "../ui/QueryView";
 import RowGroup from "../ui/RowGroup";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
+import CouponRow from "./CouponRow";
 import RewardList from "./RewardList";
 
 // A few used or expired issues answer "where is my coupon?"; the profile lists all of them.
@@ -73,8 +73,7 @@ function CouponPicker({ member: cartMember, subtotal, selectedIssueId, onSelect,
 /** `children` go between the usable issues and the others. */
 function IssueChoices({ issues, subtotal, selectedIssueId, onSelect, children }) {
 	const { t } = useTranslation("coupons");
-	const { describeOffer, formatDate, formatLastDay, formatMoney, getToday } =
-		useLoyaltyFormatters();
+	const { formatDate, formatLastDay, formatMoney, getToday } = useLoyaltyFormatters();
 	const currentIssues = issues.filter(({ status }) => status === "issued");
 	const pastIssues = issues.filter(({ status }) => status !== "issued");
 	const choices = [currentIssues, pastIssues.slice(0, MAX_PAST_ISSUE_COUNT)].flatMap((group) =>
@@ -86,14 +85,15 @@ function IssueChoices({ issues, subtotal, selectedIssueId, onSelect, children })
 	function renderUsableChoice({ issue, saving }) {
 		const isSelected = issue.id === selectedIssueId;
 		return (
-			<ListRow
+			<CouponRow
 				key={issue.id}
 				role="radio"
 				aria-checked={isSelected}
 				icon={isSelected ? "checkmark-circle" : "ticket-outline"}
 				tone="success"
-				title={issue.coupon.title}
-				subtitle={`${describeOffer(issue.coupon)}\n${formatLastDay(issue.coupon)}`}
+				coupon={issue.coupon}
+				titleTone={isSelected ? "success" : undefined}
+				detail={formatLastDay(issue.coupon)}
 				trailing={
 					<Text weight="bold" tone="success" tabular>
 						{formatMoney(-saving)}
@@ -110,15 +110,7 @@ function IssueChoices({ issues, subtotal, selectedIssueId, onSelect, children })
 			validFrom: formatDate(coupon.validFrom),
 			validTo: formatDate(coupon.validTo),
 		});
-		return (
-			<ListRow
-				key={id}
-				icon="ticket-outline"
-				tone="neutral"
-				title={coupon.title}
-				subtitle={`${describeOffer(coupon)}\n${reason}`}
-			/>
-		);
+		return <CouponRow key={id} tone="neutral" coupon={coupon} detail={reason} />;
 	}
 
 	return (

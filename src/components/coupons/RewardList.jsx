@@ -7,13 +7,13 @@ import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { confirmAction } from "../../stores/useDialogStore";
 import { showToast } from "../../stores/useToastStore";
 import Button from "../ui/Button";
-import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
+import CouponRow from "./CouponRow";
 
 /** The coupons that the points of `member` can buy. A redemption calls `onRedeemed(issue)`. */
 export default function RewardList({ member, elevated, onRedeemed }) {
 	const { t } = useTranslation("coupons");
-	const { describeOffer, formatCount, formatPoints } = useLoyaltyFormatters();
+	const { formatCount, formatPoints } = useLoyaltyFormatters();
 	const isOnline = useIsOnline();
 	const showErrorToast = useErrorToast();
 	const { data: rewards = [] } = useRewards();
@@ -47,12 +47,12 @@ export default function RewardList({ member, elevated, onRedeemed }) {
 			? formatPoints(reward.pointsCost)
 			: formatCount("rewards.missingPoints", missingPoints);
 		return (
-			<ListRow
+			<CouponRow
 				key={reward.id}
 				icon="gift-outline"
 				tone={isAffordable ? "accent" : "neutral"}
-				title={reward.title}
-				subtitle={`${describeOffer(reward)}\n${cost}`}
+				coupon={reward}
+				detail={cost}
 				action={
 					isAffordable && (
 						<Button

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { useCouponIssues } from "../../hooks/useCoupons";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
+import CouponRow from "../coupons/CouponRow";
 import RewardList from "../coupons/RewardList";
 import Badge from "../ui/Badge";
 import EmptyState from "../ui/EmptyState";
-import ListRow from "../ui/ListRow";
 import QueryView from "../ui/QueryView";
 import RowGroup from "../ui/RowGroup";
 
@@ -47,15 +47,13 @@ export default function MemberCouponsTab({ member }) {
 
 function IssueRow({ issue: { status, coupon } }) {
 	const { t } = useTranslation("coupons");
-	const { describeOffer, formatLastDay } = useLoyaltyFormatters();
-	const offer = describeOffer(coupon);
+	const { formatLastDay } = useLoyaltyFormatters();
 
 	return (
-		<ListRow
-			icon="ticket-outline"
+		<CouponRow
 			tone={status === "issued" ? "success" : "neutral"}
-			title={coupon.title}
-			subtitle={status === "used" ? offer : `${offer}\n${formatLastDay(coupon)}`}
+			coupon={coupon}
+			detail={status !== "used" && formatLastDay(coupon)}
 			trailing={<Badge label={t(`issues.status.${status}`)} tone={STATUS_TONES[status]} />}
 		/>
 	);

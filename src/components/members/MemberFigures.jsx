@@ -8,8 +8,8 @@ import ItemImage from "../menu/ItemImage";
 import AmountRow from "../ui/AmountRow";
 import Card from "../ui/Card";
 import QueryView from "../ui/QueryView";
-import Row from "../ui/Row";
 import StatTile from "../ui/StatTile";
+import TileRow from "../reports/TileRow";
 
 export default function MemberFigures({ member, analyticsQuery }) {
 	const { t } = useTranslation("members");
@@ -17,11 +17,11 @@ export default function MemberFigures({ member, analyticsQuery }) {
 
 	return (
 		<>
-			<Row align="stretch">
+			<TileRow>
 				<StatTile label={t("profile.visits")} value={formatNumber(member.visits)} />
 				<StatTile label={t("profile.totalSpend")} value={formatMoney(member.totalSpend)} />
 				<StatTile label={t("profile.lastVisit")} value={formatDay(member.lastVisitDate)} />
-			</Row>
+			</TileRow>
 			{member.visits > 0 && (
 				<QueryView compact query={analyticsQuery}>
 					{(analytics) => (

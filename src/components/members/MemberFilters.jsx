@@ -52,7 +52,7 @@ function FilterChip({ title, allLabel, options, value, detail, onChange }) {
 		<>
 			<Chip
 				role="button"
-				label={joinDetails(selectedOption?.label ?? allLabel, detail)}
+				label={joinDetails(selectedOption?.label ?? title, detail)}
 				selected={Boolean(selectedOption)}
 				trailingIcon="chevron-down"
 				onPress={() => setIsOpen(true)}

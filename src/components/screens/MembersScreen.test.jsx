@@ -28,7 +28,7 @@ test("choosing a level filters the list", async () => {
 	mockFilteredMembers("levelId", GOLD_LEVEL.id);
 	const { user } = await renderApp({ role: "cashier", route: "Members" });
 
-	await user.press(await screen.findByRole("button", { name: "All levels" }));
+	await user.press(await screen.findByRole("button", { name: "Level" }));
 	await user.press(await screen.findByRole("radio", { name: /Gold/ }));
 
 	expect(await screen.findByText("Ana Ruiz")).toBeOnTheScreen();

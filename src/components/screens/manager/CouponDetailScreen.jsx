@@ -15,11 +15,11 @@ import IconButton from "../../ui/IconButton";
 import ListRow from "../../ui/ListRow";
 import Notice from "../../ui/Notice";
 import QueryView from "../../ui/QueryView";
-import Row from "../../ui/Row";
 import RowGroup from "../../ui/RowGroup";
 import Screen from "../../ui/Screen";
 import Skeleton from "../../ui/Skeleton";
 import StatTile from "../../ui/StatTile";
+import TileRow from "../../reports/TileRow";
 import SwitchRow from "../../ui/SwitchRow";
 
 export default function CouponDetailScreen({ navigation, route }) {
@@ -82,12 +82,12 @@ function CouponFigures({ coupon }) {
 
 	return (
 		<>
-			<Row align="stretch">
+			<TileRow>
 				<StatTile label={t("detail.issued")} value={formatNumber(coupon.issuedCount)} />
 				<StatTile label={t("detail.used")} value={formatNumber(coupon.usedCount)} />
 				<StatTile label={t("detail.expired")} value={formatNumber(coupon.expiredCount)} />
-			</Row>
-			<Row align="stretch">
+			</TileRow>
+			<TileRow>
 				<StatTile
 					label={t("detail.revenue")}
 					value={formatMoney(coupon.revenue)}
@@ -99,7 +99,7 @@ function CouponFigures({ coupon }) {
 					value={formatMoney(coupon.discountTotal)}
 					caption={t("detail.completedOrders")}
 				/>
-			</Row>
+			</TileRow>
 		</>
 	);
 }
