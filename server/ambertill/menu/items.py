@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
@@ -13,13 +13,16 @@ from ambertill.menu.schemas import MenuItemCreate, MenuItemUpdate
 from ambertill.models.menu import Category, MenuItem
 
 
-async def list_items(session: AsyncSession, brand_id: UUID) -> Sequence[MenuItem]:
-    items = await session.scalars(
+def select_items(brand_id: UUID) -> Select[MenuItem]:
+    return (
         select(MenuItem)
         .where(MenuItem.brand_id == brand_id, MenuItem.deleted_at.is_(None))
         .order_by(func.lower(MenuItem.name), MenuItem.id)
     )
-    return items.all()
+
+
+async def list_items(session: AsyncSession, brand_id: UUID) -> Sequence[MenuItem]:
+    return (await session.scalars(select_items(brand_id))).all()
 
 
 async def create_item(context: Context, brand_id: UUID, body: MenuItemCreate) -> MenuItem:

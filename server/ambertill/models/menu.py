@@ -9,6 +9,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from ambertill.models.base import Base, BrandRecord, JsonObject, Money
 
 
+def build_photo_url(photo_id: UUID | None) -> str | None:
+    return f"/photos/{photo_id}.webp" if photo_id else None
+
+
 class Category(BrandRecord):
     __tablename__ = "categories"
     __table_args__ = (Index(None, "brand_id"),)
@@ -48,7 +52,7 @@ class MenuItem(BrandRecord):
 
     @property
     def photo_url(self) -> str | None:
-        return f"/photos/{self.photo_id}.webp" if self.photo_id else None
+        return build_photo_url(self.photo_id)
 
 
 class SoldOutMark(Base):

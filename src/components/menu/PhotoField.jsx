@@ -2,13 +2,11 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import useLayout from "../../hooks/useLayout";
 import pickPhoto from "../../services/photoPicker";
 import { radius } from "../../styles/tokens";
 import Button from "../ui/Button";
 import Column from "../ui/Column";
 import Field from "../ui/Field";
-import IconButton from "../ui/IconButton";
 import IconTile from "../ui/IconTile";
 import Row from "../ui/Row";
 import ItemImage from "./ItemImage";
@@ -34,7 +32,6 @@ function Preview({ photo, item }) {
  */
 export default function PhotoField({ item, value, error, onChange, onError }) {
 	const { t } = useTranslation("menu");
-	const { isCompact } = useLayout();
 
 	async function choosePhoto(source) {
 		const { file, errorCode } = await pickPhoto(source);
@@ -46,9 +43,9 @@ export default function PhotoField({ item, value, error, onChange, onError }) {
 
 	return (
 		<Field error={error}>
-			<Row gap="md" align="flex-start" wrap={isCompact}>
+			<Row gap="md" align="flex-start">
 				<Preview photo={value} item={item} />
-				<Column gap="sm" fill style={isCompact && styles.wrappedButtons}>
+				<Column gap="sm" fill>
 					<Button
 						variant="secondary"
 						size="small"
@@ -63,14 +60,15 @@ export default function PhotoField({ item, value, error, onChange, onError }) {
 						label={t("photo.choose")}
 						onPress={() => choosePhoto("library")}
 					/>
+					{Boolean(value.url ?? value.file) && (
+						<Button
+							variant="ghost"
+							size="small"
+							label={t("photo.remove")}
+							onPress={() => onChange({ url: null, file: null })}
+						/>
+					)}
 				</Column>
-				{Boolean(value.url ?? value.file) && (
-					<IconButton
-						icon="close"
-						label={t("photo.remove")}
-						onPress={() => onChange({ url: null, file: null })}
-					/>
-				)}
 			</Row>
 		</Field>
 	);
@@ -78,5 +76,4 @@ export default function PhotoField({ item, value, error, onChange, onError }) {
 
 const styles = StyleSheet.create({
 	preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radius.control },
-	wrappedButtons: { minWidth: 170 },
 });

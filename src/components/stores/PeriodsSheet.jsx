@@ -87,12 +87,10 @@ export default function PeriodsSheet({ store, onClose }) {
 	});
 
 	return (
-		<FormSheet
-			title={t("periods.title")}
-			subtitle={t("periods.subtitle")}
-			apiForm={apiForm}
-			onClose={onClose}
-		>
+		<FormSheet title={t("periods.title")} apiForm={apiForm} onClose={onClose}>
+			<Text variant="caption" tone="secondary">
+				{t("periods.subtitle")}
+			</Text>
 			<FormField as={PeriodsField} control={apiForm.control} name="periods" />
 		</FormSheet>
 	);

@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useFormatters from "../../hooks/useFormatters";
 import useMenu from "../../hooks/useMenu";
 import useStoreForm from "../../hooks/useStoreForm";
 import { taxSchema } from "../../utils/storeForms";
@@ -53,6 +54,7 @@ function CategoryRateFields({ control, categories }) {
 
 export default function TaxSheet({ store, onClose }) {
 	const { t } = useTranslation("stores");
+	const { formatNumber } = useFormatters();
 	const categories = useMenu().data?.categories ?? [];
 	const { taxMode, taxRate, taxId, categoryTaxRates } = store;
 	const apiForm = useStoreForm({
@@ -60,11 +62,11 @@ export default function TaxSheet({ store, onClose }) {
 		defaultValues: {
 			taxMode,
 			taxId,
-			taxRate: taxMode === "none" && taxRate === "0" ? "" : taxRate,
-			categoryTaxRates: {
-				...Object.fromEntries(categories.map(({ id }) => [id, ""])),
-				...categoryTaxRates,
-			},
+			taxRate: taxMode === "none" && taxRate === "0" ? "" : formatNumber(taxRate),
+			categoryTaxRates: Object.fromEntries([
+				...categories.map(({ id }) => [id, ""]),
+				...Object.entries(categoryTaxRates).map(([id, rate]) => [id, formatNumber(rate)]),
+			]),
 		},
 		onSaved: onClose,
 	});
