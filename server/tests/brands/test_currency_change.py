@@ -112,6 +112,8 @@ def test_a_running_import_locks_the_exponent(cafe, clock):
         kind="menu",
         status="running",
         file_name="menu.csv",
+        currency="USD",
+        timezone="UTC",
         created_by=cafe.owner.user.id,
         created_at=clock(),
     )
