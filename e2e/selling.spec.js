@@ -186,3 +186,22 @@ test("the receipt is shared as an image", async ({ shop, openApp }) => {
 
 	expect((await download).suggestedFilename()).toMatch(/\.png$/);
 });
+
+test("Checkout from the cart asks for the missing table of a dine-in order", async ({
+	shop,
+	openApp,
+}) => {
+	await shop.addItem();
+	await shop.addTable({ label: "T1" });
+	const page = await openPos(openApp, shop);
+	await addToCart(page, "Latte");
+	await page.getByRole("radio", { name: "Dine-in" }).click();
+	await pressButton(page.getByRole("dialog"), "Close");
+
+	await getCartBar(page).click();
+	await pressButton(page.getByRole("dialog", { name: "Cart" }), "Checkout");
+	await page.getByRole("radio", { name: /^T1/ }).click();
+
+	await expect(page.getByRole("dialog")).toHaveCount(0);
+	await expect(page.getByRole("button", { name: "Table, T1" })).toBeVisible();
+});

@@ -81,7 +81,8 @@ async function startStack() {
 			{
 				name: "app",
 				command: `node --require ./scripts/nodePolyfills.js node_modules/.bin/expo start dev --port ${DEV_PORT} ${expoArguments}`,
-				env: { EXPO_NO_TYPESCRIPT_SETUP: "1" },
+				// Metro cannot serve a lazy import from outside dev/, as view-shot makes in the preview.
+				env: { EXPO_NO_TYPESCRIPT_SETUP: "1", EXPO_NO_METRO_LAZY: "1" },
 				// Expo needs the terminal itself for its QR code and key commands.
 				raw: true,
 			},

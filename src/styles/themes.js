@@ -51,6 +51,7 @@ const LIGHT_PALETTE = {
 
 const CATEGORY_HUES = ["primary", "success", "info", "accent", "danger", "lime", "orange", "teal"];
 
+/** `color` is for text. `fill` is its more saturated hue, for tints, borders and charts. */
 function createTone(colors, color, fill = color) {
 	return {
 		color,
@@ -62,16 +63,18 @@ function createTone(colors, color, fill = color) {
 }
 
 function createTheme(name, colors, chartColors) {
+	const getFill = (hue) => chartColors[CATEGORY_HUES.indexOf(hue)];
+
 	return {
 		name,
 		isDark: name === "dark",
 		colors,
 		tones: {
 			primary: createTone(colors, colors.primary, colors.primaryFill),
-			info: createTone(colors, colors.info),
-			success: createTone(colors, colors.success),
-			danger: createTone(colors, colors.danger),
-			accent: createTone(colors, colors.accent),
+			info: createTone(colors, colors.info, getFill("info")),
+			success: createTone(colors, colors.success, getFill("success")),
+			danger: createTone(colors, colors.danger, getFill("danger")),
+			accent: createTone(colors, colors.accent, getFill("accent")),
 			neutral: createTone(colors, colors.textSecondary),
 		},
 		// Both themes tint with the bright hues, which stay vivid on a white card.
