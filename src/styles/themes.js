@@ -51,30 +51,30 @@ const LIGHT_PALETTE = {
 
 const CATEGORY_HUES = ["primary", "success", "info", "accent", "danger", "lime", "orange", "teal"];
 
-/** `color` is for text. `fill` is its more saturated hue, for tints, borders and charts. */
-function createTone(colors, color, fill = color) {
+/** `color` is for text, `vivid` for the tint and border, and `fill` for a surface under `onFill`. */
+function createTone(colors, color, vivid = color, fill = color) {
 	return {
 		color,
-		tint: applyAlpha(fill, TINT_ALPHA),
-		border: applyAlpha(fill, 0.55),
+		tint: applyAlpha(vivid, TINT_ALPHA),
+		border: applyAlpha(vivid, 0.55),
 		fill,
 		onFill: colors.onPrimary,
 	};
 }
 
 function createTheme(name, colors, chartColors) {
-	const getFill = (hue) => chartColors[CATEGORY_HUES.indexOf(hue)];
+	const getVividColor = (hue) => chartColors[CATEGORY_HUES.indexOf(hue)];
 
 	return {
 		name,
 		isDark: name === "dark",
 		colors,
 		tones: {
-			primary: createTone(colors, colors.primary, colors.primaryFill),
-			info: createTone(colors, colors.info, getFill("info")),
-			success: createTone(colors, colors.success, getFill("success")),
-			danger: createTone(colors, colors.danger, getFill("danger")),
-			accent: createTone(colors, colors.accent, getFill("accent")),
+			primary: createTone(colors, colors.primary, colors.primaryFill, colors.primaryFill),
+			info: createTone(colors, colors.info, getVividColor("info")),
+			success: createTone(colors, colors.success, getVividColor("success")),
+			danger: createTone(colors, colors.danger, getVividColor("danger")),
+			accent: createTone(colors, colors.accent, getVividColor("accent")),
 			neutral: createTone(colors, colors.textSecondary),
 		},
 		// Both themes tint with the bright hues, which stay vivid on a white card.

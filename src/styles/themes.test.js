@@ -41,7 +41,7 @@ describe.each(Object.values(THEMES))(
 		);
 
 		test("has legible text on every filled button", () => {
-			const fills = [...gradients.primary, colors.success, colors.danger];
+			const fills = [...gradients.primary, ...Object.values(tones).map((tone) => tone.fill)];
 
 			expect(fills.filter((fill) => getContrast(colors.onPrimary, fill) < MIN_CONTRAST)).toEqual(
 				[],
