@@ -1,9 +1,5 @@
 const { addToCart, openPayment } = require("./support/counter");
-const { expect, openFromMore, openTab, test } = require("./support/fixtures");
-
-function pressButton(page, name) {
-	return page.getByRole("button", { name, exact: true }).click();
-}
+const { expect, openFromMore, openTab, pressButton, test } = require("./support/fixtures");
 
 async function sellLattes(page, { qty, method, tip }) {
 	await openTab(page, "POS");

@@ -6,10 +6,8 @@ const {
 	openPayment,
 	typeAmount,
 } = require("./support/counter");
-const { expect, openTab, setApiReachable, test } = require("./support/fixtures");
+const { expect, openTab, setApiReachable, pressButton, test } = require("./support/fixtures");
 const { stack } = require("./support/stack");
-
-const pressButton = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
 
 async function openPos(openApp, shop) {
 	const page = await openApp(shop.owner);

@@ -43,6 +43,10 @@ const test = baseTest.extend({
 	},
 });
 
+function pressButton(scope, name) {
+	return scope.getByRole("button", { name, exact: true }).click();
+}
+
 function openTab(page, name) {
 	return page.getByTestId("tab-bar").getByRole("tab", { name, exact: true }).click();
 }
@@ -78,4 +82,12 @@ async function waitForEmail(address) {
 	return message;
 }
 
-module.exports = { expect, openFromMore, openTab, setApiReachable, test, waitForEmail };
+module.exports = {
+	expect,
+	openFromMore,
+	openTab,
+	pressButton,
+	setApiReachable,
+	test,
+	waitForEmail,
+};

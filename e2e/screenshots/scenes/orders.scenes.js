@@ -1,5 +1,5 @@
 const { createShop } = require("../../support/accounts");
-const { setApiReachable } = require("../../support/fixtures");
+const { pressButton, setApiReachable } = require("../../support/fixtures");
 const { scene } = require("../scene");
 
 const ORDER_ROW_NAME = /\$/;
@@ -37,10 +37,6 @@ function createAccountWithOrder(status, { isPartlyRefunded = false } = {}) {
 		}
 		return shop.owner;
 	};
-}
-
-function pressButton(page, name) {
-	return page.getByRole("button", { name, exact: true }).click();
 }
 
 async function openFirstOrder(page, t) {
