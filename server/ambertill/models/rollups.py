@@ -113,6 +113,20 @@ class ItemRollup(LineRollup):
     menu_item_id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
+class ItemPairRollup(Rollup):
+    """The orders that have both items. An item paired with itself counts all of its orders.
+
+    It has no store rows, which would be as many as the order lines.
+    """
+
+    __tablename__ = "item_pair_rollups"
+
+    # Never greater than `second_item_id`.
+    first_item_id: Mapped[UUID] = mapped_column(primary_key=True)
+    second_item_id: Mapped[UUID] = mapped_column(primary_key=True)
+    order_count: Mapped[int]
+
+
 class ItemMonthRollup(LineRollup):
     """The item rows of a whole month. `local_date` is the month's first day."""
 

@@ -1,5 +1,6 @@
 """Which orders a report, an export or an insight covers, and the range that it is compared with."""
 
+from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from typing import Annotated
@@ -136,10 +137,28 @@ async def resolve_scope(
     check_range(query.start_date, query.end_date)
 
     store_ids = {query.store_id} if query.store_id else membership.store_ids
+    stores = await load_stores(context, store_ids)
+    return ReportScope(membership, stores, query.start_date, query.end_date, context.now)
+
+
+async def resolve_today_scope(
+    context: Context, membership: Membership, store_ids: Collection[UUID]
+) -> ReportScope:
+    """Return the scope of the current date for `store_ids`, which the caller has authorized."""
+    stores = await load_stores(context, store_ids)
+    today = get_latest_date(stores, context.now)
+    return ReportScope(membership, stores, today, today, context.now)
+
+
+def get_latest_date(stores: Collection[ReportStore], now: datetime) -> date:
+    """Return the current date of the store that is furthest ahead."""
+    return max((get_local_date(now, store.timezone) for store in stores), default=now.date())
+
+
+async def load_stores(context: Context, store_ids: Collection[UUID]) -> tuple[ReportStore, ...]:
     rows = await context.session.execute(
         select(Store.id, Store.name, Store.timezone)
         .where(Store.id.in_(store_ids))
         .order_by(Store.name, Store.id)
     )
-    stores = tuple(ReportStore(*row) for row in rows)
-    return ReportScope(membership, stores, query.start_date, query.end_date, context.now)
+    return tuple(ReportStore(*row) for row in rows)

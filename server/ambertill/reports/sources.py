@@ -44,7 +44,10 @@ def build_column_sum(name: str) -> Label[int]:
 
 def select_rollup_rows(scope: ReportScope, model: type[Rollup], by_store: bool = False) -> RowQuery:
     """Select the rows of `model` that sum to `scope`. With `by_store`, `scope_id` is a store."""
-    use_brand_rows = scope.covers_brand and DEFINITIONS[model].has_brand_rows and not by_store
+    definition = DEFINITIONS[model]
+    if not definition.has_store_rows and not scope.covers_brand:
+        return select(compute_rollup_rows(model, scope.build_order_filter()))
+    use_brand_rows = scope.covers_brand and definition.has_brand_rows and not by_store
     scope_ids: list[UUID] = [scope.brand_id] if use_brand_rows else scope.store_ids
     rows = (
         model.__table__

@@ -15,6 +15,7 @@ from ambertill.models.rollups import (
     DayRollup,
     HourRollup,
     ItemMonthRollup,
+    ItemPairRollup,
     ItemRollup,
     OrderTypeRollup,
     PaymentMethodRollup,
@@ -33,7 +34,7 @@ def build_text_cte(name: str, sql: str) -> CTE:
 SELECTED_LINES = build_text_cte(
     "selected_lines",
     """
-    SELECT o.brand_id, o.store_id, o.local_date, o.tax_mode,
+    SELECT o.brand_id, o.store_id, o.local_date, o.tax_mode, l.order_id,
         l.menu_item_id, l.category_id_snapshot, l.qty, l.total, l.discount, l.cost, l.tax_rate,
         l.tax, CASE WHEN o.tax_mode = 'inclusive' THEN l.tax ELSE 0 END AS inclusive_tax
     FROM selected_orders o JOIN order_lines l ON l.order_id = o.id
@@ -81,6 +82,7 @@ class RollupDefinition:
     keys: dict[str, str] = field(default_factory=dict)
     date: str = "s.local_date"
     has_brand_rows: bool = True
+    has_store_rows: bool = True
 
     @property
     def key_names(self) -> list[str]:
@@ -93,13 +95,13 @@ class RollupDefinition:
     def build_select(self, sign: int = 1) -> str:
         keys = [self.date, *self.keys.values()]
         sums = [f"{sign} * sum({value})::bigint" for value in self.sums.values()]
-        values = ["coalesce(s.store_id, s.brand_id)", *keys, *sums, "s.brand_id"]
+        scope_id, groups = "s.brand_id", ["s.brand_id", *keys]
+        if self.has_store_rows:
+            scope_id = "coalesce(s.store_id, s.brand_id)"
+            groups.append("ROLLUP (s.store_id)" if self.has_brand_rows else "s.store_id")
+        values = [scope_id, *keys, *sums, "s.brand_id"]
         columns = [f"{v} AS {name}" for v, name in zip(values, self.column_names, strict=True)]
-        store_group = "ROLLUP (s.store_id)" if self.has_brand_rows else "s.store_id"
-        return f"""
-            SELECT {", ".join(columns)} FROM {self.source}
-            GROUP BY s.brand_id, {", ".join(keys)}, {store_group}
-        """
+        return f"SELECT {', '.join(columns)} FROM {self.source} GROUP BY {', '.join(groups)}"
 
     def build_upsert(self, sign: int) -> str:
         """Return SQL that adds `sign` times the sums, locking the rows in key order."""
@@ -134,6 +136,20 @@ LINE_SUMS = {
     "inclusive_tax": "s.inclusive_tax",
     "uncosted_qty": "CASE WHEN s.cost = 0 THEN s.qty ELSE 0 END",
 }
+
+# An order of more distinct items is a bulk order. It forms no pairs, whose number is quadratic.
+MAX_PAIRED_ITEM_COUNT = 20
+ITEM_PAIRS = f"""(
+    SELECT brand_id, local_date, first_item_id, second_item_id
+    FROM (
+        SELECT brand_id, local_date, array_agg(DISTINCT menu_item_id) AS item_ids
+        FROM selected_lines GROUP BY order_id, brand_id, local_date
+    ) baskets,
+    unnest(item_ids) AS first_item_id,
+    unnest(CASE WHEN cardinality(item_ids) <= {MAX_PAIRED_ITEM_COUNT} THEN item_ids
+        ELSE ARRAY[first_item_id] END) AS second_item_id
+    WHERE first_item_id <= second_item_id
+) s"""
 
 # In lock order. The month rows come last, because an import of earlier days shares only those
 # with today's completions.
@@ -197,6 +213,13 @@ DEFINITIONS = {
             source="selected_lines s",
             keys={"menu_item_id": "s.menu_item_id"},
             sums=LINE_SUMS,
+        ),
+        RollupDefinition(
+            ItemPairRollup,
+            source=ITEM_PAIRS,
+            keys={"first_item_id": "s.first_item_id", "second_item_id": "s.second_item_id"},
+            sums={"order_count": "1"},
+            has_store_rows=False,
         ),
         RollupDefinition(
             ItemMonthRollup,

@@ -77,6 +77,22 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "item_pair_rollups",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("first_item_id", sa.Uuid(), nullable=False),
+        sa.Column("second_item_id", sa.Uuid(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "scope_id",
+            "local_date",
+            "first_item_id",
+            "second_item_id",
+            name=op.f("pk_item_pair_rollups"),
+        ),
+    )
+    op.create_table(
         "item_rollups",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -1180,6 +1196,7 @@ def downgrade() -> None:
     op.drop_table("outbox_messages")
     op.drop_table("order_type_rollups")
     op.drop_table("item_rollups")
+    op.drop_table("item_pair_rollups")
     op.drop_table("item_month_rollups")
     op.drop_table("idempotency_records")
     op.drop_table("hour_rollups")
