@@ -1,5 +1,8 @@
 """Runs the parser in a worker process: in a thread, it would hold the GIL that checkout needs."""
 
+import os
+from contextlib import suppress
+from functools import cache
 from pathlib import Path
 
 from anyio import BrokenWorkerProcess, to_process
@@ -14,6 +17,8 @@ from ambertill.imports.parsing.worker import parse_file_in_worker
 from ambertill.models.brands import Brand
 from ambertill.models.imports import Import
 from ambertill.models.stores import Store
+
+STDERR_DESCRIPTOR = 2
 
 
 async def build_parse_job(session: AsyncSession, record: Import, directory: Path) -> ParseJob:
@@ -34,7 +39,17 @@ async def build_parse_job(session: AsyncSession, record: Import, directory: Path
     )
 
 
+@cache
+def disable_descriptor_inheritance() -> None:
+    """Keep uvicorn's listening socket from the worker, which would hold the port after a crash."""
+    for path in Path("/dev/fd").glob("*"):
+        if int(path.name) > STDERR_DESCRIPTOR:
+            with suppress(OSError):
+                os.set_inheritable(int(path.name), False)
+
+
 async def run_parse_job(job: ParseJob) -> ParsedFile:
+    disable_descriptor_inheritance()
     try:
         return await to_process.run_sync(parse_file_in_worker, job, cancellable=True)
     except FileError as error:

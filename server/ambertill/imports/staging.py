@@ -7,7 +7,7 @@ from psycopg import AsyncConnection
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.imports.files import read_chunks
+from ambertill.imports.files import CHUNK_SIZE
 from ambertill.imports.parsing.job import LINES_FILE_NAME, MEMBERS_FILE_NAME, ORDERS_FILE_NAME
 
 # Table -> its file, and its columns in the order of the record's fields.
@@ -36,12 +36,11 @@ async def stage_records(session: AsyncSession, table_name: str, directory: Path)
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = pooled_connection.driver_connection
     assert isinstance(connection, AsyncConnection)
-    async with (
-        connection.cursor() as cursor,
-        cursor.copy(f"COPY {table_name} FROM STDIN (FORMAT csv, ENCODING 'UTF8')") as copy,
-        await anyio.open_file(directory / file_name, "rb") as file,
-    ):
-        async for chunk in read_chunks(file):
-            await copy.write(chunk)
+    statement = f"COPY {table_name} FROM STDIN (FORMAT csv, ENCODING 'UTF8')"
+    async with await anyio.open_file(directory / file_name, "rb") as file:
+        # One COPY per chunk, since libpq would buffer a whole file. A record is a single line.
+        while chunk := await file.read(CHUNK_SIZE) + await file.readline():
+            async with connection.cursor() as cursor, cursor.copy(statement) as copy:
+                await copy.write(chunk)
     # Autovacuum never analyzes a temporary table.
     await session.execute(text(f"ANALYZE {table_name}"))
