@@ -6,13 +6,20 @@ primary key order. The store lock also guards the store's tables, orders and shi
 a decision depends on is read after the lock that guards it.
 """
 
-from sqlalchemy import URL, make_url
+import time
+from typing import Any
+
+import psycopg
+from sqlalchemy import URL, Engine, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from ambertill.config import Settings
 
@@ -21,6 +28,7 @@ SessionFactory = async_sessionmaker[AsyncSession]
 # Both timeouts are below the app's request timeout of 15 s, so that it receives the 503.
 POOL_TIMEOUT_SECONDS = 10
 LOCK_TIMEOUT_SECONDS = 10
+PING_AFTER_IDLE_SECONDS = 0.5
 # JIT compilation takes longer than the report queries that would trigger it.
 CONNECTION_OPTIONS = f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s -c timezone=UTC -c jit=off"
 
@@ -30,16 +38,35 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def ping_idle_connections(engine: Engine) -> None:
+    """Do what `pool_pre_ping` does, but spare the round trip for a connection in steady use."""
+
+    @event.listens_for(engine, "checkin")
+    def record_release_time(connection: DBAPIConnection, entry: ConnectionPoolEntry) -> None:
+        entry.info["release_time"] = time.monotonic()
+
+    @event.listens_for(engine, "checkout")
+    def ping_if_idle(connection: DBAPIConnection, entry: ConnectionPoolEntry, proxy: Any) -> None:
+        now = time.monotonic()
+        if now - entry.info.get("release_time", now) > PING_AFTER_IDLE_SECONDS:
+            try:
+                engine.dialect.do_ping(connection)
+            except psycopg.OperationalError as error:
+                raise DisconnectionError from error
+
+
 def create_database_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         hide_parameters=True,
-        connect_args={"options": CONNECTION_OPTIONS},
+        connect_args={"options": CONNECTION_OPTIONS, "application_name": "ambertill"},
     )
+    ping_idle_connections(engine.sync_engine)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

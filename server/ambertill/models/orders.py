@@ -97,12 +97,14 @@ class OrderEvent(BrandRecord):
 # Written as SQL, because the planner matches a partial index only to a literal predicate.
 IS_OPEN = text("status IN ('pending', 'in_progress')")
 IS_COMPLETED = text("status = 'completed'")
+IS_MEMBER_SALE = text("status = 'completed' AND member_id IS NOT NULL")
+LIST_FILTER_COLUMNS = ["status", "type", "table_id", "member_id", "customer_name", "number"]
 
 
 class Order(StoreRecord):
     __tablename__ = "orders"
     __table_args__ = (
-        Index(None, "store_id", "created_at", "id"),
+        Index(None, "store_id", "created_at", "id", postgresql_include=LIST_FILTER_COLUMNS),
         Index(None, "store_id", "local_date", "daily_sequence", unique=True),
         Index(None, "store_id", "number"),
         Index(None, "store_id", "pickup_number", postgresql_where=text("import_id IS NULL")),
@@ -114,8 +116,16 @@ class Order(StoreRecord):
             "ix_orders_member_sales",
             "store_id",
             "local_date",
-            postgresql_include=["member_id", "total"],
-            postgresql_where=text("status = 'completed' AND member_id IS NOT NULL"),
+            postgresql_include=["brand_id", "member_id", "total"],
+            postgresql_where=IS_MEMBER_SALE,
+        ),
+        # Over a long range, reading the orders already grouped by member is faster.
+        Index(
+            "ix_orders_sales_by_member",
+            "brand_id",
+            "member_id",
+            postgresql_include=["store_id", "local_date", "total"],
+            postgresql_where=IS_MEMBER_SALE,
         ),
         Index("ix_orders_open_store", "store_id", postgresql_where=IS_OPEN),
         Index("uq_orders_open_table", "table_id", unique=True, postgresql_where=IS_OPEN),

@@ -38,8 +38,7 @@ async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -
     session.expunge(store)
     order = build_order(context, store, body, claim.resource_id)
     order.lines = await build_lines(session, store, order, body.lines)
-    if body.type is OrderType.DINE_IN:
-        await assign_table(context, order, body.table_id)
+    await assign_table(context, order, body.table_id)
     if body.member_id is not None:
         await attach_member(context, order, body.member_id)
     await price_order(context, order, body.coupon_issue_id)
@@ -87,9 +86,11 @@ def build_order(context: Context, store: Store, body: OrderCreate, order_id: UUI
 
 
 async def assign_table(context: Context, order: Order, table_id: UUID | None) -> None:
-    if table_id is None:
+    table = await context.get_in_brand(DiningTable, table_id, order.brand_id) if table_id else None
+    if order.type is not OrderType.DINE_IN:
+        return
+    if table is None:
         raise InvalidFieldError("tableId", "required", "A dine_in order needs a tableId")
-    table = await context.get_in_brand(DiningTable, table_id, order.brand_id)
     if table.store_id != order.store_id:
         raise InvalidFieldError("tableId", "invalid", f"Table {table_id} is in another store")
     if await context.session.scalar(select(exists().where(Order.table_id == table_id, IS_OPEN))):

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from pydantic_core import to_json
 from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,9 +15,10 @@ from ambertill.errors import InvalidFieldError
 from ambertill.models.brands import Brand
 from ambertill.models.orders import IS_OPEN, Order
 from ambertill.models.stores import DiningTable, Store
+from ambertill.orders.document_cache import SELECT_ORDER_VERSIONS, OrderVersion, get_documents
 from ambertill.orders.filters import Condition, build_filter_conditions
-from ambertill.orders.reading import SELECT_ORDER_DOCUMENTS, read_order_page, read_orders
-from ambertill.orders.schemas import OrderPage, OrderQuery, OrderRead
+from ambertill.orders.reading import read_order_page, serialize_order
+from ambertill.orders.schemas import OrderPage, OrderQuery
 from ambertill.pagination import MAX_PAGE_SIZE
 
 READY_WINDOW = timedelta(minutes=10)
@@ -30,7 +32,7 @@ SELECT_STORE_STATE = (
 
 @dataclass(frozen=True)
 class Selection:
-    orders: list[OrderRead]
+    documents: list[bytes]
     revision: int
     has_more: bool = False
     next_cursor: str | None = None
@@ -44,14 +46,16 @@ def build_active_condition(now: datetime) -> Condition:
 async def select_by_revision(
     session: AsyncSession, conditions: list[Condition], membership: Membership, store_revision: int
 ) -> Selection:
-    statement = SELECT_ORDER_DOCUMENTS.where(*conditions).order_by(Order.revision)
-    rows = await read_orders(session, statement.limit(MAX_PAGE_SIZE + 1), membership)
-    orders = rows[:MAX_PAGE_SIZE]
-    last_revision = max((order.revision or 0 for order in orders), default=0)
+    statement = SELECT_ORDER_VERSIONS.where(*conditions).order_by(Order.revision)
+    connection = await session.connection()
+    rows = (await connection.execute(statement.limit(MAX_PAGE_SIZE + 1))).all()
+    versions = [OrderVersion(*row) for row in rows[:MAX_PAGE_SIZE]]
+    documents = await get_documents(session, versions, membership)
+    last_revision = max((version.revision or 0 for version in versions), default=0)
     if len(rows) > MAX_PAGE_SIZE:
-        return Selection(orders, last_revision, has_more=True)
+        return Selection(documents, last_revision, has_more=True)
     # An order may have changed after `store_revision` was read.
-    return Selection(orders, max(store_revision, last_revision))
+    return Selection(documents, max(store_revision, last_revision))
 
 
 async def select_orders(
@@ -70,11 +74,13 @@ async def select_orders(
         conditions.append(build_active_condition(context.now))
     else:
         page = await read_order_page(context.session, conditions, query, membership)
-        return Selection(page.items, store_revision, page.next_cursor is not None, page.next_cursor)
+        documents = [serialize_order(order) for order in page.items]
+        return Selection(documents, store_revision, page.next_cursor is not None, page.next_cursor)
     return await select_by_revision(context.session, conditions, membership, store_revision)
 
 
-async def list_orders(context: Context, query: OrderQuery) -> OrderPage:
+async def list_orders(context: Context, query: OrderQuery) -> bytes:
+    """Return the JSON of an `OrderPage`."""
     membership = context.caller.authorize_store(query.store_id, Permission.VIEW_ORDERS)
     if query.table_id:
         await context.get_in_brand(DiningTable, query.table_id, membership.brand_id)
@@ -83,11 +89,13 @@ async def list_orders(context: Context, query: OrderQuery) -> OrderPage:
     connection = await context.session.connection()
     store = (await connection.execute(SELECT_STORE_STATE, {"store_id": query.store_id})).one()
     selection = await select_orders(context, query, membership, store.revision)
-    return OrderPage(
-        items=selection.orders,
+    page = OrderPage(
+        items=[],
         next_cursor=selection.next_cursor,
         revision=selection.revision,
         has_more=selection.has_more,
         catalog_revision=store.catalog_revision,
         local_date=get_local_date(context.now, store.timezone),
     )
+    other_fields = to_json(page, by_alias=True, exclude={"items"}).removeprefix(b"{")
+    return b'{"items":[%b],%b' % (b",".join(selection.documents), other_fields)

@@ -8,6 +8,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, Text, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -57,6 +58,10 @@ def present_order(order: Order, membership: Membership) -> OrderRead:
     return hide_costs_unless_permitted(order_read, membership)
 
 
+def serialize_order(order: OrderRead) -> bytes:
+    return to_json(order, by_alias=True)
+
+
 async def read_orders(
     session: AsyncSession, statement: Select[str], membership: Membership
 ) -> list[OrderRead]:
@@ -84,14 +89,14 @@ async def read_order_page(
     membership: Membership,
 ) -> Page[OrderRead]:
     """Return one page of the orders that meet `conditions`, newest first."""
-    statement = (
-        SELECT_ORDER_DOCUMENTS.where(*conditions)
-        .order_by(Order.created_at.desc(), Order.id.desc())
-        .limit(query.limit + 1)
-    )
+    newest_first = (Order.created_at.desc(), Order.id.desc())
+    # The ids are selected apart, so that the search reads only the covering index.
+    ids = select(Order.id).where(*conditions).order_by(*newest_first).limit(query.limit + 1)
     if query.cursor:
-        cursor_key = decode_cursor(query.cursor, CURSOR_KEY)
-        statement = statement.where(tuple_(Order.created_at, Order.id) < cursor_key)
+        ids = ids.where(
+            tuple_(Order.created_at, Order.id) < decode_cursor(query.cursor, CURSOR_KEY)
+        )
+    statement = SELECT_ORDER_DOCUMENTS.where(Order.id.in_(ids)).order_by(*newest_first)
     rows = await read_orders(session, statement, membership)
     orders, cursor = split_page(rows, query.limit, lambda order: (order.created_at, order.id))
     return Page(items=list(orders), next_cursor=cursor)

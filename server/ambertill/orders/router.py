@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from ambertill.auth.context import ContextDep
 from ambertill.auth.permissions import Permission
@@ -23,9 +23,9 @@ from ambertill.orders.schemas import (
 router = APIRouter(prefix="/orders", tags=["orders"])
 
 
-@router.get("")
-async def list_orders(context: ContextDep, query: Annotated[OrderQuery, Query()]) -> OrderPage:
-    return await listing.list_orders(context, query)
+@router.get("", response_model=OrderPage)
+async def list_orders(context: ContextDep, query: Annotated[OrderQuery, Query()]) -> Response:
+    return Response(await listing.list_orders(context, query), media_type="application/json")
 
 
 @router.post("", status_code=201)

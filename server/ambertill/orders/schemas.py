@@ -30,6 +30,7 @@ from ambertill.schemas import (
 )
 
 MAX_TENDER_COUNT = 20
+MAX_TIP = 999_999_999
 MAX_SELECTED_OPTION_COUNT = 200
 
 
@@ -55,13 +56,13 @@ class OrderCreate(RequestSchema):
     store_id: UUID
     type: OrderType
     lines: Annotated[list[OrderLineCreate], Field(min_length=1, max_length=MAX_LINE_COUNT)]
-    tenders: Annotated[list[TenderCreate], Field(max_length=MAX_TENDER_COUNT)]
+    tenders: Annotated[list[TenderCreate], Field(max_length=MAX_TENDER_COUNT)] = []
     expected_total: Amount
     table_id: UUID | None = None
     customer_name: Annotated[TrimmedText, Field(max_length=MAX_NAME_LENGTH)] | None = None
     member_id: UUID | None = None
     coupon_issue_id: UUID | None = None
-    tip: Amount = 0
+    tip: Annotated[int, Field(strict=True, ge=0, le=MAX_TIP)] = 0
 
 
 class CheckoutDiscardRequest(RequestSchema):

@@ -48,6 +48,7 @@ def build_member_sales(scope: ReportScope) -> CTE:
             Order.member_id, func.count().label("order_count"), build_sum(Order.total, "revenue")
         )
         .where(scope.build_order_filter(), Order.member_id.is_not(None))
+        .where(Order.brand_id == scope.brand_id)
         .group_by(Order.member_id)
         .cte("member_sales")
     )

@@ -751,7 +751,7 @@ def upgrade() -> None:
         "orders",
         ["store_id", "local_date"],
         unique=False,
-        postgresql_include=["member_id", "total"],
+        postgresql_include=["brand_id", "member_id", "total"],
         postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.create_index(
@@ -760,6 +760,14 @@ def upgrade() -> None:
         ["store_id"],
         unique=False,
         postgresql_where=sa.text("status IN ('pending', 'in_progress')"),
+    )
+    op.create_index(
+        "ix_orders_sales_by_member",
+        "orders",
+        ["brand_id", "member_id"],
+        unique=False,
+        postgresql_include=["store_id", "local_date", "total"],
+        postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_orders_store_id_completed_at"),
@@ -773,6 +781,7 @@ def upgrade() -> None:
         "orders",
         ["store_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["status", "type", "table_id", "member_id", "customer_name", "number"],
     )
     op.create_index(
         op.f("ix_orders_store_id_local_date_daily_sequence"),
@@ -1110,11 +1119,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_orders_store_id_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_store_id_local_date_daily_sequence"), table_name="orders")
-    op.drop_index(op.f("ix_orders_store_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_store_id_created_at_id"),
+        table_name="orders",
+        postgresql_include=["status", "type", "table_id", "member_id", "customer_name", "number"],
+    )
     op.drop_index(
         op.f("ix_orders_store_id_completed_at"),
         table_name="orders",
         postgresql_where=sa.text("revision IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_orders_sales_by_member",
+        table_name="orders",
+        postgresql_include=["store_id", "local_date", "total"],
+        postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.drop_index(
         "ix_orders_open_store",
@@ -1124,7 +1143,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_orders_member_sales",
         table_name="orders",
-        postgresql_include=["member_id", "total"],
+        postgresql_include=["brand_id", "member_id", "total"],
         postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.drop_index(

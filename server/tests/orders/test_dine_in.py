@@ -44,8 +44,11 @@ def test_a_table_of_another_store_is_refused(cafe):
     assert read_field_errors(post_dine_in(cafe, table)) == {"tableId": "invalid"}
 
 
-def test_a_table_of_another_brand_is_not_found(server, cafe):
-    assert read_error(post_dine_in(cafe, Cafe(server).add_table())) == (404, "not_found")
+@pytest.mark.parametrize("order_type", ["dine_in", "takeout"])
+def test_a_table_of_another_brand_is_not_found(server, cafe, order_type):
+    response = cafe.post_checkout(type=order_type, tableId=Cafe(server).add_table().id)
+
+    assert read_error(response) == (404, "not_found")
 
 
 def test_a_takeout_order_occupies_no_table(cafe, table):

@@ -86,3 +86,29 @@ def test_since_takes_no_other_filter(cafe):
     params = {"storeId": cafe.store.id, "since": 0, "status": "pending"}
 
     assert read_field_errors(cafe.owner.get("/orders", params=params)) == {"since": "invalid"}
+
+
+def test_a_poll_shows_the_latest_status_of_an_order_that_was_polled_before(cafe):
+    order = cafe.check_out()
+    cafe.list_orders(since=0)
+    started_order = cafe.start(order)
+
+    assert cafe.list_orders(since=0)["items"] == [started_order]
+
+
+def test_a_poll_shows_the_latest_name_of_a_member(server, cafe):
+    member = cafe.add_member("Ana Ruiz")
+    cafe.check_out(memberId=member.id)
+    cafe.list_orders(since=0)
+    server.update(member, name="Ana Vega")
+
+    assert cafe.list_orders(since=0)["items"][0]["memberName"] == "Ana Vega"
+
+
+def test_the_kitchen_gets_no_costs_after_the_owner_polled_the_same_order(cafe):
+    cafe.check_out()
+    cafe.list_orders(since=0)
+
+    response = cafe.kitchen.get("/orders", params={"storeId": cafe.store.id, "since": 0})
+
+    assert "costTotal" not in response.json()["items"][0]

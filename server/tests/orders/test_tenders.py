@@ -86,3 +86,9 @@ def test_a_tax_edit_leaves_past_orders_unchanged(cafe):
     cafe.update_store(tax_mode="exclusive", tax_rate=10)
 
     assert cafe.get_order(order) == order
+
+
+def test_a_tip_has_an_upper_limit(cafe):
+    response = cafe.post_checkout(tip=10**9, amount_due=900 + 10**9)
+
+    assert read_field_errors(response) == {"tip": "too_large"}
