@@ -6,12 +6,11 @@ import { useTranslation } from "react-i18next";
 import useIsOnline from "../../hooks/useIsOnline";
 import useMenuItemForm from "../../hooks/useMenuItemForm";
 import useUnsavedChangesGuard from "../../hooks/useUnsavedChangesGuard";
-import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
-import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
 import Screen from "../ui/Screen";
+import SubmitButton from "../ui/SubmitButton";
 import SwitchRow from "../ui/SwitchRow";
 import CategoryField from "./CategoryField";
 import MenuItemActions from "./MenuItemActions";
@@ -40,11 +39,12 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 	const navigation = useNavigation();
 	const isOnline = useIsOnline();
 	const scrollRef = useRef(null);
-	const { form, control, savedItem, submit, isSubmitting, errorMessage } = useMenuItemForm({
+	const apiForm = useMenuItemForm({
 		initialItem: item,
 		categoryId: categoryId ?? menu.categories[0]?.id,
 		onSaved: leave,
 	});
+	const { form, control, savedItem } = apiForm;
 	const { errors, isDirty } = form.formState;
 	const allowLeave = useUnsavedChangesGuard(isDirty);
 
@@ -64,15 +64,7 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 			scrollRef={scrollRef}
 			header={<Header title={t(savedItem ? "item.edit" : "item.new")} />}
 			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button
-						label={t("common:actions.save")}
-						loading={isSubmitting}
-						disabled={!isOnline}
-						onPress={submit}
-					/>
-				</>
+				<SubmitButton apiForm={apiForm} label={t("common:actions.save")} disabled={!isOnline} />
 			}
 		>
 			<ItemPhotoField form={form} />

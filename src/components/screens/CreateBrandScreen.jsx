@@ -14,8 +14,8 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
-import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
+import SubmitButton from "../ui/SubmitButton";
 
 const FALLBACK_CURRENCY = "USD";
 
@@ -36,27 +36,23 @@ function getDefaultValues() {
 export default function CreateBrandScreen() {
 	const { t } = useTranslation("auth");
 	const { user } = useCurrentStore();
-	const { canOpen, openRoute } = useRoutes();
+	const { openRoute } = useRoutes();
 	const currencies = useCurrencyOptions();
 	const timeZones = useTimeZoneOptions();
 	const createBrand = useCreateBrand();
-	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema,
 		defaultValues: getDefaultValues(),
 		onSubmit: createBrand.mutateAsync,
 	});
+	const { form, control } = apiForm;
 
 	return (
 		<Screen
 			header={
 				<Header icon="storefront-outline" title={t("createBrand.title")} subtitle={user.email} />
 			}
-			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button label={t("createBrand.submit")} loading={isSubmitting} onPress={submit} />
-				</>
-			}
+			footer={<SubmitButton apiForm={apiForm} label={t("createBrand.submit")} />}
 		>
 			<Card title={t("createBrand.brandSection")}>
 				<FormField
@@ -94,14 +90,12 @@ export default function CreateBrandScreen() {
 					hint={t("createBrand.timeZoneHint")}
 				/>
 			</Card>
-			{canOpen("AcceptInvitation") && (
-				<Button
-					variant="secondary"
-					icon="mail-open-outline"
-					label={t("haveInvitation")}
-					onPress={() => openRoute("AcceptInvitation")}
-				/>
-			)}
+			<Button
+				variant="secondary"
+				icon="mail-open-outline"
+				label={t("haveInvitation")}
+				onPress={() => openRoute("AcceptInvitation")}
+			/>
 			<SignOutButton />
 		</Screen>
 	);

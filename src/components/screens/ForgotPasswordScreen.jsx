@@ -5,11 +5,11 @@ import useApiForm from "../../hooks/useApiForm";
 import { useRequestPasswordReset } from "../../hooks/usePasswords";
 import { emailRule } from "../../utils/validation";
 import EmailField from "../auth/EmailField";
-import SubmitButton from "../auth/SubmitButton";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
 import Screen from "../ui/Screen";
+import SubmitButton from "../ui/SubmitButton";
 
 const schema = z.object({ email: emailRule });
 

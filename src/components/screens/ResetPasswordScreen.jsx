@@ -10,11 +10,11 @@ import { mailCodeRule } from "../../utils/mailCode";
 import { passwordRule } from "../../utils/validation";
 import MailCodeField from "../auth/MailCodeField";
 import PasswordField from "../auth/PasswordField";
-import SubmitButton from "../auth/SubmitButton";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
 import Screen from "../ui/Screen";
+import SubmitButton from "../ui/SubmitButton";
 
 const schema = z.object({ token: mailCodeRule, password: passwordRule });
 

@@ -15,20 +15,22 @@ import Column from "../ui/Column";
 import Logo from "../ui/Logo";
 import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
+import SubmitButton from "../ui/SubmitButton";
 import Text from "../ui/Text";
 
 const schema = z.object({ email: emailRule, password: z.string().min(1) });
 
 export default function SignInScreen() {
 	const { t } = useTranslation("auth");
-	const { canOpen, openRoute } = useRoutes();
+	const { openRoute } = useRoutes();
 	const isExpired = useSessionStore((state) => state.isExpired);
 	const signIn = useSignIn();
-	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema,
 		defaultValues: { email: "", password: "" },
 		onSubmit: signIn.mutateAsync,
 	});
+	const { form, control, submit, errorMessage } = apiForm;
 
 	return (
 		<Screen showOfflineBanner={false} contentStyle={styles.content}>
@@ -46,30 +48,25 @@ export default function SignInScreen() {
 				onSubmitEditing={() => form.setFocus("password")}
 			/>
 			<PasswordField control={control} enterKeyHint="go" onSubmitEditing={submit} />
-			{canOpen("ForgotPassword") && (
-				<Button
-					variant="ghost"
-					size="small"
-					label={t("signIn.forgotPassword")}
-					onPress={() => openRoute("ForgotPassword", { email: form.getValues("email") })}
-					style={styles.forgotPassword}
-				/>
-			)}
-			{errorMessage && <Notice tone="danger" message={errorMessage} />}
-			<Button label={t("signIn.submit")} loading={isSubmitting} onPress={submit} />
+			<Button
+				variant="ghost"
+				size="small"
+				label={t("signIn.forgotPassword")}
+				onPress={() => openRoute("ForgotPassword", { email: form.getValues("email") })}
+				style={styles.forgotPassword}
+			/>
+			<SubmitButton apiForm={apiForm} label={t("signIn.submit")} />
 			<Button
 				variant="secondary"
 				label={t("signIn.createAccount")}
 				onPress={() => openRoute("SignUp")}
 			/>
-			{canOpen("AcceptInvitation") && (
-				<Button
-					variant="ghost"
-					size="small"
-					label={t("haveInvitation")}
-					onPress={() => openRoute("AcceptInvitation")}
-				/>
-			)}
+			<Button
+				variant="ghost"
+				size="small"
+				label={t("haveInvitation")}
+				onPress={() => openRoute("AcceptInvitation")}
+			/>
 		</Screen>
 	);
 }

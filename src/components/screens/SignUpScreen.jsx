@@ -6,11 +6,10 @@ import { useSignUp } from "../../hooks/useAuth";
 import { emailRule, nameRule, passwordRule } from "../../utils/validation";
 import EmailField from "../auth/EmailField";
 import PasswordField from "../auth/PasswordField";
-import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
-import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
+import SubmitButton from "../ui/SubmitButton";
 import Text from "../ui/Text";
 
 const schema = z.object({ name: nameRule, email: emailRule, password: passwordRule });
@@ -18,22 +17,18 @@ const schema = z.object({ name: nameRule, email: emailRule, password: passwordRu
 export default function SignUpScreen() {
 	const { t } = useTranslation("auth");
 	const signUp = useSignUp();
-	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema,
 		defaultValues: { name: "", email: "", password: "" },
 		onSubmit: signUp.mutateAsync,
 	});
+	const { form, control, submit } = apiForm;
 
 	return (
 		<Screen
 			showOfflineBanner={false}
 			header={<Header title={t("signUp.title")} />}
-			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button label={t("signUp.submit")} loading={isSubmitting} onPress={submit} />
-				</>
-			}
+			footer={<SubmitButton apiForm={apiForm} label={t("signUp.submit")} />}
 		>
 			<Text tone="secondary">{t("signUp.intro")}</Text>
 			<FormField

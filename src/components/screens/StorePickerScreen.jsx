@@ -78,13 +78,11 @@ export default function StorePickerScreen() {
 					onPress={() => openRoute("AddStore")}
 				/>
 			)}
-			{canOpen("AcceptInvitation") && (
-				<Button
-					variant="ghost"
-					label={t("haveInvitation")}
-					onPress={() => openRoute("AcceptInvitation")}
-				/>
-			)}
+			<Button
+				variant="ghost"
+				label={t("haveInvitation")}
+				onPress={() => openRoute("AcceptInvitation")}
+			/>
 		</Screen>
 	);
 }

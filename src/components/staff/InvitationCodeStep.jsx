@@ -5,8 +5,8 @@ import useApiForm from "../../hooks/useApiForm";
 import { useLoadInvitation } from "../../hooks/useInvitation";
 import { mailCodeRule } from "../../utils/mailCode";
 import MailCodeField from "../auth/MailCodeField";
-import SubmitButton from "../auth/SubmitButton";
 import EmptyState from "../ui/EmptyState";
+import SubmitButton from "../ui/SubmitButton";
 import InvitationScreenFrame from "./InvitationScreenFrame";
 
 const schema = z.object({ token: mailCodeRule });

@@ -7,9 +7,9 @@ import { useSignInAndAccept } from "../../hooks/useInvitation";
 import { showToast } from "../../stores/useToastStore";
 import { nameRule, passwordRule } from "../../utils/validation";
 import PasswordField from "../auth/PasswordField";
-import SubmitButton from "../auth/SubmitButton";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
+import SubmitButton from "../ui/SubmitButton";
 import TextField from "../ui/TextField";
 import InvitationScreenFrame from "./InvitationScreenFrame";
 

@@ -10,11 +10,11 @@ import useSessionStore from "../../../stores/useSessionStore";
 import { showToast } from "../../../stores/useToastStore";
 import { newStoreSchema } from "../../../utils/storeForms";
 import QueryListField from "../../stores/QueryListField";
-import Button from "../../ui/Button";
 import FormField from "../../ui/FormField";
 import Header from "../../ui/Header";
 import Notice from "../../ui/Notice";
 import Screen from "../../ui/Screen";
+import SubmitButton from "../../ui/SubmitButton";
 
 export default function AddStoreScreen({ navigation }) {
 	const { t } = useTranslation("stores");
@@ -23,16 +23,15 @@ export default function AddStoreScreen({ navigation }) {
 	const selectStore = useSessionStore((state) => state.selectStore);
 	const timeZones = useTimeZoneOptions();
 	const createStore = useCreateStore();
-	const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema: newStoreSchema,
 		defaultValues: { name: "", timezone: store.timezone },
 		onSubmit: addStore,
 	});
+	const { form, control } = apiForm;
 	const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
 
 	async function addStore(values) {
-		// A user's only store is current without being selected, which a second store would end.
-		selectStore(store.id);
 		const { id, name } = await createStore.mutateAsync(values);
 		showToast(t("add.done", { name }), {
 			action: { label: t("add.switch"), onPress: () => selectStore(id) },
@@ -44,17 +43,7 @@ export default function AddStoreScreen({ navigation }) {
 	return (
 		<Screen
 			header={<Header title={t("add.title")} subtitle={brand.name} />}
-			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button
-						label={t("add.submit")}
-						loading={isSubmitting}
-						disabled={!isOnline}
-						onPress={submit}
-					/>
-				</>
-			}
+			footer={<SubmitButton apiForm={apiForm} label={t("add.submit")} disabled={!isOnline} />}
 		>
 			<FormField
 				control={control}

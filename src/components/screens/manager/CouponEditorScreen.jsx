@@ -8,11 +8,10 @@ import useUnsavedChangesGuard from "../../../hooks/useUnsavedChangesGuard";
 import { showToast } from "../../../stores/useToastStore";
 import { buildCouponFormValues, createCouponSchema } from "../../../utils/couponRules";
 import CouponFields from "../../coupons/CouponFields";
-import Button from "../../ui/Button";
 import Header from "../../ui/Header";
-import Notice from "../../ui/Notice";
 import QueryView from "../../ui/QueryView";
 import Screen from "../../ui/Screen";
+import SubmitButton from "../../ui/SubmitButton";
 
 export default function CouponEditorScreen({ navigation, route }) {
 	const { couponId, distributeToSegment } = route.params ?? {};
@@ -43,7 +42,7 @@ function CouponEditor({ coupon, header, onSaved }) {
 	const { formatMoney, getToday } = useFormatters();
 	const isOnline = useIsOnline();
 	const save = useSaveCoupon(coupon?.id);
-	const { form, submit, isSubmitting, errorMessage } = useApiForm({
+	const apiForm = useApiForm({
 		schema: createCouponSchema(formatMoney),
 		defaultValues: buildCouponFormValues(coupon, getToday()),
 		onSubmit: async (values) => {
@@ -53,21 +52,14 @@ function CouponEditor({ coupon, header, onSaved }) {
 			onSaved(savedCoupon);
 		},
 	});
+	const { form } = apiForm;
 	const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
 
 	return (
 		<Screen
 			header={header}
 			footer={
-				<>
-					{errorMessage && <Notice tone="danger" message={errorMessage} />}
-					<Button
-						label={t("common:actions.save")}
-						loading={isSubmitting}
-						disabled={!isOnline}
-						onPress={submit}
-					/>
-				</>
+				<SubmitButton apiForm={apiForm} label={t("common:actions.save")} disabled={!isOnline} />
 			}
 		>
 			<CouponFields form={form} isIssued={coupon?.issuedCount > 0} />

@@ -1,5 +1,5 @@
-import Button from "../ui/Button";
-import Notice from "../ui/Notice";
+import Button from "./Button";
+import Notice from "./Notice";
 
 /** Submits `apiForm`, a result of `useApiForm`, and shows the error that belongs to no field. */
 export default function SubmitButton({ apiForm, ...buttonProps }) {
