@@ -29,6 +29,13 @@ export function getRequestBodies(method, url) {
 		.map((request) => JSON.parse(request.data));
 }
 
+/** Returns the idempotency keys sent to `url`, oldest first. */
+export function getIdempotencyKeys(url) {
+	return api.history.post
+		.filter((request) => request.url === url)
+		.map((request) => request.headers["Idempotency-Key"]);
+}
+
 /** Restores the answers of a brand with no menu, tables or orders. */
 export function resetApi() {
 	api.reset();

@@ -88,10 +88,3 @@ export function mockShifts({ current = null, history = [] } = {}) {
 	api.onGet(`/stores/${STORE_ID}/shifts/current`).reply(200, { shift: current });
 	api.onGet(`/stores/${STORE_ID}/shifts`).reply(200, { items: history, nextCursor: null });
 }
-
-/** Returns the idempotency keys sent to `url`, oldest first. */
-export function getIdempotencyKeys(url) {
-	return api.history.post
-		.filter((request) => request.url === url)
-		.map((request) => request.headers["Idempotency-Key"]);
-}

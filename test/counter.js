@@ -36,10 +36,13 @@ export function buildCart(fields) {
 export async function renderPos({
 	items = [latte],
 	categories,
-	cart = EMPTY_CART, width = 390, ...options
+	cart = EMPTY_CART,
+	width = 390,
+	...options
 } = {}) {
 	Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
-mockMenu(items, categories); useCartStore.setState({ carts: { [`user-1:${STORE_ID}`]: cart } });
+	mockMenu(items, categories);
+	useCartStore.setState({ carts: { [STORE_ID]: cart } });
 	return renderApp({ role: "cashier", route: "Pos", ...options });
 }
 

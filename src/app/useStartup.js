@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import apiClient, { resolveApiUrl } from "../services/apiClient";
 import { startConnectivityMonitor } from "../services/connectivity";
 import useCartStore from "../stores/useCartStore";
+import useIdempotencyStore from "../stores/useIdempotencyStore";
 import usePreferencesStore from "../stores/usePreferencesStore";
 import useSessionStore from "../stores/useSessionStore";
 
@@ -13,6 +14,7 @@ async function restoreDeviceState(tokenStorage) {
 		useSessionStore.persist.rehydrate(),
 		usePreferencesStore.persist.rehydrate(),
 		useCartStore.persist.rehydrate(),
+		useIdempotencyStore.persist.rehydrate(),
 	]);
 	useSessionStore.setState({ token });
 }

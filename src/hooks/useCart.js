@@ -4,31 +4,26 @@ import useCartStore, { selectCart, writeCart } from "../stores/useCartStore";
 import { createQuote } from "../utils/quote";
 import useCurrentStore from "./useCurrentStore";
 
-export function useCartKey() {
-	const { user, store } = useCurrentStore();
-	return `${user.id}:${store.id}`;
-}
-
-/** Subscribes to `select(cart)` of the current user and store, and to nothing else. */
+/** Subscribes to `select(cart)` of the current store, and to nothing else. */
 export function useCart(select = (cart) => cart) {
-	const cartKey = useCartKey();
-	return useCartStore((state) => select(selectCart(state, cartKey)));
+	const storeId = useCurrentStore().store.id;
+	return useCartStore((state) => select(selectCart(state, storeId)));
 }
 
 /** Returns `getCart()` and `editCart(update)`, which does nothing while a checkout is unresolved. */
 export function useCartActions() {
-	const cartKey = useCartKey();
+	const storeId = useCurrentStore().store.id;
 
 	return useMemo(
 		() => ({
-			getCart: () => selectCart(useCartStore.getState(), cartKey),
+			getCart: () => selectCart(useCartStore.getState(), storeId),
 			editCart: (update) => {
-				writeCart(cartKey, (cart) =>
+				writeCart(storeId, (cart) =>
 					cart.pendingCheckout ? cart : { ...update(cart), rejection: null },
 				);
 			},
 		}),
-		[cartKey],
+		[storeId],
 	);
 }
 

@@ -7,7 +7,7 @@ import useCartStore, { writeCart } from "../stores/useCartStore";
 import { EMPTY_CART } from "../utils/cart";
 import { applyRejection, buildCheckoutBody, isCheckoutRejected } from "../utils/checkout";
 import useApplyOrder from "./useApplyOrder";
-import { useCart, useCartActions, useCartKey } from "./useCart";
+import { useCart, useCartActions } from "./useCart";
 import useCurrentStore from "./useCurrentStore";
 import { PAYMENT_CATALOG_KEY } from "./usePaymentCatalog";
 
@@ -28,26 +28,22 @@ export function useCheckoutStatus() {
 export default function useCheckout() {
 	const queryClient = useQueryClient();
 	const applyOrder = useApplyOrder();
-	const cartKey = useCartKey();
 	const { store } = useCurrentStore();
 	const { getCart } = useCartActions();
 
 	function completeCheckout(order) {
-		writeCart(cartKey, () => ({ ...EMPTY_CART, completedOrder: order }));
+		writeCart(store.id, () => ({ ...EMPTY_CART, completedOrder: order }));
 		if (order.tenders.length > 0) {
 			useCartStore.setState({ lastPaymentMethod: order.tenders.at(-1).method });
 		}
 		applyOrder(order);
-		if (order.memberId) {
-			queryClient.invalidateQueries({ queryKey: ["members"] });
-		}
 		notificationAsync(NotificationFeedbackType.Success);
 	}
 
 	/** The customer has paid by now, so the cart keeps the tenders for the next attempt. */
 	async function releaseCart(update) {
 		await queryClient.invalidateQueries({ queryKey: PAYMENT_CATALOG_KEY });
-		writeCart(cartKey, (cart) => ({
+		writeCart(store.id, (cart) => ({
 			...update(cart),
 			tenders: cart.pendingCheckout?.body.tenders ?? cart.tenders,
 		}));
@@ -74,7 +70,7 @@ export default function useCheckout() {
 			}
 			const body = buildCheckoutBody({ storeId: store.id, cart, quote, tenders });
 			const pendingCheckout = { idempotencyKey: randomUUID(), body };
-			await writeCart(cartKey, () => ({ ...cart, pendingCheckout, rejection: null }));
+			await writeCart(store.id, () => ({ ...cart, pendingCheckout, rejection: null }));
 			await sendCheckout(pendingCheckout, false);
 		},
 	});

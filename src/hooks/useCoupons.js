@@ -77,6 +77,7 @@ export function useDistributeCoupon(couponId) {
 
 export function useRedeemPoints(memberId) {
 	return useIdempotentMutation({
+		keyScope: `redemption:${memberId}`,
 		mutationFn: (couponId, idempotencyKey) =>
 			couponService.redeemPoints(memberId, couponId, idempotencyKey),
 		onSettled: useRefetchLoyalty(),

@@ -94,6 +94,7 @@ export function useEraseMember(memberId) {
 
 export function useAdjustPoints(memberId) {
 	return useIdempotentMutation({
+		keyScope: `pointsAdjustment:${memberId}`,
 		mutationFn: (adjustment, idempotencyKey) =>
 			memberService.adjustPoints(memberId, adjustment, idempotencyKey),
 		onSettled: useRefetchLoyalty(),

@@ -19,6 +19,7 @@ export function useRefundPreview(order, selection) {
 export function useCreateRefund(orderId) {
 	const queryClient = useQueryClient();
 	return useIdempotentMutation({
+		keyScope: `refund:${orderId}`,
 		mutationFn: (refund, idempotencyKey) => createRefund(orderId, refund, idempotencyKey),
 		// A failure refetches too: a conflict or a lost response means that the cache is behind.
 		onSettled: () => {

@@ -56,6 +56,7 @@ export function useOpenShift(storeId) {
 
 export function useRecordCashMovement(shiftId) {
 	return useIdempotentMutation({
+		keyScope: `cashMovement:${shiftId}`,
 		mutationFn: (movement, idempotencyKey) =>
 			shiftService.recordCashMovement(shiftId, movement, idempotencyKey),
 		onSettled: useRefetchShifts(),

@@ -33,7 +33,7 @@ export function useBrandSettings() {
 
 export function useUpdateBrand() {
 	const { brand } = useCurrentStore();
-	return useCatalogMutation(["me", "brand", "menu", "coupons", "levels"], (changes) =>
+	return useCatalogMutation(["me", "brand", "menu", "coupons", "members"], (changes) =>
 		updateBrand(brand.id, changes),
 	);
 }

@@ -6,13 +6,16 @@ import { EMPTY_CART } from "../utils/cart";
 
 const NO_HELD_CARTS = [];
 
-/** Outlives a restart and a sign-out. Screens use it through the hooks of useCart.js. */
+/**
+ * Outlives a restart and a sign-out, and is shared by the users of the device, so that a payment
+ * taken by one is never hidden from the next. Screens use it through the hooks of useCart.js.
+ */
 const useCartStore = create(
 	persist(
 		() => ({
-			/** One cart for each user and store, by cart key. */
+			/** The cart in progress, by store id. */
 			carts: {},
-			/** `[{id, name, heldAt, cart}]` by store id: any user of the device may resume one. */
+			/** `[{id, name, heldAt, cart}]` by store id. */
 			heldCarts: {},
 			lastPaymentMethod: null,
 		}),
@@ -23,8 +26,8 @@ const useCartStore = create(
 	),
 );
 
-export function selectCart(state, cartKey) {
-	return state.carts[cartKey] ?? EMPTY_CART;
+export function selectCart(state, storeId) {
+	return state.carts[storeId] ?? EMPTY_CART;
 }
 
 export function selectHeldCarts(state, storeId) {
@@ -32,9 +35,9 @@ export function selectHeldCarts(state, storeId) {
 }
 
 /** Replaces a cart with `update(cart)`. The promise resolves once the device has stored it. */
-export function writeCart(cartKey, update) {
+export function writeCart(storeId, update) {
 	return useCartStore.setState((state) => ({
-		carts: { ...state.carts, [cartKey]: update(selectCart(state, cartKey)) },
+		carts: { ...state.carts, [storeId]: update(selectCart(state, storeId)) },
 	}));
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useCart, useCartActions } from "../../hooks/useCart";
+import useCurrentStore from "../../hooks/useCurrentStore";
 import useRoutes from "../../hooks/useRoutes";
 import useTables from "../../hooks/useTables";
 import { groupTablesByArea } from "../../utils/tables";
@@ -16,7 +17,8 @@ import Sheet from "../ui/Sheet";
 /** Sets the cart's table. Occupied tables are shown, and cannot be chosen. */
 export default function TablePickerSheet({ onClose }) {
 	const { t } = useTranslation("pos");
-	const { canOpen, openRoute } = useRoutes();
+	const { openRoute } = useRoutes();
+	const { hasPermission } = useCurrentStore();
 	const { editCart } = useCartActions();
 	const selectedId = useCart((cart) => cart.table?.id);
 	const query = useTables();
@@ -49,7 +51,7 @@ export default function TablePickerSheet({ onClose }) {
 
 	function renderAreas(tables) {
 		if (tables.length === 0) {
-			const canAdd = canOpen("Tables");
+			const canAdd = hasPermission("manage_store");
 			return (
 				<EmptyState
 					compact

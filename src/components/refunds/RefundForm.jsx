@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import useApiForm from "../../hooks/useApiForm";
+import useErrorMessage from "../../hooks/useErrorMessage";
 import useIsOnline from "../../hooks/useIsOnline";
 import { useCreateRefund, useRefundPreview } from "../../hooks/useRefunds";
 import useStoreFormat from "../../hooks/useStoreFormat";
@@ -28,6 +29,7 @@ export default function RefundForm({ order, header, onRefunded }) {
 	const { t } = useTranslation("orders");
 	const { store, format } = useStoreFormat(order.storeId);
 	const isOnline = useIsOnline();
+	const getErrorMessage = useErrorMessage();
 	const creation = useCreateRefund(order.id);
 	const [chosenSelection, setSelection] = useState(EMPTY_SELECTION);
 	const selection = limitSelection(order, chosenSelection);
@@ -62,9 +64,18 @@ export default function RefundForm({ order, header, onRefunded }) {
 	const { isDirty } = form.formState;
 	useUnsavedChangesGuard(isOrderRefundable(order) && (hasSelection || isDirty));
 
+	// A refund that was recorded empties the selection, so Retry sends the request as it was.
+	const isUnconfirmed = creation.error?.isOutcomeUnknown;
+	const retryAction = {
+		label: t("common:actions.retry"),
+		onPress: () => creation.mutate(creation.variables, { onSuccess: onRefunded }),
+	};
+	const failureMessage = creation.error ? getErrorMessage(creation.error) : errorMessage;
+	const message = isUnconfirmed ? t("refund.unconfirmed") : failureMessage;
+
 	const footer = (
 		<>
-			{errorMessage && <Notice tone="danger" message={errorMessage} />}
+			{message && <Notice tone="danger" message={message} action={isUnconfirmed && retryAction} />}
 			<Button
 				label={hasAmount ? t("refund.actionAmount", { amount }) : t("refund.action")}
 				loading={creation.isPending}
@@ -76,7 +87,7 @@ export default function RefundForm({ order, header, onRefunded }) {
 
 	return (
 		<Screen header={header} footer={footer}>
-			{!isOrderRefundable(order) && !creation.isPending && (
+			{!isOrderRefundable(order) && !creation.isPending && !isUnconfirmed && (
 				<Notice title={t("refund.nothingTitle")} message={t("refund.nothingMessage")} />
 			)}
 			<RefundSelector order={order} selection={selection} onChange={setSelection} />

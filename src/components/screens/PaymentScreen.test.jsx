@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { api, getRequestBodies } from "../../../test/api";
+import { api, getIdempotencyKeys, getRequestBodies } from "../../../test/api";
 import {
 	buildCart,
 	buildCouponIssue,
@@ -11,8 +11,8 @@ import {
 	mockMenu,
 	renderPos,
 } from "../../../test/counter";
-import { buildOrder, buildTender } from "../../../test/factories";
-import { setOnline } from "../../../test/renderApp";
+import { buildOrder, buildTender, buildUser } from "../../../test/factories";
+import { renderApp, setOnline } from "../../../test/renderApp";
 
 const UNRESOLVED_TITLE = "Payment not confirmed";
 
@@ -22,12 +22,6 @@ async function renderPayment(options) {
 		expect(screen.getByRole("button", { name: "Confirm payment" })).toBeEnabled(),
 	);
 	return { user, pressButton: async (name) => user.press(await findButton(name)) };
-}
-
-function getIdempotencyKeys() {
-	return api.history.post
-		.filter(({ url }) => url === "/orders")
-		.map(({ headers }) => headers["Idempotency-Key"]);
 }
 
 async function readStoredCart() {
@@ -183,7 +177,7 @@ test("the checkout is stored on the device before it is sent", async () => {
 
 	await screen.findByText("Order placed");
 	expect(storedCart.pendingCheckout).toEqual({
-		idempotencyKey: getIdempotencyKeys()[0],
+		idempotencyKey: getIdempotencyKeys("/orders")[0],
 		body: getRequestBodies("post", "/orders")[0],
 	});
 });
@@ -195,7 +189,9 @@ test("a 401 keeps the unresolved checkout", async () => {
 	await pressButton("Confirm payment");
 
 	await findButton("Sign in");
-	expect((await readStoredCart()).pendingCheckout.idempotencyKey).toBe(getIdempotencyKeys()[0]);
+	expect((await readStoredCart()).pendingCheckout.idempotencyKey).toBe(
+		getIdempotencyKeys("/orders")[0],
+	);
 });
 
 describe("after a timeout", () => {
@@ -222,7 +218,17 @@ describe("after a timeout", () => {
 		await screen.findByText("Order placed");
 		const [firstBody, secondBody] = getRequestBodies("post", "/orders");
 		expect(secondBody).toEqual(firstBody);
-		expect(new Set(getIdempotencyKeys()).size).toBe(1);
+		expect(new Set(getIdempotencyKeys("/orders")).size).toBe(1);
+	});
+
+	test("the next user of the device is asked to resolve the checkout", async () => {
+		await renderUnresolvedCheckout();
+		await screen.unmount();
+		await AsyncStorage.removeItem("ambertill.cache");
+
+		await renderApp({ route: "Pos", currentUser: buildUser({ id: "user-2", role: "cashier" }) });
+
+		expect(await screen.findByText(UNRESOLVED_TITLE)).toBeOnTheScreen();
 	});
 
 	test("a 403 on Retry leaves the checkout unresolved", async () => {
@@ -252,6 +258,6 @@ describe("after a timeout", () => {
 		await payment.pressButton("Confirm payment");
 
 		await screen.findByText("Order placed");
-		expect(new Set(getIdempotencyKeys()).size).toBe(2);
+		expect(new Set(getIdempotencyKeys("/orders")).size).toBe(2);
 	});
 });

@@ -166,6 +166,14 @@ test("a dine-in checkout asks for a free table first", async () => {
 	expect(await screen.findByRole("radio", { name: /^T1/ })).toBeDisabled();
 });
 
+test("a cashier is not offered to add a missing table", async () => {
+	const { user } = await renderPos({ cart: buildCart({ type: "dine_in" }) });
+
+	await user.press(await findButton("Checkout"));
+
+	expect(await screen.findByText(/Ask a manager/)).toBeOnTheScreen();
+});
+
 test("the cart shows exclusive tax on the discounted total", async () => {
 	const { user } = await renderPos({
 		store: { taxMode: "exclusive", taxRate: "8.875" },

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { api, getRequestBodies } from "../../../test/api";
-import { buildRefund, getIdempotencyKeys, mockOrder } from "../../../test/closingFactories";
+import { api, getIdempotencyKeys, getRequestBodies } from "../../../test/api";
+import { buildRefund, mockOrder } from "../../../test/closingFactories";
 import { buildOrder, buildOrderLine, buildTender } from "../../../test/factories";
-import { renderApp, setOnline } from "../../../test/renderApp";
+import { pollNow, renderApp, setOnline } from "../../../test/renderApp";
 
 const order = buildOrder({ status: "completed", lines: [buildOrderLine({ qty: 2 })], tip: 100 });
 const refund = buildRefund(order, { taxTotal: 45, amount: 495 });
@@ -73,7 +73,7 @@ test("a retry after a timeout sends the same idempotency key", async () => {
 	const { user } = await renderRefund();
 	await selectOneLatte(user);
 	await confirmRefund(user);
-	await screen.findByText(/took too long/);
+	await screen.findByText(/isn't confirmed/);
 	api.onPost(REFUNDS_URL).reply(201, refund);
 	await setOnline(true);
 
@@ -93,4 +93,35 @@ test("explains a refund that another device has already made", async () => {
 	await confirmRefund(user);
 
 	expect(await screen.findByText(/more than is left of Latte/)).toBeOnTheScreen();
+});
+
+test("Retry shows what to give back for a full refund whose response was lost", async () => {
+	const fields = { lines: [{ ...order.lines[0], qty: 1 }], tip: 0 };
+	api.onPost(REFUNDS_URL).timeout();
+	const { user } = await renderRefund(fields);
+	await selectOneLatte(user);
+	await user.press(await screen.findByRole("button", { name: "Refund $4.95" }));
+	mockOrder({ ...order, ...fields, refunds: [refund], revision: order.revision + 1 });
+	await user.press(await screen.findByRole("button", { name: "Confirm refund" }));
+	await screen.findByText(/Already refunded/);
+	api.onPost(REFUNDS_URL).reply(201, refund);
+
+	await user.press(await screen.findByRole("button", { name: "Retry" }));
+
+	expect(await screen.findByText("Give back $4.95")).toBeOnTheScreen();
+	const [firstBody, secondBody] = getRequestBodies("post", REFUNDS_URL);
+	expect(secondBody).toEqual(firstBody);
+});
+
+test("an open confirmation closes when the session ends", async () => {
+	const { user } = await renderRefund();
+	await selectOneLatte(user);
+	await user.press(await screen.findByRole("button", { name: "Refund $4.95" }));
+	await screen.findByRole("button", { name: "Confirm refund" });
+	api.onGet("/orders").reply(401, { code: "unauthorized" });
+
+	await pollNow();
+
+	await screen.findByText("Your session has ended. Sign in again.");
+	expect(screen.queryByText("Confirm refund")).not.toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { api, getRequestBodies } from "../../../test/api";
+import { api, getIdempotencyKeys, getRequestBodies } from "../../../test/api";
 import { buildClosedShift, buildOpenShift, mockShifts } from "../../../test/closingFactories";
 import { STORE_ID } from "../../../test/factories";
 import { renderApp, setOnline } from "../../../test/renderApp";
@@ -23,6 +23,13 @@ async function submitOpening(user) {
 	await user.paste(await screen.findByLabelText("Opening cash"), "5");
 	mockShifts({ current: openShift });
 	await pressButton(user, "Start shift");
+}
+
+async function submitCashOut(user) {
+	await pressButton(user, "Cash out");
+	await user.paste(await screen.findByLabelText("Amount"), "18.50");
+	await user.paste(screen.getByLabelText("Reason"), "Milk");
+	await pressButton(user, "Record cash out");
 }
 
 test("opens a shift with a float", async () => {
@@ -50,15 +57,27 @@ test("records cash out with its reason", async () => {
 	api.onPost(url).reply(201, {});
 	const { user } = await renderShifts({ current: openShift });
 
-	await pressButton(user, "Cash out");
-	await user.paste(await screen.findByLabelText("Amount"), "18.50");
-	await user.paste(screen.getByLabelText("Reason"), "Milk");
-	await pressButton(user, "Record cash out");
+	await submitCashOut(user);
 
 	expect(await screen.findByText("Cash out recorded")).toBeOnTheScreen();
 	expect(getRequestBodies("post", url)).toEqual([
 		{ kind: "cash_out", amount: 1850, reason: "Milk" },
 	]);
+});
+
+test("a cash movement that timed out keeps its key when it is entered again after a restart", async () => {
+	const url = `/shifts/${openShift.id}/cash-movements`;
+	api.onPost(url).timeout();
+	await submitCashOut((await renderShifts({ current: openShift })).user);
+	await screen.findByText(/took too long/);
+	await screen.unmount();
+	api.onPost(url).reply(201, {});
+
+	await submitCashOut((await renderShifts({ current: openShift })).user);
+
+	await screen.findByText("Cash out recorded");
+	const [firstKey, secondKey] = getIdempotencyKeys(url);
+	expect(secondKey).toBe(firstKey);
 });
 
 test("closing takes the count, and then shows the variance", async () => {

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import useDialogStore, { resolveConfirmation } from "../../stores/useDialogStore";
@@ -8,6 +9,9 @@ import Dialog from "./Dialog";
 export default function ConfirmationDialog() {
 	const { t } = useTranslation("ui");
 	const confirmation = useDialogStore((state) => state.confirmation);
+
+	// A confirmation must not outlive the user or store that it was opened for.
+	useEffect(() => () => resolveConfirmation(false), []);
 
 	if (!confirmation) {
 		return null;
