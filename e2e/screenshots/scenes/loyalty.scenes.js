@@ -1,9 +1,12 @@
 const { createShop } = require("../../support/accounts");
 const { addToCart } = require("../../support/counter");
-const { openTab, setApiReachable } = require("../../support/fixtures");
+const { openFromMore, openTab, setApiReachable } = require("../../support/fixtures");
+const { loadStateScenes } = require("../loadStates");
+const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
 const EMPTY_BRAND = { createAccount: async () => (await createShop()).owner };
+const LONG_NAME_BRAND = { createAccount: createLongNameOwner };
 
 async function chooseMember(page, t) {
 	await page.getByRole("searchbox", { name: t("members:search") }).fill("Ana Ruiz");
@@ -99,3 +102,41 @@ scene("coupon-distribution", { path: "/coupons" }, async ({ page, t }) => {
 	await page.getByRole("radio", { name: t("coupons:distribute.audiences.segment") }).click();
 	await page.getByText(t("coupons:distribute.final")).hover();
 });
+
+scene("members-long-names", { ...LONG_NAME_BRAND, path: "/members" }, ({ page }) =>
+	page.getByText(LONG_NAMES.member).waitFor(),
+);
+
+scene("member-long-names", { ...LONG_NAME_BRAND, path: "/members" }, async ({ page, t }) => {
+	await page.getByText(LONG_NAMES.member).click();
+	await page.getByText(t("members:profile.averageOrder")).waitFor();
+});
+
+scene("level-editor", { path: "/levels" }, async ({ page, t }) => {
+	await page.getByRole("button", { name: /Platinum/ }).click();
+	await page.getByRole("button", { name: t("common:actions.save") }).hover();
+});
+
+scene("levels-long-names", { ...LONG_NAME_BRAND, path: "/levels" }, ({ page }) =>
+	page.getByText(LONG_NAMES.level).waitFor(),
+);
+
+scene("coupons-long-names", { ...LONG_NAME_BRAND, path: "/coupons" }, ({ page }) =>
+	page.getByText(LONG_NAMES.coupon).waitFor(),
+);
+
+scene("coupon-long-names", { ...LONG_NAME_BRAND, path: "/coupons" }, ({ page, t }) =>
+	openCoupon(page, t, LONG_NAMES.coupon),
+);
+
+loadStateScenes("members", { request: /\/members$/ }, ({ page, t }) =>
+	openFromMore(page, t("members:title")),
+);
+
+loadStateScenes("levels", { request: /\/levels$/ }, ({ page, t }) =>
+	openFromMore(page, t("levels:title")),
+);
+
+loadStateScenes("coupons", { request: /\/coupons$/ }, ({ page, t }) =>
+	openFromMore(page, t("coupons:title")),
+);

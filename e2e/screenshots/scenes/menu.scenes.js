@@ -1,5 +1,7 @@
 const { createShop } = require("../../support/accounts");
-const { setApiReachable } = require("../../support/fixtures");
+const { openFromMore, setApiReachable } = require("../../support/fixtures");
+const { loadStateScenes } = require("../loadStates");
+const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
 const createAccount = async () => (await createShop()).owner;
@@ -15,7 +17,7 @@ scene("menu-empty", { path: "/menu", createAccount }, ({ page, t }) =>
 	page.getByText(t("menu:empty.title")).waitFor(),
 );
 
-scene("menu-offline", { path: "/menu" }, async ({ page, t }) => {
+scene("menu-cached", { path: "/menu" }, async ({ page, t }) => {
 	await page.getByRole("button", { name: /^Americano/ }).waitFor();
 	await setApiReachable(page, false);
 	await page.getByRole("alert").getByText(t("common:offline")).waitFor();
@@ -57,4 +59,27 @@ scene("menu-sold-out-sheet", { path: "/menu" }, async ({ page, t }) => {
 
 scene("sold-out", { role: "kitchen", path: "/sold-out" }, ({ page }) =>
 	page.getByText("Americano").waitFor(),
+);
+
+for (const [name, path, text] of [
+	["menu", "/menu", LONG_NAMES.item],
+	["menu-categories", "/menu/categories", LONG_NAMES.category],
+	["sold-out", "/sold-out", LONG_NAMES.item],
+]) {
+	scene(`${name}-long-names`, { path, createAccount: createLongNameOwner }, ({ page }) =>
+		page.getByText(text).last().waitFor(),
+	);
+}
+
+scene(
+	"menu-item-long-names",
+	{ path: "/menu", createAccount: createLongNameOwner },
+	async ({ page, t }) => {
+		await page.getByText(LONG_NAMES.item).last().click();
+		await page.getByText(t("menu:item.edit")).waitFor();
+	},
+);
+
+loadStateScenes("menu", { request: /\/menu$/ }, ({ page, t }) =>
+	openFromMore(page, t("menu:title")),
 );

@@ -1,5 +1,7 @@
 const { createShop } = require("../../support/accounts");
-const { setApiReachable } = require("../../support/fixtures");
+const { openTab } = require("../../support/fixtures");
+const { loadStateScenes } = require("../loadStates");
+const { createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
 const TABS = [
@@ -18,6 +20,11 @@ function waitForFigures(page) {
 
 for (const tab of TABS) {
 	scene(`reports-${tab}`, { path: `/reports?tab=${tab}` }, ({ page }) => waitForFigures(page));
+	scene(
+		`reports-${tab}-long-names`,
+		{ path: `/reports?tab=${tab}`, createAccount: createLongNameOwner },
+		({ page }) => waitForFigures(page),
+	);
 }
 
 scene("reports-today", { path: "/reports" }, async ({ page, t }) => {
@@ -41,9 +48,6 @@ scene(
 	({ page, t }) => page.getByText(t("reports:empty.title")).waitFor(),
 );
 
-scene("reports-offline", { path: "/reports" }, async ({ page, t }) => {
-	await waitForFigures(page);
-	await setApiReachable(page, false);
-	await page.getByRole("radio", { name: t("reports:range.week") }).click();
-	await page.getByRole("button", { name: t("common:actions.retry") }).waitFor();
-});
+loadStateScenes("reports", { request: /^\/reports/ }, ({ page, t }) =>
+	openTab(page, t("common:tabs.Reports")),
+);

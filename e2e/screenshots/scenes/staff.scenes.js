@@ -1,6 +1,8 @@
 const { createShop } = require("../../support/accounts");
-const { setApiReachable } = require("../../support/fixtures");
+const { openFromMore } = require("../../support/fixtures");
 const { inviteStaff, readEmailLink } = require("../../support/invitations");
+const { loadStateScenes } = require("../loadStates");
+const { LONG_NAMES, createLongNameShop } = require("../longNames");
 const { scene } = require("../scene");
 
 const INVITED_EMAIL = "noor.haddad@example.com";
@@ -11,6 +13,13 @@ async function createOwnerWithTeam() {
 	await inviteStaff(shop, { email: INVITED_EMAIL, role: "manager", canSeeProfit: true });
 	const { id } = await inviteStaff(shop, { email: "luis@example.com" });
 	await shop.api.post(`/staff/${id}/revoke`);
+	return shop.owner;
+}
+
+async function createOwnerWithLongNames() {
+	const shop = await createLongNameShop();
+	await shop.addStaff("manager", LONG_NAMES.member);
+	await inviteStaff(shop, { email: "maria.de.los.angeles.fernandez.villaverde@example.com" });
 	return shop.owner;
 }
 
@@ -32,12 +41,13 @@ scene(
 	({ page, t }) => page.getByText(t("staff:empty.title")).waitFor(),
 );
 
-scene("staff-offline", { path: "/more" }, async ({ page, t }) => {
-	await page.getByTestId("more-entries").waitFor();
-	await setApiReachable(page, false);
-	await pressButton(page, t("staff:title"));
-	await page.getByText(t("ui:offline.title")).waitFor();
-});
+scene("staff-long-names", { createAccount: createOwnerWithLongNames, path: "/staff" }, ({ page }) =>
+	page.getByText(LONG_NAMES.member).waitFor(),
+);
+
+loadStateScenes("staff", { request: /\/staff$/ }, ({ page, t }) =>
+	openFromMore(page, t("staff:title")),
+);
 
 scene("staff-invite", { path: "/staff" }, async ({ page, t }) => {
 	await pressButton(page, t("staff:invite.title"));

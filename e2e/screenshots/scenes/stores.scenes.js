@@ -1,4 +1,7 @@
 const { createShop } = require("../../support/accounts");
+const { openFromMore } = require("../../support/fixtures");
+const { loadStateScenes } = require("../loadStates");
+const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
 const SETTINGS_SECTIONS = ["details", "hours", "periods", "payments", "tax", "tips", "brand"];
@@ -58,3 +61,17 @@ scene("store-add", settingsOptions, async ({ page, t }) => {
 	await page.getByRole("button", { name: t("stores:add.title") }).click();
 	await page.getByRole("button", { name: /New York$/ }).waitFor();
 });
+
+scene("tables-long-names", { path: "/tables", createAccount: createLongNameOwner }, ({ page }) =>
+	page.getByText(LONG_NAMES.table).waitFor(),
+);
+
+scene(
+	"store-settings-long-names",
+	{ path: "/store-settings", createAccount: createLongNameOwner },
+	({ page, t }) => page.getByText(t("stores:tips.title")).waitFor(),
+);
+
+loadStateScenes("tables", { request: /\/tables$/ }, ({ page, t }) =>
+	openFromMore(page, t("tables:title")),
+);
