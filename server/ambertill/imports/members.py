@@ -26,7 +26,7 @@ INSERT_MEMBERS = text("""
             (id, brand_id, name, phone, phone_digits, points, total_spend, visits, created_at)
         SELECT id, :brand_id, coalesce(name, phone), phone, phone_digits, points, 0, 0, :now
         FROM staged_members
-        ON CONFLICT (brand_id, phone_digits) DO NOTHING
+        ON CONFLICT (brand_id, phone_digits) WHERE phone_digits IS NOT NULL DO NOTHING
         RETURNING id, points
     )
     INSERT INTO points_entries (id, brand_id, member_id, delta, reason, note, at)
