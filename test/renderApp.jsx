@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
@@ -21,6 +22,7 @@ function createServices(token) {
 			setToken: async (value) => (storedToken = value),
 			clearToken: async () => (storedToken = null),
 		},
+		cacheStorage: AsyncStorage,
 		sharing: { shareFile: jest.fn(async () => {}) },
 		printing: { printHtml: jest.fn(async () => {}) },
 		files: {

@@ -1,3 +1,5 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import files from "../../src/services/device/files";
 import DatePicker from "./DatePicker";
 
@@ -53,4 +55,11 @@ const printing = {
 	},
 };
 
-export default { tokenStorage, files: browserFiles, sharing, printing, DatePicker };
+export default {
+	tokenStorage,
+	cacheStorage: AsyncStorage,
+	files: browserFiles,
+	sharing,
+	printing,
+	DatePicker,
+};

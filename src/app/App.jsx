@@ -23,7 +23,9 @@ SplashScreen.preventAutoHideAsync();
 /** `services` are the device services; see `useDeviceServices`. */
 export default function App({ apiUrl, services }) {
 	const [queryClient] = useState(createQueryClient);
-	const [persistOptions] = useState(() => createPersistOptions(Constants.expoConfig?.version));
+	const [persistOptions] = useState(() =>
+		createPersistOptions(services.cacheStorage, Constants.expoConfig?.version),
+	);
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 	const isStarted = useStartup({ apiUrl, tokenStorage: services.tokenStorage, queryClient });
 	const isReady = isStarted && (areFontsLoaded || fontError !== null);

@@ -1,3 +1,4 @@
+import cacheStorage from "../services/device/cacheStorage";
 import files from "../services/device/files";
 import printing from "../services/device/printing";
 import sharing from "../services/device/sharing";
@@ -5,4 +6,4 @@ import tokenStorage from "../services/device/tokenStorage";
 import DatePicker from "./DatePicker";
 
 /** The phone's own services. There is no `billing` or `push`, since neither has a vendor. */
-export default { tokenStorage, sharing, printing, files, DatePicker };
+export default { tokenStorage, cacheStorage, sharing, printing, files, DatePicker };

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
 	matchQuery,
@@ -49,8 +48,8 @@ export function createQueryClient() {
 }
 
 /** Skips the write when no query's data changed, which is the case after most polls. */
-function createPersister() {
-	const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: "ambertill.cache" });
+function createPersister(storage) {
+	const persister = createAsyncStoragePersister({ storage, key: "ambertill.cache" });
 	let persistedData = [];
 
 	return {
@@ -67,9 +66,9 @@ function createPersister() {
 }
 
 /** `appVersion` discards a cache that an earlier release wrote. */
-export function createPersistOptions(appVersion) {
+export function createPersistOptions(storage, appVersion) {
 	return {
-		persister: createPersister(),
+		persister: createPersister(storage),
 		buster: appVersion,
 		maxAge: Infinity,
 		dehydrateOptions: {
