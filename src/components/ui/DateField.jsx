@@ -36,6 +36,7 @@ export default function DateField({
 			{isOpen && (
 				<DatePicker
 					mode="date"
+					label={fieldProps.label}
 					value={value || getToday()}
 					minimum={minimum}
 					maximum={maximum}

@@ -31,6 +31,7 @@ export default function TimeField({ value, onChange, placeholder, ...fieldProps 
 			{isOpen && (
 				<DatePicker
 					mode="time"
+					label={fieldProps.label}
 					value={value || DEFAULT_TIME}
 					onSelect={handleSelect}
 					onDismiss={() => setIsOpen(false)}
