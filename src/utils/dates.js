@@ -20,10 +20,23 @@ const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" };
 
 const dateFormatCache = new Map();
 
+/**
+ * Hermes uses the system's time zone database, and throws for a name that is newer than it, such
+ * as Europe/Kyiv on an older Android. The phone's own zone is then used, since the phone is
+ * usually in the store.
+ */
+function createDateFormat(locale, { timeZone, ...options }) {
+	try {
+		return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+	} catch {
+		return new Intl.DateTimeFormat(locale, options);
+	}
+}
+
 function formatInstant(instant, locale, options) {
 	const key = `${locale}${JSON.stringify(options)}`;
 	if (!dateFormatCache.has(key)) {
-		dateFormatCache.set(key, new Intl.DateTimeFormat(locale, options));
+		dateFormatCache.set(key, createDateFormat(locale, options));
 	}
 	return dateFormatCache.get(key).format(new Date(instant));
 }

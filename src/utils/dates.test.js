@@ -22,6 +22,10 @@ test("a date is not shifted by the store's time zone", () => {
 	expect(formatDate("2026-03-11", MEXICO_CITY)).toBe("Mar 11");
 });
 
+test("a time zone that the phone does not know falls back to the phone's own", () => {
+	expect(getLocalDate(new Date(2026, 2, 10, 23, 30), "Europe/Unknown")).toBe("2026-03-10");
+});
+
 test("addDays crosses a leap day", () => {
 	expect(addDays("2028-02-28", 2)).toBe("2028-03-01");
 });
