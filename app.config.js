@@ -13,11 +13,22 @@ module.exports = {
 	userInterfaceStyle: "automatic",
 	backgroundColor: BACKGROUND_COLOR,
 	icon: "./assets/icon.png",
-	ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+	ios: {
+		bundleIdentifier: APPLICATION_ID,
+		supportsTablet: true,
+		infoPlist: {
+			// "Save Image" in the share sheet needs this text.
+			NSPhotoLibraryAddUsageDescription:
+				"Ambertill saves the receipts that you choose to your photos.",
+			NSLocalNetworkUsageDescription:
+				"Ambertill connects to your store's server when it is on this network.",
+		},
+	},
 	android: {
 		package: APPLICATION_ID,
 		// The offline cache holds orders and member names, which must stay out of cloud backups.
 		allowBackup: false,
+		blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
 		adaptiveIcon: {
 			foregroundImage: "./assets/adaptive-icon.png",
 			backgroundColor: BACKGROUND_COLOR,
