@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Calls `onPress` in place of the default action of Android's back button, while mounted. */
-export default function useBackButton(onPress) {
-	const handlePress = useEffectEvent(onPress);
+/** Calls `onPress` in place of the default action of Android's back button, while `isEnabled`. */
+export default function useBackButton(onPress, isEnabled = true) {
+	const handlePress = useEffectEvent(() => onPress());
 
 	useEffect(() => {
-		if (Platform.OS !== "android") {
+		if (!isEnabled || Platform.OS !== "android") {
 			return undefined;
 		}
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -14,5 +14,5 @@ export default function useBackButton(onPress) {
 			return true;
 		});
 		return () => subscription.remove();
-	}, []);
+	}, [isEnabled]);
 }

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useBackButton from "../../hooks/useBackButton";
 import { useCart } from "../../hooks/useCart";
 import useHeldCarts from "../../hooks/useHeldCarts";
 import Header from "../ui/Header";
@@ -13,6 +15,8 @@ export default function PosHeader({ search, onChangeSearch, onChooseMember, onSh
 	const { t } = useTranslation("pos");
 	const { heldCarts } = useHeldCarts();
 	const hasMember = useCart((cart) => Boolean(cart.member));
+	const isFocused = useIsFocused();
+	useBackButton(() => onChangeSearch(null), isFocused && search !== null);
 
 	if (search !== null) {
 		return (

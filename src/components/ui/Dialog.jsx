@@ -1,4 +1,5 @@
-import { Modal, ScrollView, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, Modal, ScrollView, View } from "react-native";
 
 import useStyles from "../../hooks/useStyles";
 import IconTile from "./IconTile";
@@ -7,6 +8,10 @@ import Text from "./Text";
 /** A centred modal, shown while mounted. `children` are its buttons. */
 export default function Dialog({ title, message, icon, tone, onClose, children }) {
 	const styles = useStyles(createStyles);
+
+	useEffect(() => {
+		Keyboard.dismiss();
+	}, []);
 
 	return (
 		<Modal
@@ -18,7 +23,11 @@ export default function Dialog({ title, message, icon, tone, onClose, children }
 			aria-label={title}
 			onRequestClose={onClose}
 		>
-			<ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
+			<ScrollView
+				keyboardShouldPersistTaps="handled"
+				style={styles.backdrop}
+				contentContainerStyle={styles.centered}
+			>
 				<View role="alertdialog" aria-label={title} style={styles.dialog}>
 					{icon && <IconTile round icon={icon} tone={tone} size={56} style={styles.icon} />}
 					<Text variant="title" size={20} align="center" role="heading" aria-level={2}>

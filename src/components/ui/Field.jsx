@@ -1,11 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
+import useAnnouncement from "../../hooks/useAnnouncement";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 
 /** The label above a control, and its translated `error` or `hint` below. */
 export default function Field({ label, hint, error, style, children }) {
+	useAnnouncement(error);
+
 	return (
 		<View style={[styles.field, style]}>
 			{label ? (

@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import useBackButton from "../../hooks/useBackButton";
 import useIsTabScreen from "../../hooks/useIsTabScreen";
 import useLayout from "../../hooks/useLayout";
 import { sizes } from "../../styles/tokens";
@@ -16,7 +17,9 @@ export default function Header({ title, subtitle, icon, actions, onBack }) {
 	const navigation = useNavigation();
 	const isTabScreen = useIsTabScreen();
 	const { isCompact } = useLayout();
+	const isFocused = useIsFocused();
 	const hasBackButton = Boolean(onBack) || (!isTabScreen && navigation.canGoBack());
+	useBackButton(onBack, isFocused && Boolean(onBack));
 
 	return (
 		<Row gap="md" style={styles.header}>

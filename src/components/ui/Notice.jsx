@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useTheme from "../../hooks/useTheme";
 import { radius, spacing } from "../../styles/tokens";
 import Icon from "./Icon";
@@ -15,6 +16,7 @@ const ICONS = {
 /** An inline banner. `action` is `{label, onPress}`. The "danger" tone is announced as an alert. */
 export default function Notice({ message, title, tone = "info", icon, action, style }) {
 	const { tones } = useTheme();
+	useAnnouncement(tone === "danger" ? message : null);
 
 	return (
 		<View

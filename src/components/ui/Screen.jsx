@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
-import { use, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
@@ -39,8 +38,8 @@ export default function Screen({
 	const insets = useSafeAreaInsets();
 	const isOnline = useIsOnline();
 	const isTabScreen = useIsTabScreen();
-	const tabBarHeight = use(BottomTabBarHeightContext);
 	const [footerHeight, setFooterHeight] = useState(0);
+	// The tab bar covers the bottom inset, and is hidden while the keyboard is open.
 	const bottomInset = isTabScreen ? 0 : insets.bottom;
 	const bodyInset = footer ? 0 : bottomInset;
 	const isBannerShown = showOfflineBanner && !isOnline;
@@ -84,7 +83,7 @@ export default function Screen({
 			)}
 			{footer ? (
 				<KeyboardStickyView
-					offset={{ opened: tabBarHeight ?? insets.bottom }}
+					offset={{ opened: bottomInset }}
 					style={[!isTabScreen && styles.footerBar, { paddingBottom: bottomInset }]}
 				>
 					<View

@@ -35,10 +35,11 @@ export default function SelectField({
 	const text = options[selectedIndex]?.label;
 	const emptyText = placeholder ?? t("choose");
 
-	// Items are identified by index, because the picker turns their values into strings.
+	// Items are identified by index, because the picker turns their values into strings. It
+	// ignores `aria-label`.
 	const renderPicker = (pickerProps) => (
 		<Picker
-			aria-label={label}
+			accessibilityLabel={label}
 			selectedValue={String(selectedIndex)}
 			onValueChange={(index) => index !== NO_SELECTION && onChange(options[Number(index)].value)}
 			{...pickerProps}

@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetView } from "@gorhom/bottom-sheet";
 import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,9 +13,12 @@ import { spacing } from "../../styles/tokens";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import SheetBackdrop from "./SheetBackdrop";
+import SheetScrollView from "./SheetScrollView";
 import Text from "./Text";
 
 const HANDLE_HEIGHT = 24;
+/** Below this height, as in landscape with the keyboard open, only the body fits. */
+const MIN_FULL_CONTENT_HEIGHT = 220;
 const MAX_WIDTH = 560;
 const ANIMATION = { duration: 240 };
 
@@ -82,7 +85,9 @@ function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
 			topInset={insets.top}
 			animationConfigs={ANIMATION}
 			enablePanDownToClose={!isDirty}
-			enableContentPanningGesture={false} enableOverDrag={false} overDragResistanceFactor={0}
+			enableContentPanningGesture={false}
+			enableOverDrag={false}
+			overDragResistanceFactor={0}
 			backdropComponent={renderBackdrop}
 			backgroundComponent={Background}
 			handleComponent={Handle}
@@ -116,14 +121,17 @@ function SheetContent({
 	const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 	const maxHeight = height - insets.top - HANDLE_HEIGHT - spacing.xxl;
 	const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.lg;
+	const isKeyboardOpen = keyboardHeight > 0;
+	const isBodyOnly = isKeyboardOpen && maxHeight - paddingBottom < MIN_FULL_CONTENT_HEIGHT;
 
 	return (
 		<View
 			role="dialog"
 			aria-label={title}
+			onAccessibilityEscape={onClose}
 			style={[styles.content, { maxHeight, paddingBottom }, fullHeight && { height: maxHeight }]}
 		>
-			<Row gap="md" style={styles.padded}>
+			<Row gap="md" style={[styles.padded, isBodyOnly && styles.hidden]}>
 				{leading}
 				<View style={styles.fill}>
 					<Text
@@ -147,18 +155,18 @@ function SheetContent({
 				</Row>
 			</Row>
 			{scroll ? (
-				<ScrollView
-					tabIndex={0}
-					keyboardShouldPersistTaps="handled"
-					style={styles.scrollView}
-					contentContainerStyle={[styles.padded, styles.body]}
+				<SheetScrollView
+					isKeyboardOpen={isKeyboardOpen}
+					contentStyle={[styles.padded, styles.body]}
 				>
 					{children}
-				</ScrollView>
+				</SheetScrollView>
 			) : (
 				<View style={[styles.padded, styles.body, fullHeight && styles.fill]}>{children}</View>
 			)}
-			{footer ? <View style={[styles.padded, styles.footer]}>{footer}</View> : null}
+			{footer ? (
+				<View style={[styles.padded, styles.footer, isBodyOnly && styles.hidden]}>{footer}</View>
+			) : null}
 		</View>
 	);
 }
@@ -204,7 +212,7 @@ const createStyles = ({ colors, radius }) => ({
 	content: { gap: spacing.md },
 	padded: { paddingHorizontal: spacing.lg },
 	fill: { flex: 1 },
-	scrollView: { flexGrow: 1, flexShrink: 1 },
+	hidden: { display: "none" },
 	body: { gap: spacing.md },
 	footer: { gap: spacing.sm },
 });
