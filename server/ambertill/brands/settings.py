@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
@@ -9,22 +8,13 @@ from ambertill.brands.schemas import BrandSettingsRead, BrandUpdate
 from ambertill.brands.service import mark_catalog_changed
 from ambertill.models.brands import Brand
 from ambertill.models.orders import Order
-from ambertill.models.stores import Store
+from ambertill.stores.locking import lock_brand_stores
 
 
 async def get_brand_settings(session: AsyncSession, brand_id: UUID) -> BrandSettingsRead:
     settings = BrandSettingsRead.model_validate(await session.get_one(Brand, brand_id))
     settings.currency_locked = await has_store_record(session, Order, brand_id)
     return settings
-
-
-async def lock_brand_stores(session: AsyncSession, brand_id: UUID) -> None:
-    await session.execute(
-        select(Store.id)
-        .where(Store.brand_id == brand_id)
-        .order_by(Store.id)
-        .with_for_update(key_share=True)
-    )
 
 
 async def update_brand(context: Context, brand_id: UUID, body: BrandUpdate) -> None:

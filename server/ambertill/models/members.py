@@ -3,7 +3,16 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Index, Numeric, Text, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    Computed,
+    ForeignKey,
+    Index,
+    Numeric,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ambertill.models.base import BrandRecord, Money
@@ -24,7 +33,15 @@ class Member(BrandRecord):
 
     __tablename__ = "members"
     __table_args__ = (
-        UniqueConstraint("brand_id", "phone_digits"),
+        # Partial, so that PostgreSQL does not treat the phone as a key: changing a key waits for
+        # every transaction that refers to the member, such as an import or a distribution.
+        Index(
+            "uq_members_brand_id_phone_digits",
+            "brand_id",
+            "phone_digits",
+            unique=True,
+            postgresql_where=text("phone_digits IS NOT NULL"),
+        ),
         Index(None, "brand_id", "folded_name", "id"),
     )
 

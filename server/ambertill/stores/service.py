@@ -9,7 +9,7 @@ from ambertill.errors import NotFoundError
 from ambertill.models.base import JsonObject
 from ambertill.models.menu import Category
 from ambertill.models.stores import Store
-from ambertill.rollups.service import regroup_store_periods
+from ambertill.rollups.service import lock_store_periods, regroup_store_periods
 from ambertill.schemas import format_decimal
 from ambertill.stores.locking import lock_store
 from ambertill.stores.schemas import StoreCreate, StoreUpdate
@@ -37,6 +37,9 @@ async def serialize_category_tax_rates(
 
 
 async def update_store(context: Context, store_id: UUID, body: StoreUpdate) -> Store:
+    if body.periods is not None:
+        # An import can hold this lock for seconds, and checkout must not wait behind it.
+        await lock_store_periods(context.session, store_id)
     store = await lock_store(context.session, store_id)
     previous_periods = store.periods
     if body.category_tax_rates is not None:

@@ -7,6 +7,7 @@ from ambertill.brands.currency_change import rescale_amount
 from ambertill.models.coupons import Coupon
 from ambertill.models.imports import Import
 from ambertill.models.members import Level
+from ambertill.schemas import MAX_AMOUNT
 from tests.support.menu import get_menu, post_item
 from tests.support.responses import read_error, read_json, run_concurrently
 from tests.support.shifts import open_shift
@@ -82,6 +83,18 @@ def test_a_price_that_would_exceed_the_limit_changes_nothing(cafe):
     assert [item["price"] for item in get_menu(cafe)["items"]] == [350, 1_000_000]
 
 
+def test_a_coupon_value_that_would_exceed_the_limit_refuses_the_change(cafe):
+    cafe.add_coupon("amount", 1_000_000)
+
+    assert read_error(patch_brand(cafe, currency="KWD")) == (409, "currency_price_too_large")
+
+
+def test_a_threshold_that_would_exceed_the_limit_refuses_the_change(cafe):
+    cafe.add_level("Unreachable", MAX_AMOUNT, 2)
+
+    assert read_error(patch_brand(cafe, currency="KWD")) == (409, "currency_price_too_large")
+
+
 def test_even_a_cancelled_order_locks_the_currency(cafe):
     cafe.cancel(cafe.check_out())
 
@@ -106,7 +119,7 @@ def test_a_cash_shift_locks_the_exponent(cafe):
     assert read_error(patch_brand(cafe, currency="JPY")) == (409, "currency_locked_by_shift")
 
 
-def test_a_running_import_locks_the_exponent(cafe, clock):
+def test_a_running_import_locks_the_currency(cafe, clock):
     cafe.add(
         Import,
         kind="menu",

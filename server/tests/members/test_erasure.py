@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import Text, cast, select
 
 from ambertill.models.base import Base
+from tests.support.imports import post_commit, preview_file
 from tests.support.loyalty import (
     get_member,
     list_member_names,
@@ -40,7 +41,9 @@ def test_no_table_keeps_the_name_or_phone(cafe):
     assert [text for text in ["xime", "quintero", "5550001234", "000-1234"] if text in rows] == []
 
 
-@pytest.mark.parametrize("name", ["Ana de Ruiz", "Ana (.*[\\", "Ana O'Brien-Peña +1"])
+@pytest.mark.parametrize(
+    "name", ["Ana de Ruiz", "Ana (.*[\\", "Ana O'Brien-Peña +1", f"Ana {'ó' * 56}"]
+)
 def test_the_rest_of_a_note_stays(cafe, name):
     member = cafe.add_member(name)
     post_adjustment(cafe, member, 5, "Pan de banana for Ana")
@@ -110,3 +113,34 @@ def test_a_refund_reason_is_redacted(cafe):
     post_erasure(cafe, member)
 
     assert "ximena" not in dump_brand_rows(cafe)
+
+
+def test_polling_devices_receive_their_cached_past_orders_without_the_name(cafe, clock):
+    member = cafe.add_member()
+    order = cafe.sell(memberId=member.id)
+    clock.advance(hours=1)
+
+    post_erasure(cafe, member)
+
+    [changed_order] = cafe.list_orders(since=order["revision"])["items"]
+    assert (changed_order["id"], changed_order["memberName"]) == (order["id"], None)
+
+
+def test_an_earlier_import_preview_cannot_restore_the_member(cafe):
+    member = cafe.add_member("Ximena", phone="5550001234")
+    preview = preview_file(cafe, "members", "Name,Phone\nXimena,5550001234\n")
+
+    post_erasure(cafe, member)
+
+    assert "ximena" not in dump_brand_rows(cafe)
+    assert read_error(post_commit(cafe, preview)) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("name", "spelling"), [("José Peña", "jose pena"), ("Ines", "INÉS")])
+def test_a_name_is_redacted_whatever_its_accents(cafe, name, spelling):
+    member = cafe.add_member(name)
+    post_adjustment(cafe, member, 5, f"Café for {spelling}")
+
+    post_erasure(cafe, member)
+
+    assert list_points_entries(cafe, member)[0]["note"] == "Café for …"
