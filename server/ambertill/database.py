@@ -1,18 +1,21 @@
 """The connection pool.
 
-Transactions take their row locks in this order, so that they cannot deadlock: idempotency key,
-store, coupon, coupon issue, member, rollups, brand. Several rows of one table are locked in
-primary key order. The store lock also guards the store's tables, orders and shifts. State that
-a decision depends on is read after the lock that guards it.
+Transactions take their locks in this order, so that they cannot deadlock: idempotency key, a
+store's periods, store, coupon, coupon issue, member, rollups, brand. Several rows of one table
+are locked in primary key order. The store lock also guards the store's tables, orders and shifts.
+State that a decision depends on is read after the lock that guards it.
+
+A currency change locks coupons after the brand, which no transaction that holds a coupon needs.
 """
 
 import time
 from typing import Any
 
 import psycopg
-from sqlalchemy import URL, Engine, event, make_url
+from psycopg.errors import UniqueViolation
+from sqlalchemy import URL, ColumnElement, Engine, event, func, make_url, select
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import DisconnectionError, IntegrityError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -22,6 +25,7 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from ambertill.config import Settings
+from ambertill.errors import ApiError
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -29,8 +33,14 @@ SessionFactory = async_sessionmaker[AsyncSession]
 POOL_TIMEOUT_SECONDS = 10
 LOCK_TIMEOUT_SECONDS = 10
 PING_AFTER_IDLE_SECONDS = 0.5
+# Without it, an API machine that loses power keeps its store locks until TCP gives up, for hours.
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 # JIT compilation takes longer than the report queries that would trigger it.
-CONNECTION_OPTIONS = f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s -c timezone=UTC -c jit=off"
+CONNECTION_OPTIONS = (
+    f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s"
+    f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
+    " -c timezone=UTC -c jit=off"
+)
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -71,3 +81,22 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def build_advisory_key(lock_name: str) -> ColumnElement[int]:
+    return func.hashtextextended(lock_name, 0)
+
+
+async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
+    """Hold the lock `lock_name` until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(build_advisory_key(lock_name))))
+
+
+async def flush_unique(session: AsyncSession, duplicate_error: ApiError) -> None:
+    """Flush `session`, and raise `duplicate_error` if that violates a unique index."""
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        raise duplicate_error from error

@@ -1,7 +1,8 @@
 """FastAPI dependencies that need no signed-in user."""
 
+from asyncio import Semaphore
 from collections.abc import AsyncIterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
 
@@ -12,6 +13,9 @@ from ambertill.clock import Clock
 from ambertill.config import Settings
 from ambertill.database import SessionFactory
 
+# A sign-in holds a connection while it waits for its hash, so a burst would fill the pool.
+MAX_CONCURRENT_SIGN_INS = 2
+
 
 @dataclass(frozen=True)
 class Resources:
@@ -20,6 +24,7 @@ class Resources:
     settings: Settings
     clock: Clock
     session_factory: SessionFactory
+    sign_in_semaphore: Semaphore = field(default_factory=lambda: Semaphore(MAX_CONCURRENT_SIGN_INS))
 
 
 @dataclass(frozen=True)
@@ -29,6 +34,10 @@ class PublicContext:
     resources: Resources
     session: AsyncSession
     now: datetime
+
+    async def release_connection(self) -> None:
+        """End the transaction before slow work, and before the request's first lock or change."""
+        await self.session.commit()
 
 
 async def open_public_context(request: Request) -> AsyncIterator[PublicContext]:

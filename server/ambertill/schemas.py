@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 from typing import Annotated, Any, ClassVar, Generic, TypeVar
 
-from email_validator import EmailNotValidError, validate_email
+from email_validator import EmailNotValidError, ValidatedEmail, validate_email
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -39,11 +39,21 @@ def check_characters(text: str) -> str:
     return text
 
 
+def parse_email(address: str) -> ValidatedEmail:
+    """Check the syntax only. Domains under `.test` pass, for a staging server's local inbox."""
+    return validate_email(address, check_deliverability=False, test_environment=True)
+
+
 def normalize_email(address: str) -> str:
     try:
-        return validate_email(address, check_deliverability=False).normalized.lower()
+        return parse_email(address).normalized.lower()
     except EmailNotValidError as error:
         raise PydanticCustomError("invalid_email", "Not a valid e-mail address") from error
+
+
+def normalize_decimal(value: Decimal) -> Decimal:
+    """Drop what range checks ignore: the sign of `-0`, and any number of trailing zeros."""
+    return (value + 0).normalize()
 
 
 def format_decimal(value: Decimal) -> str:
@@ -62,6 +72,8 @@ Reason = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_NOTE_LENGTH)]
 SearchText = Annotated[TrimmedText, Field(max_length=100), AfterValidator(check_characters)]
 Email = Annotated[TrimmedText, Field(min_length=1, max_length=254), AfterValidator(normalize_email)]
 Password = Annotated[str, Field(min_length=8, max_length=128)]
+# An existing password is checked against its hash, whatever the rules for a new one.
+CurrentPassword = Annotated[str, Field(min_length=1, max_length=128)]
 Price = Annotated[int, Field(strict=True, ge=0, le=MAX_PRICE)]
 Amount = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT)]
 PositiveAmount = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]

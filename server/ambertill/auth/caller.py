@@ -13,7 +13,7 @@ from ambertill.models.staff import Role
 
 @dataclass(frozen=True)
 class Membership:
-    """The caller's standing in one brand. `store_ids` is the part of its stores they may access."""
+    """The caller's role in one brand. `store_ids` is the subset of its stores they may access."""
 
     staff_id: UUID
     brand_id: UUID

@@ -40,7 +40,12 @@ class Context(PublicContext):
     async def lock(self, record: BrandRecord) -> None:
         """Lock the row of `record` until the transaction ends, and reload its columns."""
         await self.session.flush()
-        await self.session.refresh(record, with_for_update={"key_share": True})
+        model = type(record)
+        locked = await self.session.get(
+            model, record.id, with_for_update={"key_share": True}, populate_existing=True
+        )
+        if locked is None:
+            raise NotFoundError(model.__name__, record.id)
 
     async def _get_in_brands(
         self, model: type[RecordT], record_id: UUID, brand_ids: list[UUID]

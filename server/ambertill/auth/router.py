@@ -20,7 +20,9 @@ async def sign_up(context: PublicContextDep, body: SignUpRequest) -> TokenRead:
 async def sign_in(
     context: PublicContextDep, request: Request, body: SignInRequest
 ) -> TokenRead | Response:
-    token = await service.sign_in(context, body, get_client_address(request))
+    client_address = get_client_address(request)
+    async with context.resources.sign_in_semaphore:
+        token = await service.sign_in(context, body, client_address)
     if token is None:
         # Returned and not raised, so that the transaction commits the recorded failure.
         error = UnauthorizedError("invalid_credentials", "email or password is wrong")

@@ -1,12 +1,9 @@
-from typing import Annotated
 from uuid import UUID
-
-from pydantic import Field
 
 from ambertill.auth.permissions import Permission
 from ambertill.brands.schemas import BrandRead
 from ambertill.models.staff import Role
-from ambertill.schemas import Email, Name, Password, RequestSchema, Schema
+from ambertill.schemas import CurrentPassword, Email, Name, Password, RequestSchema, Schema
 from ambertill.stores.schemas import StoreRead
 
 
@@ -18,7 +15,7 @@ class SignUpRequest(RequestSchema):
 
 class SignInRequest(RequestSchema):
     email: Email
-    password: Annotated[str, Field(min_length=1, max_length=128)]
+    password: CurrentPassword
 
 
 class TokenRead(Schema):

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, func, select
 
+from ambertill.database import acquire_advisory_lock
 from ambertill.dependencies import PublicContext, Resources
 from ambertill.errors import TooManyRequestsError
 from ambertill.models.accounts import SignInFailure
@@ -27,9 +28,7 @@ def check_failure_count(failure_count: int, limit: int, window: timedelta) -> No
 
 async def check_sign_in_allowed(context: PublicContext, email: str, client_address: str) -> None:
     # Attempts on one account run one at a time, so that parallel ones cannot pass the limit.
-    await context.session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0)))
-    )
+    await acquire_advisory_lock(context.session, f"sign-in:{email}")
     result = await context.session.execute(
         select(
             func.count(),

@@ -11,6 +11,7 @@ from ambertill.coupons.schemas import CouponDetailRead, CouponRead, CouponStatus
 from ambertill.members.segments import get_brand_today
 from ambertill.models.coupons import Coupon, CouponIssue
 from ambertill.models.orders import Order, OrderStatus
+from ambertill.reports.sources import build_sum
 
 USED_COUNT = (
     select(func.count())
@@ -56,7 +57,7 @@ async def list_coupons(
 async def read_coupon(context: Context, coupon: Coupon, membership: Membership) -> CouponDetailRead:
     [summary] = await list_coupons(context, coupon.brand_id, Coupon.id == coupon.id)
     result = await context.session.execute(
-        select(func.coalesce(func.sum(Order.discount), 0), func.coalesce(func.sum(Order.total), 0))
+        select(build_sum(Order.discount, "discount"), build_sum(Order.total, "revenue"))
         .join(CouponIssue, CouponIssue.used_order_id == Order.id)
         .where(
             CouponIssue.coupon_id == coupon.id,

@@ -27,11 +27,11 @@ async def create_level(context: ContextDep, brand_id: UUID, body: LevelCreate) -
 @router.patch("/levels/{level_id}")
 async def update_level(context: ContextDep, level_id: UUID, body: LevelUpdate) -> LevelRead:
     level, _ = await context.get_authorized(Level, level_id, Permission.MANAGE_BRAND)
-    await service.update_level(context.session, level, body)
+    await service.update_level(context, level, body)
     return LevelRead.model_validate(level)
 
 
 @router.delete("/levels/{level_id}", status_code=204)
 async def delete_level(context: ContextDep, level_id: UUID) -> None:
     level, _ = await context.get_authorized(Level, level_id, Permission.MANAGE_BRAND)
-    await service.delete_level(context.session, level)
+    await service.delete_level(context, level)

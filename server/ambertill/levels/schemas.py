@@ -2,11 +2,21 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
-from ambertill.schemas import Amount, DecimalText, Name, PatchSchema, RequestSchema, Schema
+from ambertill.schemas import (
+    Amount,
+    DecimalText,
+    Name,
+    PatchSchema,
+    RequestSchema,
+    Schema,
+    normalize_decimal,
+)
 
-Multiplier = Annotated[Decimal, Field(ge=Decimal("0.01"), le=100, decimal_places=2)]
+Multiplier = Annotated[
+    Decimal, Field(ge=Decimal("0.01"), le=100, decimal_places=2), AfterValidator(normalize_decimal)
+]
 
 
 class LevelCreate(RequestSchema):

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from psycopg.errors import UniqueViolation
 from sqlalchemy import func, select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.auth.context import Context
+from ambertill.database import flush_unique
 from ambertill.errors import ConflictError, InvalidFieldError
 from ambertill.levels.schemas import LevelCreate, LevelUpdate, LevelWithCountRead
 from ambertill.levels.thresholds import build_level_filter, load_levels
@@ -26,14 +26,8 @@ async def list_levels(session: AsyncSession, brand_id: UUID) -> list[LevelWithCo
 
 
 async def flush_level(session: AsyncSession) -> None:
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        if not isinstance(error.orig, UniqueViolation):
-            raise
-        raise InvalidFieldError(
-            "minSpend", "duplicate_threshold", "Another level has this minSpend"
-        ) from error
+    message = "Another level has this minSpend"
+    await flush_unique(session, InvalidFieldError("minSpend", "duplicate_threshold", message))
 
 
 async def create_level(session: AsyncSession, brand_id: UUID, body: LevelCreate) -> Level:
@@ -52,17 +46,19 @@ def build_base_level_error() -> ConflictError:
     )
 
 
-async def update_level(session: AsyncSession, level: Level, body: LevelUpdate) -> None:
+async def update_level(context: Context, level: Level, body: LevelUpdate) -> None:
+    await context.lock(level)
     is_base_level = level.min_spend == 0
     body.apply_to(level)
     if is_base_level and (level.min_spend != 0 or level.points_multiplier != 1):
         raise build_base_level_error()
-    await flush_level(session)
+    await flush_level(context.session)
 
 
-async def delete_level(session: AsyncSession, level: Level) -> None:
+async def delete_level(context: Context, level: Level) -> None:
     """Delete `level`. Its members then read as the level below."""
+    await context.lock(level)
     if level.min_spend == 0:
         raise build_base_level_error()
-    await session.delete(level)
-    await session.flush()
+    await context.session.delete(level)
+    await context.session.flush()

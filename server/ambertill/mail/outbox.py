@@ -45,7 +45,7 @@ def queue_message(
     )
 
 
-async def withdraw_messages(context: PublicContext, topic: str) -> None:
+async def delete_unsent_messages(context: PublicContext, topic: str) -> None:
     """Delete the unsent messages of `topic`, whose tokens no longer work."""
     await context.session.execute(delete(OutboxMessage).where(OutboxMessage.topic == topic))
 

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, func, select
 
+from ambertill.database import acquire_advisory_lock
 from ambertill.dependencies import PublicContext, Resources
 from ambertill.errors import TooManyRequestsError
 from ambertill.models.accounts import RateLimitEvent
@@ -21,7 +22,7 @@ async def enforce_rate_limit(context: PublicContext, rate_limit: RateLimit, subj
     """Count this request against the limit of `subject`, or raise if that limit is reached."""
     key = f"{rate_limit.name}:{subject}"
     # Requests with one key run one at a time, so that parallel ones cannot pass the limit.
-    await context.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    await acquire_advisory_lock(context.session, key)
     result = await context.session.execute(
         select(func.count()).where(
             RateLimitEvent.key == key, RateLimitEvent.expires_at > context.now

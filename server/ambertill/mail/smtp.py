@@ -6,10 +6,9 @@ from email import policy
 from email.message import EmailMessage
 from email.utils import format_datetime, parseaddr
 
-from email_validator import validate_email
-
 from ambertill.config import Settings
 from ambertill.models.mail import OutboxMessage
+from ambertill.schemas import parse_email
 
 SMTP_TIMEOUT_SECONDS = 20
 # Not every SMTP server accepts 8-bit bodies.
@@ -23,7 +22,7 @@ def sanitize_header_text(text: str) -> str:
 
 def encode_address(address: str) -> str:
     """Return `address` with its domain in Punycode, unless its local part needs SMTPUTF8."""
-    return validate_email(address, check_deliverability=False).ascii_email or address
+    return parse_email(address).ascii_email or address
 
 
 def build_email_message(message: OutboxMessage, sender: str) -> EmailMessage:

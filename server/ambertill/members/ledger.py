@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
 from ambertill.errors import ConflictError
+from ambertill.members.points import add_points_entry
 from ambertill.members.schemas import PointsEntryRead
 from ambertill.members.service import lock_unerased_member
 from ambertill.models.members import Member, PointsEntry, PointsReason
@@ -47,17 +48,7 @@ async def post_staff_entry(
             balance=member.points,
             required=-delta,
         )
-    member.points += delta
-    context.session.add(
-        PointsEntry(
-            id=entry_id,
-            brand_id=member.brand_id,
-            member_id=member.id,
-            delta=delta,
-            reason=reason,
-            note=note,
-            user_name=context.caller.name,
-            at=context.now,
-        )
+    add_points_entry(
+        context, member, delta, reason, id=entry_id, note=note, user_name=context.caller.name
     )
     await context.session.flush()

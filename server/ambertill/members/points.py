@@ -27,9 +27,9 @@ async def get_points_multiplier(session: AsyncSession, member: Member) -> Decima
 
 
 def add_points_entry(
-    context: Context, member: Member, delta: int, reason: PointsReason, order: Order
+    context: Context, member: Member, delta: int, reason: PointsReason, **columns: object
 ) -> None:
-    """Change the balance of a locked `member` together with its ledger."""
+    """Change the balance of a locked `member` and add a ledger entry, with more `columns`."""
     if delta == 0:
         return
     member.points += delta
@@ -39,8 +39,8 @@ def add_points_entry(
             member_id=member.id,
             delta=delta,
             reason=reason,
-            order_id=order.id,
             at=context.now,
+            **columns,
         )
     )
 
@@ -50,7 +50,7 @@ async def credit_completed_order(context: Context, member: Member, order: Order)
     await context.lock(member)
     order.points_multiplier = await get_points_multiplier(context.session, member)
     order.points_earned = calculate_points(order.total, order.points_multiplier)
-    add_points_entry(context, member, order.points_earned, PointsReason.EARN, order)
+    add_points_entry(context, member, order.points_earned, PointsReason.EARN, order_id=order.id)
 
     member.total_spend += order.total
     member.visits += 1

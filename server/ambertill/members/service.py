@@ -1,11 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
+from ambertill.database import flush_unique
 from ambertill.errors import ConflictError, InvalidFieldError
 from ambertill.levels.schemas import LevelRead
 from ambertill.levels.thresholds import find_level, find_next_level, load_levels
@@ -36,14 +35,8 @@ async def lock_unerased_member(context: Context, member: Member) -> None:
 
 
 async def flush_member(session: AsyncSession) -> None:
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        if not isinstance(error.orig, UniqueViolation):
-            raise
-        raise InvalidFieldError(
-            "phone", "duplicate_phone", "Another member's phone has the same digits"
-        ) from error
+    message = "Another member's phone has the same digits"
+    await flush_unique(session, InvalidFieldError("phone", "duplicate_phone", message))
 
 
 async def create_member(context: Context, brand_id: UUID, body: MemberCreate) -> Member:

@@ -20,7 +20,7 @@ async def list_categories(session: AsyncSession, brand_id: UUID) -> Sequence[Cat
     return categories.all()
 
 
-def check_name_is_free(name: str, other_categories: Sequence[Category]) -> None:
+def check_name_is_unique(name: str, other_categories: Sequence[Category]) -> None:
     if any(category.name.casefold() == name.casefold() for category in other_categories):
         raise InvalidFieldError("name", "duplicate", "Another category has this name")
 
@@ -28,7 +28,7 @@ def check_name_is_free(name: str, other_categories: Sequence[Category]) -> None:
 async def create_category(context: Context, brand_id: UUID, name: str) -> Category:
     await mark_catalog_changed(context.session, brand_id)
     categories = await list_categories(context.session, brand_id)
-    check_name_is_free(name, categories)
+    check_name_is_unique(name, categories)
     sort = categories[-1].sort + 1 if categories else 0
     category = Category(brand_id=brand_id, name=name, sort=sort)
     context.session.add(category)
@@ -39,7 +39,7 @@ async def create_category(context: Context, brand_id: UUID, name: str) -> Catego
 async def rename_category(context: Context, category: Category, name: str) -> None:
     await begin_menu_edit(context, category)
     categories = await list_categories(context.session, category.brand_id)
-    check_name_is_free(name, [other for other in categories if other.id != category.id])
+    check_name_is_unique(name, [other for other in categories if other.id != category.id])
     category.name = name
     await context.session.flush()
 

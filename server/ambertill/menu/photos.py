@@ -33,6 +33,7 @@ async def replace_photo(context: Context, item: MenuItem, content: bytes | None)
 
 
 async def set_item_photo(context: Context, item: MenuItem, upload: bytes) -> None:
+    await context.release_connection()
     content = await encode_photo(upload)
     await begin_menu_edit(context, item)
     await replace_photo(context, item, content)

@@ -16,7 +16,7 @@ class OutboxMessage(Record):
 
     __tablename__ = "outbox_messages"
 
-    # What the message is about, such as one invitation. Messages are withdrawn by topic.
+    # What the message is about, such as one invitation. Obsolete ones are deleted by topic.
     topic: Mapped[str] = mapped_column(index=True)
     recipient: Mapped[str]
     subject: Mapped[str]

@@ -1,10 +1,6 @@
-from typing import Annotated
-
-from pydantic import Field
-
 from ambertill.auth.one_time_tokens import OneTimeToken
 from ambertill.models.mail import Language
-from ambertill.schemas import Email, Password, RequestSchema
+from ambertill.schemas import CurrentPassword, Email, Password, RequestSchema
 
 
 class ForgotPasswordRequest(RequestSchema):
@@ -18,5 +14,5 @@ class ResetPasswordRequest(RequestSchema):
 
 
 class ChangePasswordRequest(RequestSchema):
-    current_password: Annotated[str, Field(min_length=1, max_length=128)]
+    current_password: CurrentPassword
     new_password: Password

@@ -13,7 +13,7 @@ from ambertill.auth.throttling import (
 )
 from ambertill.dependencies import PublicContext, Resources
 from ambertill.errors import InvalidFieldError
-from ambertill.mail.outbox import queue_message, withdraw_messages
+from ambertill.mail.outbox import delete_unsent_messages, queue_message
 from ambertill.mail.rate_limits import RateLimit, enforce_rate_limit
 from ambertill.models.accounts import PasswordReset, User, UserSession
 from ambertill.passwords.reset_mail import RESET_LIFETIME, build_reset_content
@@ -61,7 +61,7 @@ async def replace_password(
     await context.session.execute(
         delete(UserSession).where(UserSession.user_id == user.id, UserSession.id != kept_session_id)
     )
-    await withdraw_messages(context, build_mail_topic(user))
+    await delete_unsent_messages(context, build_mail_topic(user))
     await clear_sign_in_failures(context, user.email)
 
 

@@ -21,7 +21,9 @@ async def debit_member(context: Context, member: Member, order: Order, refund: R
     """Lower the member's spend and points. The order still counts as a visit."""
     await context.lock(member)
     member.total_spend -= refund.total
-    add_points_entry(context, member, -refund.points_reversed, PointsReason.REVERSAL, order)
+    add_points_entry(
+        context, member, -refund.points_reversed, PointsReason.REVERSAL, order_id=order.id
+    )
 
 
 async def create_refund(

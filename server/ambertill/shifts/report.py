@@ -11,6 +11,7 @@ from ambertill.models.orders import IS_OPEN, Order, OrderEvent, OrderEventKind, 
 from ambertill.models.refunds import Refund, RefundLine
 from ambertill.models.shifts import CashMovementKind, Shift
 from ambertill.models.stores import PaymentMethod, Store, TaxMode
+from ambertill.reports.sources import build_sum
 from ambertill.shifts.schemas import (
     MethodTotalsRead,
     OpenOrderRead,
@@ -38,43 +39,38 @@ def match_order_event(shift: Shift, kind: OrderEventKind) -> ColumnElement[bool]
     )
 
 
-def sum_or_zero(column: SQLColumnExpression[int]) -> ColumnElement[int]:
-    return func.coalesce(func.sum(column), 0)
-
-
 async def sum_orders(session: AsyncSession, shift: Shift, kind: OrderEventKind) -> OrderTotals:
     result = await session.execute(
         select(
             func.count(),
-            sum_or_zero(Order.subtotal),
-            sum_or_zero(Order.total),
-            sum_or_zero(Order.tip),
+            build_sum(Order.subtotal, "subtotal"),
+            build_sum(Order.total, "total"),
+            build_sum(Order.tip, "tip"),
         ).join_from(Order, OrderEvent, match_order_event(shift, kind))
     )
-    return OrderTotals(*map(int, result.one()))
+    return OrderTotals(*result.one())
 
 
 async def sum_refunds(session: AsyncSession, shift: Shift) -> tuple[int, int]:
     """Return the refunded total and the refunded tips."""
     result = await session.execute(
-        select(sum_or_zero(Refund.total), sum_or_zero(Refund.tip)).where(
+        select(build_sum(Refund.total, "total"), build_sum(Refund.tip, "tip")).where(
             Refund.shift_id == shift.id
         )
     )
     total, tip = result.one()
-    return int(total), int(tip)
+    return total, tip
 
 
 async def sum_taxes(session: AsyncSession, shift: Shift) -> list[TaxTotalsRead]:
-    line_total = OrderLine.subtotal - OrderLine.discount
     rate_key = (Order.tax_mode, OrderLine.tax_rate)
     sold = (
-        select(*rate_key, line_total.label("total"), OrderLine.tax)
+        select(*rate_key, OrderLine.total, OrderLine.tax)
         .join_from(Order, OrderLine)
         .join(OrderEvent, match_order_event(shift, OrderEventKind.CREATED))
     )
     cancelled = (
-        select(*rate_key, -line_total, -OrderLine.tax)
+        select(*rate_key, -OrderLine.total, -OrderLine.tax)
         .join_from(Order, OrderLine)
         .join(OrderEvent, match_order_event(shift, OrderEventKind.CANCELLED))
     )

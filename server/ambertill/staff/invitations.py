@@ -8,7 +8,7 @@ from ambertill.auth.context import Context
 from ambertill.auth.one_time_tokens import generate_token, hash_token
 from ambertill.dependencies import PublicContext, Resources
 from ambertill.errors import ForbiddenError, InvalidFieldError
-from ambertill.mail.outbox import queue_message, withdraw_messages
+from ambertill.mail.outbox import delete_unsent_messages, queue_message
 from ambertill.mail.rate_limits import RateLimit, enforce_rate_limit
 from ambertill.models.accounts import User
 from ambertill.models.brands import Brand
@@ -28,7 +28,7 @@ def build_mail_topic(staff_member: StaffMember) -> str:
 async def clear_invitation(context: PublicContext, staff_member: StaffMember) -> None:
     staff_member.invitation_token_hash = None
     staff_member.invitation_expires_at = None
-    await withdraw_messages(context, build_mail_topic(staff_member))
+    await delete_unsent_messages(context, build_mail_topic(staff_member))
 
 
 async def issue_invitation(context: Context, staff_member: StaffMember) -> None:

@@ -18,6 +18,7 @@ from ambertill.schemas import (
     RequestSchema,
     Schema,
     TrimmedText,
+    normalize_decimal,
 )
 from ambertill.stores.time_zones import get_time_zone_names
 
@@ -80,11 +81,6 @@ def normalize_periods(periods: list[Period]) -> list[Period]:
     return sorted(periods, key=lambda period: list(PeriodName).index(period.name))
 
 
-def normalize_tax_rate(rate: Decimal) -> Decimal:
-    """Drop the sign of `-0` and the exponent of `0E+9`, both of which pass the range check."""
-    return abs(rate).quantize(Decimal("0.001"))
-
-
 TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 OpeningHours = Annotated[list[OpeningInterval], Field(max_length=MAX_OPENING_INTERVAL_COUNT)]
 Periods = Annotated[
@@ -92,7 +88,7 @@ Periods = Annotated[
 ]
 PaymentMethods = Annotated[list[PaymentMethod], Field(min_length=1), AfterValidator(check_unique)]
 TaxRate = Annotated[
-    Decimal, Field(ge=0, le=100, decimal_places=3), AfterValidator(normalize_tax_rate)
+    Decimal, Field(ge=0, le=100, decimal_places=3), AfterValidator(normalize_decimal)
 ]
 CategoryTaxRates = Annotated[dict[UUID, TaxRate], Field(max_length=MAX_CATEGORY_TAX_RATE_COUNT)]
 TaxId = Annotated[TrimmedText, Field(max_length=MAX_NAME_LENGTH)]

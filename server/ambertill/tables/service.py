@@ -52,7 +52,7 @@ async def get_table(session: AsyncSession, table_id: UUID) -> TableRead:
     return tables[0]
 
 
-async def check_label_is_free(
+async def check_label_is_unique(
     session: AsyncSession, store_id: UUID, label: str, table_id: UUID | None = None
 ) -> None:
     """Refuse a label in use, since a kitchen ticket names its table by the label alone."""
@@ -64,7 +64,7 @@ async def check_label_is_free(
 async def create_table(context: Context, store_id: UUID, body: TableCreate) -> TableRead:
     session = context.session
     store = await lock_store(session, store_id)
-    await check_label_is_free(session, store_id, body.label)
+    await check_label_is_unique(session, store_id, body.label)
     table = DiningTable(brand_id=store.brand_id, store_id=store_id, **body.model_dump())
     session.add(table)
     await session.flush()
@@ -77,7 +77,7 @@ async def update_table(context: Context, table: DiningTable, body: TableUpdate) 
     await lock_store(session, table.store_id)
     await session.refresh(table)
     if body.label:
-        await check_label_is_free(session, table.store_id, body.label, table.id)
+        await check_label_is_unique(session, table.store_id, body.label, table.id)
     body.apply_to(table)
     await session.flush()
     await mark_catalog_changed(session, table.brand_id)

@@ -22,6 +22,10 @@ def test_sign_up_returns_a_working_token(server):
     assert (account["name"], account["memberships"]) == ("Mara", [])
 
 
+def test_an_address_of_a_staging_domain_can_sign_up(server):
+    assert post_sign_up(server, email=f"{generate_email()}.test").status_code == 201
+
+
 def test_sign_in_ignores_the_case_and_padding_of_the_email(server):
     email = server.add_user().user.email
 

@@ -1,6 +1,10 @@
+from functools import partial
+
 import pytest
 
+from ambertill.auth.context import Context
 from ambertill.levels.service import MAX_LEVEL_COUNT
+from tests.support.interleaving import Interleaving
 from tests.support.loyalty import get_member, post_erasure
 from tests.support.responses import read_error, read_field_errors, read_json
 
@@ -88,3 +92,16 @@ def test_the_number_of_levels_is_limited(cafe):
         cafe.add_level("Level", min_spend, 1)
 
     assert read_error(post_level(cafe)) == (409, "too_many_levels")
+
+
+def test_trailing_zeros_of_a_multiplier_are_dropped(cafe):
+    response = post_level(cafe, pointsMultiplier="1.5" + "0" * 20_000)
+
+    assert read_json(response)["pointsMultiplier"] == "1.5"
+
+
+def test_an_edit_of_a_concurrently_deleted_level_is_not_found(server, cafe, monkeypatch):
+    path = f"/levels/{read_json(post_level(cafe))['id']}"
+    Interleaving(server, monkeypatch, Context, "get_authorized", partial(cafe.owner.delete, path))
+
+    assert read_error(cafe.owner.patch(path, {"name": "Platinum"})) == (404, "not_found")
