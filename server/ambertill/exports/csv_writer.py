@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -53,10 +54,17 @@ class CsvEncoder:
     decimal_mark: DecimalMark
 
     def encode_rows(self, rows: Rows) -> bytes:
+        return self._write_csv(map(self._format_cell, row) for row in rows)
+
+    def encode_text_rows(self, rows: Iterable[Sequence[str]]) -> bytes:
+        """Encode cells that are all text. They repeat, so each distinct one is escaped once."""
+        escape_cached = cache(escape_text)
+        return self._write_csv(map(escape_cached, row) for row in rows)
+
+    def _write_csv(self, rows: Iterable[Iterable[Any]]) -> bytes:
         buffer = io.StringIO()
         delimiter = ";" if self.decimal_mark is DecimalMark.COMMA else ","
-        writer = csv.writer(buffer, delimiter=delimiter)
-        writer.writerows([self._format_cell(cell) for cell in row] for row in rows)
+        csv.writer(buffer, delimiter=delimiter).writerows(rows)
         return buffer.getvalue().encode()
 
     def _format_cell(self, cell: Cell) -> Any:
@@ -68,26 +76,36 @@ class CsvEncoder:
         return cell
 
 
+def stream_csv(file_name: str, header: bytes, chunks: AsyncIterable[bytes]) -> CsvResponse:
+    """Stream encoded rows as the attachment `file_name`, which must be ASCII.
+
+    The request's session is closed by the time that `chunks` is read, so it opens its own.
+    """
+
+    async def generate_content() -> AsyncIterator[bytes]:
+        # Without the byte-order mark, Excel reads the file in a legacy encoding.
+        yield codecs.BOM_UTF8 + header
+        async for chunk in chunks:
+            yield chunk
+
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return CsvResponse(generate_content(), headers=headers)
+
+
 def build_csv_response(
     file_name: str,
     header: Sequence[Cell],
     rows: Rows | AsyncIterable[Rows],
     decimal_mark: DecimalMark = DecimalMark.POINT,
 ) -> CsvResponse:
-    """Stream `rows`, or batches of rows, as the attachment `file_name`, which must be ASCII.
-
-    The request's session is closed by the time that batches are read, so they open their own.
-    """
+    """Like `stream_csv` for `rows`, or batches of rows, that are not encoded yet."""
     encoder = CsvEncoder(decimal_mark)
 
     async def generate_chunks() -> AsyncIterator[bytes]:
-        # Without the byte-order mark, Excel reads the file in a legacy encoding.
-        yield codecs.BOM_UTF8 + encoder.encode_rows([header])
         if isinstance(rows, AsyncIterable):
             async for batch in rows:
                 yield await run_in_threadpool(encoder.encode_rows, batch)
         else:
             yield encoder.encode_rows(rows)
 
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-    return CsvResponse(generate_chunks(), headers=headers)
+    return stream_csv(file_name, encoder.encode_rows([header]), generate_chunks())

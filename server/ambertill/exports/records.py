@@ -35,8 +35,9 @@ ORDER_COLUMNS: list[Label[Any]] = [
 ]
 CUSTOMER_COLUMNS: list[Label[Any]] = [
     Order.type.label("Order type"),
-    Member.name.label("Member name"),
-    Member.phone.label("Member phone"),
+    # Subqueries, because a join is planned as a scan of all members for each batch.
+    select(Member.name).where(Member.id == Order.member_id).label("Member name"),
+    select(Member.phone).where(Member.id == Order.member_id).label("Member phone"),
     select(func.string_agg(Tender.method, " + ", type_=Text).aggregate_order_by(Tender.id))
     .where(Tender.order_id == Order.id)
     .scalar_subquery()
@@ -70,7 +71,7 @@ class RecordQueries:
         )
         if scope.can_view_profit:
             query = query.add_columns(self._label_money(Order.cost_total, "Cost"))
-        return filter_orders(query, scope).outerjoin(Member, Member.id == Order.member_id)
+        return filter_orders(query, scope)
 
     def select_lines(self, scope: ReportScope) -> RowQuery:
         query = select(
@@ -93,7 +94,6 @@ class RecordQueries:
             filter_orders(query, scope)
             .join(OrderLine, OrderLine.order_id == Order.id)
             .join(Category, Category.id == OrderLine.category_id_snapshot)
-            .outerjoin(Member, Member.id == Order.member_id)
             .order_by(OrderLine.position)
         )
 

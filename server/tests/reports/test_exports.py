@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from ambertill.exports import service
+from ambertill.exports import streaming
 from ambertill.exports.csv_writer import escape_text, unescape_text
 from ambertill.exports.schemas import ExportName
 from tests.support.cafe import Cafe
@@ -128,7 +128,7 @@ def test_a_refund_row_separates_revenue_from_the_money_returned(cafe):
 
 
 def test_an_export_in_several_batches_has_each_order_once(cafe, clock, monkeypatch):
-    monkeypatch.setattr(service, "BATCH_ORDER_COUNT", 2)
+    monkeypatch.setattr(streaming, "BATCH_ORDER_COUNT", 2)
     numbers = []
     for _ in range(5):
         numbers.append((cafe.sell()["number"],))
@@ -138,6 +138,16 @@ def test_an_export_in_several_batches_has_each_order_once(cafe, clock, monkeypat
 
     assert select_fields(rows, "Order number") == numbers
     assert sum(Decimal(row["Total"]) for row in rows) == 45
+
+
+def test_a_day_larger_than_the_buffer_has_each_order_once(cafe, monkeypatch):
+    monkeypatch.setattr(streaming, "FETCH_ROW_COUNT", 2)
+    monkeypatch.setattr(streaming, "MAX_BUFFERED_BYTES", 100)
+    numbers = [(cafe.sell()["number"],) for _ in range(5)]
+
+    rows = get_export_rows(cafe, "orders", "2026-03-10", "2026-03-10")
+
+    assert select_fields(rows, "Order number") == numbers
 
 
 def test_an_empty_range_exports_the_header_alone(cafe):
