@@ -8,13 +8,15 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import CTE, Subquery, TextClause, column, delete, func, select, text
+from sqlalchemy import CTE, Subquery, TextClause, column, delete, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import acquire_advisory_lock
 from ambertill.models.orders import Order
 from ambertill.models.rollups import PeriodRollup, Rollup
 from ambertill.models.stores import Store
 from ambertill.rollups.definitions import DEFINITIONS, OrderFilter, build_sources, build_text_cte
+from ambertill.stores.locking import lock_brand_stores
 
 
 @dataclass(frozen=True)
@@ -48,10 +50,9 @@ ADD_PERIODS = build_write_batch([DEFINITIONS[PeriodRollup].build_upsert(1)])
 async def lock_store_periods(session: AsyncSession, store_id: UUID) -> None:
     """Keep the store's periods from being regrouped until commit, without blocking its checkout.
 
-    In the lock order, this lock follows the store's.
+    In the lock order, this lock precedes the store's.
     """
-    lock_key = func.hashtextextended(f"periods:{store_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"periods:{store_id}")
 
 
 async def add_orders_to_rollups(session: AsyncSession, order_filter: OrderFilter) -> None:
@@ -66,8 +67,7 @@ async def remove_orders_from_rollups(session: AsyncSession, order_filter: OrderF
 
 
 async def regroup_store_periods(session: AsyncSession, store: Store) -> None:
-    """Group the history of `store` by its current period boundaries."""
-    await lock_store_periods(session, store.id)
+    """Group the history of `store` by its current period boundaries. Needs both of its locks."""
     await session.execute(delete(PeriodRollup).where(PeriodRollup.scope_id == store.id))
     await ADD_PERIODS.execute(session, Order.store_id == store.id)
 
@@ -75,9 +75,10 @@ async def regroup_store_periods(session: AsyncSession, store: Store) -> None:
 async def rebuild_brand_rollups(session: AsyncSession, brand_id: UUID) -> None:
     """Recompute every rollup of a brand from its orders. It locks the brand's stores itself."""
     stores = select(Store.id).where(Store.brand_id == brand_id).order_by(Store.id)
-    store_ids = list(await session.scalars(stores.with_for_update(key_share=True)))
+    store_ids = list(await session.scalars(stores))
     for store_id in store_ids:
         await lock_store_periods(session, store_id)
+    await lock_brand_stores(session, brand_id)
     for model in DEFINITIONS:
         await session.execute(delete(model).where(model.scope_id.in_([brand_id, *store_ids])))
     await add_orders_to_rollups(session, Order.store_id.in_(store_ids))
