@@ -348,15 +348,19 @@ def upgrade() -> None:
         sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_members_brand_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
-        sa.UniqueConstraint(
-            "brand_id", "phone_digits", name=op.f("uq_members_brand_id_phone_digits")
-        ),
     )
     op.create_index(
         op.f("ix_members_brand_id_folded_name_id"),
         "members",
         ["brand_id", "folded_name", "id"],
         unique=False,
+    )
+    op.create_index(
+        "uq_members_brand_id_phone_digits",
+        "members",
+        ["brand_id", "phone_digits"],
+        unique=True,
+        postgresql_where=sa.text("phone_digits IS NOT NULL"),
     )
     op.create_table(
         "menu_photos",
@@ -1190,6 +1194,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
     op.drop_table("menu_photos")
+    op.drop_index(
+        "uq_members_brand_id_phone_digits",
+        table_name="members",
+        postgresql_where=sa.text("phone_digits IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_members_brand_id_folded_name_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("levels")
