@@ -134,7 +134,7 @@ loadStateScenes("members", { request: /\/members$/ }, ({ page, t }) =>
 );
 
 loadStateScenes("levels", { request: /\/levels$/ }, ({ page, t }) =>
-	openFromMore(page, t("levels:title")),
+	openFromMore(page, t("members:levels.title")),
 );
 
 loadStateScenes("coupons", { request: /\/coupons$/ }, ({ page, t }) =>
