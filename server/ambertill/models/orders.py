@@ -34,10 +34,19 @@ class OrderEventKind(StrEnum):
     TENDER_CORRECTED = "tender_corrected"
 
 
-class OrderLine(BrandRecord):
+class OrderPart(BrandRecord):
+    __abstract__ = True
+
+    # The order's foreign key covers the brand; a second check would slow checkout and imports.
+    brand_id: Mapped[UUID] = mapped_column(sort_order=-2)
+    order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("orders.id", ondelete="CASCADE"), index=True, sort_order=-1
+    )
+
+
+class OrderLine(OrderPart):
     __tablename__ = "order_lines"
 
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id", ondelete="CASCADE"), index=True)
     position: Mapped[int]
     menu_item_id: Mapped[UUID] = mapped_column(ForeignKey("menu_items.id"))
     category_id_snapshot: Mapped[UUID]
@@ -57,7 +66,7 @@ class OrderLine(BrandRecord):
     tax: Mapped[Money] = mapped_column(default=0, server_default="0")
 
 
-class Tender(BrandRecord):
+class Tender(OrderPart):
     __tablename__ = "tenders"
     __table_args__ = (
         Index(None, "shift_id", postgresql_where=text("shift_id IS NOT NULL")),
@@ -67,7 +76,6 @@ class Tender(BrandRecord):
         ),
     )
 
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id", ondelete="CASCADE"), index=True)
     method: Mapped[PaymentMethod]
     amount: Mapped[Money]
     tendered: Mapped[Money]
@@ -78,12 +86,11 @@ class Tender(BrandRecord):
     repayment_shift_id: Mapped[UUID | None] = mapped_column(ForeignKey("shifts.id"))
 
 
-class OrderEvent(BrandRecord):
+class OrderEvent(OrderPart):
     """One entry of an order's timeline."""
 
     __tablename__ = "order_events"
 
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id", ondelete="CASCADE"), index=True)
     # The order's revision after the event, which sorts the timeline.
     revision: Mapped[int] = mapped_column(BigInteger)
     kind: Mapped[OrderEventKind]
