@@ -866,7 +866,6 @@ def upgrade() -> None:
         sa.Column("user_name", sa.Text(), nullable=False),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_order_events_brand_id")),
         sa.ForeignKeyConstraint(
             ["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id"), ondelete="CASCADE"
         ),
@@ -901,7 +900,6 @@ def upgrade() -> None:
         sa.Column("cost", sa.BigInteger(), nullable=False),
         sa.Column("tax_rate", sa.Numeric(precision=6, scale=3), server_default="0", nullable=False),
         sa.Column("tax", sa.BigInteger(), server_default="0", nullable=False),
-        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_order_lines_brand_id")),
         sa.ForeignKeyConstraint(
             ["menu_item_id"], ["menu_items.id"], name=op.f("fk_order_lines_menu_item_id")
         ),
@@ -1024,7 +1022,6 @@ def upgrade() -> None:
             "amount > 0 AND change = tendered - amount AND change >= 0",
             name=op.f("ck_tenders_amounts"),
         ),
-        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_tenders_brand_id")),
         sa.ForeignKeyConstraint(
             ["order_id"], ["orders.id"], name=op.f("fk_tenders_order_id"), ondelete="CASCADE"
         ),
