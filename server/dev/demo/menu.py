@@ -9,8 +9,9 @@ from sqlalchemy import select
 
 from ambertill.auth.context import Context
 from ambertill.menu.categories import create_category
+from ambertill.menu.images import encode_photo
 from ambertill.menu.items import create_item
-from ambertill.menu.photos import set_item_photo
+from ambertill.menu.photos import replace_photo
 from ambertill.menu.schemas import MenuItemCreate, OptionGroupWrite, OptionWrite
 from ambertill.models.menu import MenuItem
 from ambertill.models.stores import Store
@@ -62,7 +63,7 @@ async def create_menu(context: Context, brand_id: UUID) -> list[MenuItem]:
         category = await create_category(context, brand_id, category_name)
         for demo_item in demo_items:
             item = await create_item(context, brand_id, build_item_body(demo_item, category.id))
-            await set_item_photo(context, item, load_photo(demo_item.photo))
+            await replace_photo(context, item, await encode_photo(load_photo(demo_item.photo)))
             items.append(item)
     return items
 
