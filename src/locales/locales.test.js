@@ -1,5 +1,19 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
 import en from "./en";
 import es from "./es";
+
+const SERVER_DIRECTORY = path.join(__dirname, "../../server/ambertill");
+const SERVER_CODE_PATTERN =
+	/\b(?:(?:Conflict|Unauthorized|TooManyRequests|Field|PydanticCustom|File|Cell)Error\(|InvalidFieldError\([^,)]+,)\s*"(\w+)"/g;
+
+function listServerErrorCodes() {
+	return readdirSync(SERVER_DIRECTORY, { recursive: true })
+		.filter((fileName) => fileName.endsWith(".py"))
+		.map((fileName) => readFileSync(path.join(SERVER_DIRECTORY, fileName), "utf8"))
+		.flatMap((source) => [...source.matchAll(SERVER_CODE_PATTERN)].map(([, code]) => code));
+}
 
 function flattenStrings(tree, prefix = "") {
 	return Object.entries(tree).flatMap(([key, value]) =>
@@ -36,4 +50,14 @@ test("each error code is translated by one area", () => {
 	const codes = Object.values(en).flatMap((area) => listKeys(area.errors ?? {}));
 
 	expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+});
+
+test("each error code that the server raises has a text", () => {
+	const { fileErrors, problemCodes, failures } = en.imports;
+	const errorMaps = Object.values(en).flatMap(({ errors }) => [errors, errors?.fields]);
+	const texts = Object.assign({}, ...errorMaps, fileErrors, problemCodes, failures);
+	const codes = listServerErrorCodes();
+
+	expect(codes).toContain("price_changed");
+	expect(codes.filter((code) => !(code in texts))).toEqual([]);
 });

@@ -49,7 +49,7 @@ def get_utc_midnight(day: date) -> datetime:
 def build_date_conditions(from_date: date | None, to_date: date | None) -> list[Condition]:
     """Filter by local date. The bounds on `created_at` let the list's index skip other dates."""
     if from_date and to_date and to_date < from_date:
-        raise InvalidFieldError("to", "date_order", f"to {to_date} is before from {from_date}")
+        raise InvalidFieldError("to", "range_reversed", f"to {to_date} is before from {from_date}")
     conditions = []
     if from_date:
         conditions.append(Order.local_date >= from_date)

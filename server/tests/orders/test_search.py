@@ -85,7 +85,7 @@ def test_pages_continue_past_a_new_order(busy_cafe):
         ({"limit": 201}, {"limit": "too_large"}),
         ({"cursor": "not a cursor"}, {"cursor": "invalid"}),
         ({"search": "a\x00"}, {"search": "invalid_character"}),
-        ({"from": "2026-03-11", "to": "2026-03-10"}, {"to": "date_order"}),
+        ({"from": "2026-03-11", "to": "2026-03-10"}, {"to": "range_reversed"}),
     ],
 )
 def test_an_invalid_parameter_is_reported_at_its_field(cafe, params, expected):
