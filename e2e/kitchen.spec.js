@@ -3,7 +3,7 @@ const { expect, openFromMore, openTab, setApiReachable, test } = require("./supp
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getBoardNumbers = (page, name) => page.getByRole("list", { name }).getByRole("listitem");
 
-test("acceptance check 4: a finished order is Ready, frees its table and counts as revenue", async ({
+test("a finished order is Ready, frees its table and counts as revenue", async ({
 	shop,
 	openApp,
 }) => {

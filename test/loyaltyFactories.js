@@ -1,7 +1,7 @@
 import { api } from "./api";
 import { BRAND_ID, createId } from "./factories";
 
-export const BASE_LEVEL = { id: "level-base", name: "Base", minSpend: 0, pointsMultiplier: "1" };
+const BASE_LEVEL = { id: "level-base", name: "Base", minSpend: 0, pointsMultiplier: "1" };
 export const GOLD_LEVEL = {
 	id: "level-gold",
 	name: "Gold",

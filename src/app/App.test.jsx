@@ -61,6 +61,22 @@ test("a 401 returns to Sign in and clears the token and the cache", async () => 
 	await waitFor(async () => expect(await readCache()).not.toContain("Harbor Street"));
 });
 
+test("the next user sees nothing that was cached for the previous one", async () => {
+	const { user } = await renderApp();
+	await screen.findByText("Revenue today");
+	api.onGet("/orders").reply(401, { code: "unauthorized" });
+	await pollNow();
+	api.onPost("/auth/login").reply(200, { accessToken: "next-token" });
+	api.onGet("/auth/me").reply(500, { code: "internal_error" });
+
+	await user.paste(await screen.findByLabelText("E-mail"), "sam@example.com");
+	await user.paste(screen.getByLabelText("Password"), "correct horse");
+	await user.press(screen.getByRole("button", { name: "Sign in" }));
+
+	expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+	expect(screen.queryByText("Harbor Street")).not.toBeOnTheScreen();
+});
+
 test("signing out works without a connection", async () => {
 	api.onPost("/auth/logout").networkError();
 	const { user } = await renderApp({ currentUser: TWO_STORE_USER });

@@ -1,17 +1,14 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
+import { invalidateResources } from "../services/queryClient";
+
 /**
  * A mutation that stays pending until the queries of `resources` have refetched, so that a form
  * closes onto a list that already shows its change.
  */
 export default function useCatalogMutation(resources, mutationFn, options) {
 	const queryClient = useQueryClient();
-
-	function refetchResources() {
-		return queryClient.invalidateQueries({
-			predicate: ({ queryKey }) => resources.includes(queryKey[0]),
-		});
-	}
+	const refetchResources = () => invalidateResources(queryClient, resources);
 
 	return useMutation({
 		...options,

@@ -10,6 +10,7 @@ import {
 	updateImport,
 	uploadImport,
 } from "../services/importService";
+import { CURSOR_PAGING_OPTIONS } from "../services/queryClient";
 import useCurrentStore from "./useCurrentStore";
 import useDeviceServices from "./useDeviceServices";
 
@@ -29,8 +30,7 @@ export function useImportHistory() {
 	return useInfiniteQuery({
 		queryKey: ["imports", brand.id],
 		queryFn: ({ pageParam }) => fetchImports(brand.id, pageParam),
-		initialPageParam: undefined,
-		getNextPageParam: (page) => page.nextCursor,
+		...CURSOR_PAGING_OPTIONS,
 		refetchInterval: ({ state }) =>
 			state.data?.pages[0].items.some(isRunning) && HISTORY_POLL_INTERVAL_MS,
 	});

@@ -7,14 +7,14 @@ import {
 } from "@tanstack/react-query";
 
 import * as memberService from "../services/memberService";
+import { CURSOR_PAGING_OPTIONS } from "../services/queryClient";
 import useCurrentStore from "./useCurrentStore";
 import useIdempotentMutation from "./useIdempotentMutation";
 import useRefetchLoyalty from "./useRefetchLoyalty";
 
 // Any store may change a member, and the poll reports only this one, so the data is never fresh.
 const PAGED_OPTIONS = {
-	initialPageParam: null,
-	getNextPageParam: (page) => page.nextCursor,
+	...CURSOR_PAGING_OPTIONS,
 	staleTime: 0,
 };
 

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 
 import { invalidateOrderQueries } from "../services/orderFeedQuery";
 import { cancelOrder, fetchOrder, fetchOrders } from "../services/orderService";
+import { CURSOR_PAGING_OPTIONS } from "../services/queryClient";
 import { correctTenderMethod } from "../services/refundService";
 import { mergeOrderList, pickLatestOrder } from "../utils/orderList";
 import useActiveOrders from "./useActiveOrders";
@@ -27,8 +28,7 @@ export function useOrderList(filters) {
 	const query = useInfiniteQuery({
 		queryKey: ["orders", "list", store.id, filters],
 		queryFn: ({ pageParam }) => fetchOrders({ ...filters, storeId: store.id, cursor: pageParam }),
-		initialPageParam: null,
-		getNextPageParam: (page) => page.nextCursor,
+		...CURSOR_PAGING_OPTIONS,
 		enabled: useIsFocused(),
 		staleTime: 0,
 		refetchInterval: LIST_REFETCH_MS,

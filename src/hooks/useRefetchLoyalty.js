@@ -1,5 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { invalidateResources } from "../services/queryClient";
+
 /**
  * Returns `refetchLoyalty()`. Members, levels and coupons derive from each other, so every loyalty
  * mutation refetches them all, also after a failure: a lost response may hide a saved change.
@@ -7,8 +9,6 @@ import { useQueryClient } from "@tanstack/react-query";
 export default function useRefetchLoyalty() {
 	const queryClient = useQueryClient();
 	return () => {
-		queryClient.invalidateQueries({
-			predicate: ({ queryKey: [resource] }) => ["members", "coupons"].includes(resource),
-		});
+		invalidateResources(queryClient, ["members", "coupons"]);
 	};
 }

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { invalidateResources } from "../services/queryClient";
 import { createRefund, previewRefund } from "../services/refundService";
 import { isSelectionEmpty } from "../utils/refundSelection";
 import useIdempotentMutation from "./useIdempotentMutation";
@@ -23,9 +24,7 @@ export function useCreateRefund(orderId) {
 		mutationFn: (refund, idempotencyKey) => createRefund(orderId, refund, idempotencyKey),
 		// A failure refetches too: a conflict or a lost response means that the cache is behind.
 		onSettled: () => {
-			queryClient.invalidateQueries({
-				predicate: ({ queryKey }) => AFFECTED_RESOURCES.includes(queryKey[0]),
-			});
+			invalidateResources(queryClient, AFFECTED_RESOURCES);
 		},
 	});
 }

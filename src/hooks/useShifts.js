@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { CURSOR_PAGING_OPTIONS } from "../services/queryClient";
 import * as shiftService from "../services/shiftService";
 import useIdempotentMutation from "./useIdempotentMutation";
 
@@ -24,8 +25,7 @@ export function useClosedShifts(storeId) {
 	return useInfiniteQuery({
 		queryKey: ["shifts", "history", storeId],
 		queryFn: ({ pageParam }) => shiftService.fetchClosedShifts(storeId, pageParam),
-		initialPageParam: null,
-		getNextPageParam: (page) => page.nextCursor,
+		...CURSOR_PAGING_OPTIONS,
 		staleTime: 0,
 	});
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { invalidateResources } from "../services/queryClient";
 import {
 	fetchStaff,
 	inviteStaffMember,
@@ -25,8 +26,7 @@ function useStaffMutation(mutationFn) {
 		mutationFn,
 		// Also after a failure, which may mean that the list is out of date.
 		onSettled: () => {
-			queryClient.invalidateQueries({ queryKey: ["staff"] });
-			queryClient.invalidateQueries({ queryKey: ["home"] });
+			invalidateResources(queryClient, ["staff", "home"]);
 		},
 	});
 }

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
 import { getOrderFeedOptions, invalidateOrderQueries } from "../services/orderFeedQuery";
+import { invalidateResources } from "../services/queryClient";
 import useCurrentStore from "./useCurrentStore";
 
 const POLL_INTERVAL_MS = 5000;
@@ -30,9 +31,7 @@ export default function useStoreSync() {
 			feed.catalogRevision !== previous.catalogRevision ||
 			feed.localDate !== previous.localDate
 		) {
-			queryClient.invalidateQueries({
-				predicate: ({ queryKey }) => CATALOG_RESOURCES.includes(queryKey[0]),
-			});
+			invalidateResources(queryClient, CATALOG_RESOURCES);
 		}
 	}, [feed, queryClient]);
 }

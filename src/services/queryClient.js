@@ -18,6 +18,19 @@ function shouldRetry(failureCount, error) {
 	return isTransient && failureCount < 1 && onlineManager.isOnline();
 }
 
+/** The options of an infinite query whose pages are `{ items, nextCursor }`. */
+export const CURSOR_PAGING_OPTIONS = {
+	initialPageParam: null,
+	getNextPageParam: (page) => page.nextCursor,
+};
+
+/** Invalidates the queries whose key starts with one of `resources`. */
+export function invalidateResources(queryClient, resources) {
+	return queryClient.invalidateQueries({
+		predicate: ({ queryKey }) => resources.includes(queryKey[0]),
+	});
+}
+
 export function createQueryClient() {
 	function refreshAccess(error) {
 		if (error.status === 403 || error.status === 404) {

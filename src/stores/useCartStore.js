@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 import { EMPTY_CART } from "../utils/cart";
+import { sumTenders } from "../utils/tenders";
 
 const NO_HELD_CARTS = [];
 
@@ -32,6 +33,15 @@ export function selectCart(state, storeId) {
 
 export function selectHeldCarts(state, storeId) {
 	return state.heldCarts[storeId] ?? NO_HELD_CARTS;
+}
+
+/** Returns the money taken for the store's carts, held ones included, that no known order has. */
+export function selectUnsavedAmount(state, storeId) {
+	const carts = [
+		selectCart(state, storeId),
+		...selectHeldCarts(state, storeId).map(({ cart }) => cart),
+	];
+	return sumTenders(carts.flatMap((cart) => cart.pendingCheckout?.body.tenders ?? cart.tenders));
 }
 
 /** Replaces a cart with `update(cart)`. The promise resolves once the device has stored it. */

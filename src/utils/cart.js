@@ -1,6 +1,5 @@
 export const MAX_LINE_COUNT = 200;
 export const MAX_LINE_QTY = 999;
-export const MAX_NOTE_LENGTH = 200;
 
 /** A cart names items and options and holds no prices, so it is always sold at the current ones. */
 export const EMPTY_CART = {

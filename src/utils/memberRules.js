@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { encodeFieldError } from "./formErrors";
 import { createIntegerRule, createMoneyRule } from "./numberRules";
-import { createTextRule, nameRule } from "./validation";
+import { createTextRule, nameRule, reasonRule } from "./validation";
 
 export const SEGMENTS = ["new", "active", "at_risk", "lost"];
 export const MAX_LOYALTY_COUNT = 1_000_000_000;
@@ -10,7 +10,6 @@ export const MAX_THRESHOLD = 10 ** 12;
 
 const PHONE_DIGIT_RANGE = { min: 4, max: 20 };
 const PHONE_MAX_LENGTH = 32;
-const NOTE_MAX_LENGTH = 200;
 const MULTIPLIER_RANGE = { min: 0.01, max: 100 };
 
 function countDigits(text) {
@@ -49,7 +48,7 @@ export function createAdjustmentSchema(balance) {
 		.object({
 			direction: z.enum(["add", "deduct"]),
 			points: createIntegerRule({ min: 1, max: MAX_LOYALTY_COUNT }),
-			note: createTextRule(NOTE_MAX_LENGTH).min(1),
+			note: reasonRule,
 		})
 		.refine(({ direction, points }) => direction === "add" || points <= balance, {
 			path: ["points"],

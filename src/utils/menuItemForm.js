@@ -9,7 +9,7 @@ export const MAX_OPTION_GROUP_COUNT = 20;
 const MAX_OPTION_COUNT = 200;
 
 /** Returns `[{ name, minSelections, maxSelections, choices: [{ name, priceDelta }] }]`. */
-export function nestOptionGroups({ optionGroups, options }) {
+function nestOptionGroups({ optionGroups, options }) {
 	return optionGroups.map((group) => ({
 		...group,
 		choices: options

@@ -1,10 +1,5 @@
 // Which actions an order offers. The server enforces the same rules.
 
-import { createTextRule } from "./validation";
-
-export const noteRule = createTextRule(200);
-export const reasonRule = noteRule.min(1);
-
 export const STATUS_TONES = {
 	pending: "primary",
 	in_progress: "info",

@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { encodeFieldError } from "./formErrors";
 
-const NAME_MAX_LENGTH = 60;
+export const NAME_MAX_LENGTH = 60;
+const NOTE_MAX_LENGTH = 200;
 const EMAIL_MAX_LENGTH = 254;
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
@@ -39,6 +40,10 @@ export function createTextRule(maxLength) {
 }
 
 export const nameRule = createTextRule(NAME_MAX_LENGTH).min(1);
+
+export const noteRule = createTextRule(NOTE_MAX_LENGTH);
+
+export const reasonRule = noteRule.min(1);
 
 export const emailRule = z
 	.string()

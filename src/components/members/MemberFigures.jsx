@@ -9,7 +9,7 @@ import AmountRow from "../ui/AmountRow";
 import Card from "../ui/Card";
 import QueryView from "../ui/QueryView";
 import StatTile from "../ui/StatTile";
-import TileRow from "../reports/TileRow";
+import TileRow from "../ui/TileRow";
 
 export default function MemberFigures({ member, analyticsQuery }) {
 	const { t } = useTranslation("members");

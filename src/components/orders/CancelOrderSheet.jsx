@@ -5,12 +5,12 @@ import { useCancelOrder } from "../../hooks/useOrders";
 import useStoreFormat from "../../hooks/useStoreFormat";
 import { showToast } from "../../stores/useToastStore";
 import { buildRepaymentRows } from "../../utils/orderRows";
-import { reasonRule } from "../../utils/orderRules";
+import { reasonRule } from "../../utils/validation";
+import ApiFormSheet from "../ui/ApiFormSheet";
 import Card from "../ui/Card";
 import FormField from "../ui/FormField";
 import Notice from "../ui/Notice";
 import AmountRows from "./AmountRows";
-import ApiFormSheet from "./ApiFormSheet";
 import ReasonField from "./ReasonField";
 
 const schema = z.object({ reason: reasonRule });

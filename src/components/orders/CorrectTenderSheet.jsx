@@ -4,8 +4,8 @@ import { z } from "zod";
 import { useCorrectTender } from "../../hooks/useOrders";
 import useStoreFormat from "../../hooks/useStoreFormat";
 import { showToast } from "../../stores/useToastStore";
+import ApiFormSheet from "../ui/ApiFormSheet";
 import FormField from "../ui/FormField";
-import ApiFormSheet from "./ApiFormSheet";
 import MethodField from "./MethodField";
 
 const schema = z.object({ method: z.string() });

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import useFormatters from "../../hooks/useFormatters";
-import { createLine, MAX_LINE_QTY, MAX_NOTE_LENGTH } from "../../utils/cart";
+import { createLine, MAX_LINE_QTY } from "../../utils/cart";
 import {
 	findInvalidGroup,
 	findOptions,
@@ -14,7 +14,7 @@ import {
 	toggleOption,
 } from "../../utils/itemOptions";
 import { calculateUnitPrice } from "../../utils/pricing";
-import { createTextRule } from "../../utils/validation";
+import { noteRule } from "../../utils/validation";
 import ItemImage from "../menu/ItemImage";
 import Button from "../ui/Button";
 import FormField from "../ui/FormField";
@@ -23,7 +23,7 @@ import Sheet from "../ui/Sheet";
 import Stepper from "../ui/Stepper";
 import OptionGroup from "./OptionGroup";
 
-const schema = z.object({ note: createTextRule(MAX_NOTE_LENGTH) });
+const schema = z.object({ note: noteRule });
 
 /** Chooses the options, note and quantity of `item`, for a new line or for the cart's `line`. */
 export default function ItemOptionsSheet({ item, line, onSubmit, onClose }) {

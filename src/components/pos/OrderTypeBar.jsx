@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCart, useCartActions } from "../../hooks/useCart";
+import { NAME_MAX_LENGTH } from "../../utils/validation";
 import FieldButton from "../ui/FieldButton";
 import SegmentedControl from "../ui/SegmentedControl";
 import TextField from "../ui/TextField";
@@ -10,7 +11,6 @@ const ORDER_TYPE_ICONS = {
 	takeout: "bag-handle-outline",
 	pickup: "time-outline",
 };
-const MAX_NAME_LENGTH = 60;
 
 /** The order type, with the table of a dine-in order or the customer of a pickup order. */
 export default function OrderTypeBar({ onChooseTable }) {
@@ -56,7 +56,7 @@ export default function OrderTypeBar({ onChooseTable }) {
 					icon="person-outline"
 					value={customerName}
 					onChange={(text) => editCart((cart) => ({ ...cart, customerName: text }))}
-					maxLength={MAX_NAME_LENGTH}
+					maxLength={NAME_MAX_LENGTH}
 					autoCapitalize="words"
 					autoComplete="off"
 					autoCorrect={false}

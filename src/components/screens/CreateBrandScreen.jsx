@@ -9,11 +9,11 @@ import { useCurrencyOptions, useTimeZoneOptions } from "../../hooks/useReference
 import useRoutes from "../../hooks/useRoutes";
 import { nameRule } from "../../utils/validation";
 import SignOutButton from "../auth/SignOutButton";
-import QueryListField from "../stores/QueryListField";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
+import QueryListField from "../ui/QueryListField";
 import Screen from "../ui/Screen";
 import SubmitButton from "../ui/SubmitButton";
 

@@ -186,6 +186,20 @@ test("the cart shows exclusive tax on the discounted total", async () => {
 	expect(screen.getByText("$0.72")).toBeOnTheScreen();
 });
 
+test("the cart rounds a percent discount down, as the server does", async () => {
+	const couponIssue = buildCouponIssue({ value: 5 });
+	const { user } = await renderPos({
+		items: [{ ...latte, price: 115 }],
+		cart: buildCart({ member, couponIssue }),
+	});
+
+	await user.press(await findButton(/^Open cart/));
+
+	const cart = within(await screen.findByLabelText("Cart"));
+	expect(cart.getByText("−$0.11")).toBeOnTheScreen();
+	expect(cart.getByText("$2.19")).toBeOnTheScreen();
+});
+
 test("the coupon is dropped when the subtotal falls below its minimum", async () => {
 	const { user } = await renderPos({
 		cart: buildCart({ member, couponIssue: buildCouponIssue({ minSpend: 500 }) }),

@@ -22,6 +22,13 @@ test("the receipt shows the points to come", async () => {
 	expect(await screen.findByText("13 points once the order is completed")).toBeOnTheScreen();
 });
 
+test("the receipt shows the order's own discount and total", async () => {
+	await renderReceipt({ subtotal: 230, discount: 11, total: 219, amountDue: 219 });
+
+	expect(await screen.findByText("−$0.11")).toBeOnTheScreen();
+	expect(screen.getByText("$2.19")).toBeOnTheScreen();
+});
+
 test("the receipt shows the tax and the store's tax id", async () => {
 	await renderReceipt(
 		{ taxMode: "inclusive", taxes: [{ rate: "21", tax: 78 }] },

@@ -2,8 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { api, getIdempotencyKeys, getRequestBodies } from "../../../test/api";
 import { buildClosedShift, buildOpenShift, mockShifts } from "../../../test/closingFactories";
+import { buildCart } from "../../../test/counter";
 import { STORE_ID } from "../../../test/factories";
 import { renderApp, setOnline } from "../../../test/renderApp";
+import useCartStore from "../../stores/useCartStore";
 
 const SHIFTS_URL = `/stores/${STORE_ID}/shifts`;
 const openShift = buildOpenShift();
@@ -93,6 +95,16 @@ test("closing takes the count, and then shows the variance", async () => {
 
 	expect(await screen.findByText("$12.00 counted, $12.49 expected")).toBeOnTheScreen();
 	expect(getRequestBodies("post", url)).toEqual([{ countedCash: 1200, note: "" }]);
+});
+
+test("closing warns of a payment that is not in an order yet", async () => {
+	const cart = buildCart({ tenders: [{ method: "cash", amount: 500, tendered: 500 }] });
+	useCartStore.setState({ heldCarts: { [STORE_ID]: [{ id: "held-1", name: "Ana", cart }] } });
+	const { user } = await renderShifts({ current: openShift });
+
+	await pressButton(user, "Close shift");
+
+	expect(await screen.findByText(/^\$5\.00 taken on this device/)).toBeOnTheScreen();
 });
 
 test("a shift cannot be closed offline", async () => {

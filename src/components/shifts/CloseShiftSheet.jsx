@@ -4,11 +4,12 @@ import { z } from "zod";
 import useActiveOrders from "../../hooks/useActiveOrders";
 import useFormatters from "../../hooks/useFormatters";
 import { useCloseShift } from "../../hooks/useShifts";
+import useCartStore, { selectUnsavedAmount } from "../../stores/useCartStore";
 import { confirmAction } from "../../stores/useDialogStore";
 import { showToast } from "../../stores/useToastStore";
 import { isOrderOpen } from "../../utils/orderFeed";
-import { noteRule } from "../../utils/orderRules";
-import ApiFormSheet from "../orders/ApiFormSheet";
+import { noteRule } from "../../utils/validation";
+import ApiFormSheet from "../ui/ApiFormSheet";
 import FormField from "../ui/FormField";
 import MoneyField from "../ui/MoneyField";
 import Notice from "../ui/Notice";
@@ -20,6 +21,7 @@ export default function CloseShiftSheet({ shift, onShiftClosed, onClose }) {
 	const { formatMoney } = useFormatters();
 	const closing = useCloseShift(shift.id);
 	const openOrderCount = useActiveOrders().orders.filter(isOrderOpen).length;
+	const unsavedAmount = useCartStore((state) => selectUnsavedAmount(state, shift.storeId));
 
 	async function closeShift(values) {
 		const isConfirmed = await confirmAction({
@@ -48,6 +50,12 @@ export default function CloseShiftSheet({ shift, onShiftClosed, onClose }) {
 		>
 			{({ control, setFocus }) => (
 				<>
+					{unsavedAmount > 0 && (
+						<Notice
+							tone="primary"
+							message={t("close.unsavedPayments", { amount: formatMoney(unsavedAmount) })}
+						/>
+					)}
 					{openOrderCount > 0 && (
 						<Notice message={t("close.openOrders", { count: openOrderCount })} />
 					)}

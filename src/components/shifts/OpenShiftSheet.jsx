@@ -5,7 +5,7 @@ import useCurrentStore from "../../hooks/useCurrentStore";
 import useFormatters from "../../hooks/useFormatters";
 import { useOpenShift } from "../../hooks/useShifts";
 import { showToast } from "../../stores/useToastStore";
-import ApiFormSheet from "../orders/ApiFormSheet";
+import ApiFormSheet from "../ui/ApiFormSheet";
 import FormField from "../ui/FormField";
 import MoneyField from "../ui/MoneyField";
 import { createCashRule } from "./cashRule";

@@ -9,7 +9,7 @@ import { showToast } from "../../stores/useToastStore";
 import { brandSchema } from "../../utils/storeForms";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
-import QueryListField from "./QueryListField";
+import QueryListField from "../ui/QueryListField";
 
 export default function BrandSheet({ onClose }) {
 	const { t } = useTranslation("stores");

@@ -5,7 +5,7 @@ import useStoreForm from "../../hooks/useStoreForm";
 import { storeDetailsSchema } from "../../utils/storeForms";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
-import QueryListField from "./QueryListField";
+import QueryListField from "../ui/QueryListField";
 
 export default function StoreDetailsSheet({ store, onClose }) {
 	const { t } = useTranslation("stores");

@@ -1,8 +1,8 @@
 import useApiForm from "../../hooks/useApiForm";
 import useErrorToast from "../../hooks/useErrorToast";
-import FormSheet from "../ui/FormSheet";
+import FormSheet from "./FormSheet";
 
-// The order or shift has moved on, so that sending the form again cannot succeed.
+// The record or the permission has changed, so sending the form again cannot succeed.
 const FINAL_ERROR_STATUSES = [403, 409];
 
 /**

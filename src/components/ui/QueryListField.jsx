@@ -1,5 +1,5 @@
-import ListField from "../ui/ListField";
-import QueryView from "../ui/QueryView";
+import ListField from "./ListField";
+import QueryView from "./QueryView";
 
 /** A ListField whose options are the data of `query`. */
 export default function QueryListField({ query, ...fieldProps }) {

@@ -1,7 +1,7 @@
 import { Children } from "react";
 
 import useLayout from "../../hooks/useLayout";
-import Row from "../ui/Row";
+import Row from "./Row";
 
 /** StatTiles side by side, or one to a line where they would not fit. */
 export default function TileRow({ children }) {

@@ -14,9 +14,9 @@ import Icon from "../../ui/Icon";
 import ProgressBar from "../../ui/ProgressBar";
 import StatTile from "../../ui/StatTile";
 import Text from "../../ui/Text";
+import TileRow from "../../ui/TileRow";
 import FigureTable from "../FigureTable";
 import ReportView from "../ReportView";
-import TileRow from "../TileRow";
 import usePreviousRangeName from "../usePreviousRangeName";
 
 const SEGMENTS = [

@@ -6,6 +6,7 @@ import DeltaBadge from "../../charts/DeltaBadge";
 import Card from "../../ui/Card";
 import StatTile from "../../ui/StatTile";
 import Text from "../../ui/Text";
+import TileRow from "../../ui/TileRow";
 import HeadlineCard from "../HeadlineCard";
 import NetRevenueCard from "../NetRevenueCard";
 import NoSalesCard from "../NoSalesCard";
@@ -13,7 +14,6 @@ import ReportView from "../ReportView";
 import RevenueChart from "../RevenueChart";
 import ShareBars from "../ShareBars";
 import TaxRatesCard from "../TaxRatesCard";
-import TileRow from "../TileRow";
 
 const compareValues = (a, b) => b.value - a.value;
 

@@ -9,10 +9,10 @@ import useUnsavedChangesGuard from "../../../hooks/useUnsavedChangesGuard";
 import useSessionStore from "../../../stores/useSessionStore";
 import { showToast } from "../../../stores/useToastStore";
 import { newStoreSchema } from "../../../utils/storeForms";
-import QueryListField from "../../stores/QueryListField";
 import FormField from "../../ui/FormField";
 import Header from "../../ui/Header";
 import Notice from "../../ui/Notice";
+import QueryListField from "../../ui/QueryListField";
 import Screen from "../../ui/Screen";
 import SubmitButton from "../../ui/SubmitButton";
 

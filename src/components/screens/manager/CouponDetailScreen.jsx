@@ -19,8 +19,8 @@ import RowGroup from "../../ui/RowGroup";
 import Screen from "../../ui/Screen";
 import Skeleton from "../../ui/Skeleton";
 import StatTile from "../../ui/StatTile";
-import TileRow from "../../reports/TileRow";
 import SwitchRow from "../../ui/SwitchRow";
+import TileRow from "../../ui/TileRow";
 
 export default function CouponDetailScreen({ navigation, route }) {
 	const { couponId, distributeToSegment } = route.params;
