@@ -52,7 +52,7 @@ export default function CartesianChart({
 	);
 
 	if (values.every((value) => value === 0)) {
-		return <ChartEmpty height={height} message={emptyMessage} />;
+		return <ChartEmpty message={emptyMessage} />;
 	}
 
 	const labelWidth = estimateLabelWidth(data.map((point) => point.label));

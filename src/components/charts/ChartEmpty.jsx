@@ -6,7 +6,7 @@ import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
 /** Takes the place of a chart that has no data. */
-export default function ChartEmpty({ height = 120, message }) {
+export default function ChartEmpty({ height = 88, message }) {
 	const { t } = useTranslation("ui");
 	const styles = useStyles(createStyles);
 

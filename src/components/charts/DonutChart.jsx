@@ -3,15 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { DonutChart as Donut } from "react-native-chart-kit/v2";
 
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import useTheme from "../../hooks/useTheme";
+import { typography } from "../../styles/tokens";
 import Column from "../ui/Column";
 import FittedText from "../ui/FittedText";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import ChartEmpty from "./ChartEmpty";
+import ItemFigures from "./ItemFigures";
 
-const SIZE = 196;
-const CENTER_WIDTH = 100;
+const SIZE = 220;
+const CENTER_WIDTH = 120;
+const SWATCH_SIZE = 10;
 
 /**
  * Shares of a whole. `items` is `[{key?, label, value, color?}]`. The centre shows the total under
@@ -27,6 +31,8 @@ export default function DonutChart({
 }) {
 	const { chartColors, colors, fonts } = useTheme();
 	const { formatPercent } = useFormatters();
+	const { textScale } = useLayout();
+	const swatchOffset = (typography.body.lineHeight * textScale - SWATCH_SIZE) / 2;
 	const [selectedIndex, setSelectedIndex] = useState(undefined);
 	const slices = items.map((item, index) => ({
 		...item,
@@ -84,23 +90,17 @@ export default function DonutChart({
 			</View>
 			{showLegend &&
 				slices.map((slice) => (
-					<Row
-						key={slice.key ?? slice.label}
-						accessible
-						wrap
-						justify="flex-end"
-						style={styles.legendRow}
-					>
-						<View style={[styles.swatch, { backgroundColor: slice.color }]} />
-						<Text weight="semibold" numberOfLines={2} style={styles.label}>
-							{slice.label}
-						</Text>
-						<Text variant="caption" tone="secondary" tabular>
-							{formatPercent(slice.value / total)}
-						</Text>
-						<Text weight="semibold" tabular>
-							{formatValue(slice.value)}
-						</Text>
+					<Row key={slice.key ?? slice.label} accessible align="flex-start">
+						<View
+							style={[styles.swatch, { marginTop: swatchOffset, backgroundColor: slice.color }]}
+						/>
+						<Column fill>
+							<ItemFigures
+								label={slice.label}
+								valueText={formatValue(slice.value)}
+								detail={formatPercent(slice.value / total)}
+							/>
+						</Column>
 					</Row>
 				))}
 		</Column>
@@ -110,7 +110,5 @@ export default function DonutChart({
 const styles = StyleSheet.create({
 	chart: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
 	center: { position: "absolute", width: CENTER_WIDTH, pointerEvents: "none" },
-	swatch: { width: 10, height: 10, borderRadius: 3 },
-	legendRow: { rowGap: 0 },
-	label: { flexGrow: 1, flexShrink: 1, maxWidth: "88%" },
+	swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: 3 },
 });

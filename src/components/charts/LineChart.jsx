@@ -6,14 +6,17 @@ import useTheme from "../../hooks/useTheme";
 import CartesianChart from "./CartesianChart";
 
 /**
- * An area chart of `data`, `[{label, value, title?, comparison?, low?, high?}]`. `comparison` is
- * drawn dashed, `low` and `high` as a band, and a null value as a gap.
+ * An area chart of `data`, `[{label, value, title?, comparison?, low?, high?, isPartial?}]`.
+ * `comparison` is drawn dashed, `low` and `high` as a band, and a null value as a gap. A dotted line
+ * leads to a last point that `isPartial`, so that a day in progress does not read as a fall.
  */
 export default function LineChart({ data, tone = "primary", filled = true, ...chartProps }) {
 	const { colors, tones } = useTheme();
 	const gradientId = useId();
 	const color = tones[tone].fill;
 	const lastIndex = data.findLastIndex((point) => Number.isFinite(point.value));
+	const hasPartialEnd = lastIndex > 1 && Boolean(data[lastIndex].isPartial);
+	const wholePoints = hasPartialEnd ? data.slice(0, lastIndex) : data;
 
 	function renderPlot({ getX, getY, selectedIndex }) {
 		const configure = (generator, key) =>
@@ -21,11 +24,12 @@ export default function LineChart({ data, tone = "primary", filled = true, ...ch
 				.defined((point) => Number.isFinite(point[key]))
 				.x((_, index) => getX(index))
 				.curve(curveMonotoneX);
-		const createLine = (key) => configure(line(), key).y((point) => getY(point[key]))(data) ?? "";
-		const createArea = (key, getBase) =>
+		const createLine = (key, points) =>
+			configure(line(), key).y((point) => getY(point[key]))(points) ?? "";
+		const createArea = (key, getBase, points) =>
 			configure(area(), key)
 				.y0((point) => getY(getBase(point)))
-				.y1((point) => getY(point[key]))(data) ?? "";
+				.y1((point) => getY(point[key]))(points) ?? "";
 		const markerIndex = selectedIndex ?? lastIndex;
 		const markerValue = data[markerIndex]?.value;
 		const [bottom, top] = getY.range();
@@ -38,10 +42,12 @@ export default function LineChart({ data, tone = "primary", filled = true, ...ch
 						<Stop offset="1" stopColor={color} stopOpacity={0} />
 					</LinearGradient>
 				</Defs>
-				<Path d={createArea("high", (point) => point.low)} fill={color} fillOpacity={0.18} />
-				{filled && <Path d={createArea("value", () => 0)} fill={`url(#${gradientId})`} />}
+				<Path d={createArea("high", (point) => point.low, data)} fill={color} fillOpacity={0.18} />
+				{filled && (
+					<Path d={createArea("value", () => 0, wholePoints)} fill={`url(#${gradientId})`} />
+				)}
 				<Path
-					d={createLine("comparison")}
+					d={createLine("comparison", data)}
 					fill="none"
 					stroke={colors.textSecondary}
 					strokeOpacity={0.7}
@@ -49,13 +55,26 @@ export default function LineChart({ data, tone = "primary", filled = true, ...ch
 					strokeDasharray="4 4"
 				/>
 				<Path
-					d={createLine("value")}
+					d={createLine("value", wholePoints)}
 					fill="none"
 					stroke={color}
 					strokeWidth={2.5}
 					strokeLinecap="round"
 					strokeLinejoin="round"
 				/>
+				{hasPartialEnd && Number.isFinite(data[lastIndex - 1].value) && (
+					<Line
+						testID="partial-segment"
+						x1={getX(lastIndex - 1)}
+						y1={getY(data[lastIndex - 1].value)}
+						x2={getX(lastIndex)}
+						y2={getY(data[lastIndex].value)}
+						stroke={color}
+						strokeWidth={2.5}
+						strokeLinecap="round"
+						strokeDasharray="0.1 6"
+					/>
+				)}
 				{selectedIndex !== null && (
 					<Line
 						x1={getX(selectedIndex)}

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../styles/tokens";
 import Column from "../ui/Column";
+import Icon from "../ui/Icon";
 import ProgressBar from "../ui/ProgressBar";
-import Row from "../ui/Row";
-import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import ChartEmpty from "./ChartEmpty";
+import ItemFigures from "./ItemFigures";
 
 /**
  * Labelled horizontal bars, scaled to the largest value.
@@ -31,23 +31,10 @@ export default function RankedBars({ items, tone, emptyMessage }) {
 					>
 						{leading}
 						<View style={styles.content}>
-							<Row wrap align="baseline" style={styles.texts}>
-								<Text weight="semibold" numberOfLines={2} style={styles.label}>
-									{label}
-								</Text>
-								<Row align="baseline" wrap justify="flex-end" style={styles.figures}>
-									{detail ? (
-										<Text variant="caption" tone="secondary" tabular>
-											{detail}
-										</Text>
-									) : null}
-									<Text weight="semibold" tabular>
-										{valueText}
-									</Text>
-								</Row>
-							</Row>
+							<ItemFigures label={label} valueText={valueText} detail={detail} />
 							<ProgressBar value={maxValue > 0 ? value / maxValue : 0} tone={tone} color={color} />
 						</View>
+						{onPress && <Icon name="chevron-forward" size={16} tone="secondary" />}
 					</Container>
 				);
 			})}
@@ -59,7 +46,4 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 10 },
 	pressable: { minHeight: 44 },
 	content: { flex: 1, gap: spacing.xs },
-	texts: { rowGap: 0 },
-	label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-	figures: { marginLeft: "auto", maxWidth: "100%", rowGap: 0 },
 });
