@@ -69,6 +69,11 @@ def get_field_path(location: tuple[str | int, ...]) -> str:
     return ".".join(str(part) for part in location[1:] or location)
 
 
+async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+    body = {"code": "internal_error", "message": "The server failed to handle the request"}
+    return build_json_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+
+
 def register_exception_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> Response:
@@ -95,8 +100,3 @@ def register_exception_handlers(app: FastAPI) -> None:
     async def handle_database_outage(request: Request, error: Exception) -> Response:
         logger.warning("Database unavailable: %s", error)
         return build_error_response(ServerBusyError())
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
-        body = {"code": "internal_error", "message": "The server failed to handle the request"}
-        return build_json_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)

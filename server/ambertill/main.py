@@ -7,12 +7,13 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from ambertill.clock import Clock, get_system_time
 from ambertill.config import Settings
 from ambertill.database import create_database_engine, create_session_factory
 from ambertill.dependencies import Resources
-from ambertill.exception_handlers import register_exception_handlers
+from ambertill.exception_handlers import handle_unexpected_error, register_exception_handlers
 from ambertill.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from ambertill.routers import ROUTERS
 from ambertill.scheduler import create_scheduler
@@ -57,6 +58,8 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
     )
     app.state.resources = resources
     app.add_middleware(BodyLimitMiddleware)
+    # Inside the request log, unlike the default one, so that a 500 has its request id.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(RequestLogMiddleware, clock=clock)
     register_exception_handlers(app)
     for router in ROUTERS:

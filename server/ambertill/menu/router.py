@@ -19,8 +19,9 @@ from ambertill.menu.schemas import (
 )
 from ambertill.models.menu import Category, MenuItem
 from ambertill.schemas import Collection
+from ambertill.uploads import UploadRoute
 
-router = APIRouter(tags=["menu"])
+router = APIRouter(tags=["menu"], route_class=UploadRoute)
 
 
 class PhotoResponse(Response):

@@ -1,9 +1,11 @@
 import logging
+from uuid import uuid4
 
 import pytest
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.testclient import TestClient
 
 from ambertill.config import Settings
 from tests.support.responses import read_error, read_field_errors
@@ -66,6 +68,44 @@ def test_a_failed_commit_is_not_reported_as_success(cafe, monkeypatch):
     monkeypatch.setattr(AsyncSession, "commit", fail_commit)
 
     assert read_error(cafe.post_checkout()) == (503, "server_busy")
+
+
+def test_an_unexpected_error_has_a_request_id(server, monkeypatch):
+    async def fail_execute(session, statement):
+        raise RuntimeError
+
+    monkeypatch.setattr(AsyncSession, "execute", fail_execute)
+    http = TestClient(server.http.app, raise_server_exceptions=False)
+
+    response = http.get("/health")
+
+    assert read_error(response) == (500, "internal_error")
+    assert {"x-request-id", "x-server-time"} <= set(response.headers)
+
+
+@pytest.mark.parametrize(
+    ("method", "path"), [("POST", "/brands/{}/imports"), ("PUT", "/menu-items/{}/photo")]
+)
+@pytest.mark.parametrize(
+    "form",
+    [
+        {"files": [("file", ("a.csv", b"a"))] * 2},
+        {"data": {f"field{index}": "a" for index in range(11)}},
+        {"data": {"kind": "a" * 2000}},
+    ],
+)
+def test_an_upload_form_cannot_fill_memory_before_authorization(server, method, path, form):
+    response = server.anonymous.request(method, path.format(uuid4()), **form)
+
+    assert read_error(response) == (400, "bad_request")
+
+
+def test_a_malformed_form_gets_a_400(cafe):
+    headers = {"Content-Type": "multipart/form-data; boundary=part"}
+
+    response = cafe.owner.post(f"/brands/{cafe.brand_id}/imports", content=b"x", headers=headers)
+
+    assert read_error(response) == (400, "bad_request")
 
 
 def test_settings_refuse_a_short_secret_key_without_printing_it():
