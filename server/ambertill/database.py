@@ -92,6 +92,12 @@ async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(build_advisory_key(lock_name))))
 
 
+async def try_acquire_advisory_lock(session: AsyncSession, lock_name: str) -> bool:
+    """Like `acquire_advisory_lock`, but return False at once if another transaction holds it."""
+    is_acquired = func.pg_try_advisory_xact_lock(build_advisory_key(lock_name))
+    return bool(await session.scalar(select(is_acquired)))
+
+
 async def flush_unique(session: AsyncSession, duplicate_error: ApiError) -> None:
     """Flush `session`, and raise `duplicate_error` if that violates a unique index."""
     try:

@@ -1,9 +1,13 @@
 """The currencies that a brand can use."""
 
 from functools import cache
+from uuid import UUID
 
 from babel.core import get_global
 from babel.numbers import get_currency_precision, get_territory_currencies
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ambertill.models.brands import Brand
 
 
 @cache
@@ -18,3 +22,7 @@ def get_currency_codes() -> frozenset[str]:
 def get_currency_exponent(currency: str) -> int:
     """Return the number of decimals in `currency`: 2 for USD, 0 for JPY, 3 for KWD."""
     return get_currency_precision(currency)
+
+
+async def load_currency_exponent(session: AsyncSession, brand_id: UUID) -> int:
+    return get_currency_exponent((await session.get_one(Brand, brand_id)).currency)

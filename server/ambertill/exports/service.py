@@ -2,22 +2,20 @@ from functools import partial
 
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
-from ambertill.brands.currencies import get_currency_exponent
+from ambertill.brands.currencies import load_currency_exponent
 from ambertill.exports.columns import build_table
 from ambertill.exports.csv_writer import CsvEncoder, CsvResponse, build_csv_response, stream_csv
 from ambertill.exports.records import RECORD_EXPORTS, RecordQueries
 from ambertill.exports.schemas import ExportName, ExportQuery
 from ambertill.exports.streaming import generate_record_chunks, split_scope
 from ambertill.exports.summaries import list_summary_sections
-from ambertill.models.brands import Brand
 from ambertill.reports.scope import resolve_scope
 
 
 async def export_csv(context: Context, name: ExportName, query: ExportQuery) -> CsvResponse:
     permission = Permission.VIEW_PROFIT if name is ExportName.PROFIT else Permission.VIEW_REPORTS
     scope = await resolve_scope(context, query, permission)
-    brand = await context.session.get_one(Brand, scope.brand_id)
-    exponent = get_currency_exponent(brand.currency)
+    exponent = await load_currency_exponent(context.session, scope.brand_id)
     file_name = f"{name}-{scope.start_date}-to-{scope.end_date}.csv"
 
     if name in RECORD_EXPORTS:

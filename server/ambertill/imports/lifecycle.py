@@ -3,9 +3,10 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import acquire_advisory_lock, try_acquire_advisory_lock
 from ambertill.dependencies import Resources
 from ambertill.errors import ConflictError
 from ambertill.imports.files import delete_files
@@ -18,18 +19,17 @@ MAX_PREVIEW_COUNT = 10
 START_TIMEOUT = timedelta(seconds=15)
 
 
-def build_lock_key(brand_id: UUID) -> ColumnElement[int]:
-    return func.hashtextextended(f"imports:{brand_id}", 0)
+def build_lock_name(brand_id: UUID) -> str:
+    return f"imports:{brand_id}"
 
 
 async def lock_brand_imports(session: AsyncSession, brand_id: UUID) -> None:
     """Take the lock that a running import or an undo holds. It dies with their process."""
-    await session.execute(select(func.pg_advisory_xact_lock(build_lock_key(brand_id))))
+    await acquire_advisory_lock(session, build_lock_name(brand_id))
 
 
 async def try_lock_brand_imports(session: AsyncSession, brand_id: UUID) -> bool:
-    lock = func.pg_try_advisory_xact_lock(build_lock_key(brand_id))
-    return bool(await session.scalar(select(lock)))
+    return await try_acquire_advisory_lock(session, build_lock_name(brand_id))
 
 
 async def end_import(
@@ -80,16 +80,16 @@ async def require_idle_brand(session: AsyncSession, brand_id: UUID, now: datetim
         raise ConflictError("import_in_progress", f"Brand {brand_id} is running another import")
 
 
-async def delete_surplus_previews(session: AsyncSession, brand_id: UUID) -> None:
+async def delete_excess_previews(session: AsyncSession, brand_id: UUID) -> None:
     """Keep the brand's newest previews only, which bounds the stored files."""
     is_preview = Import.status == ImportStatus.PREVIEW
-    surplus_ids = (
+    excess_ids = (
         select(Import.id)
         .where(Import.brand_id == brand_id, is_preview)
         .order_by(Import.id.desc())
         .offset(MAX_PREVIEW_COUNT)
     )
-    await session.execute(delete(Import).where(is_preview, Import.id.in_(surplus_ids)))
+    await session.execute(delete(Import).where(is_preview, Import.id.in_(excess_ids)))
 
 
 async def clean_up_imports(resources: Resources) -> None:

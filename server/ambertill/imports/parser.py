@@ -12,7 +12,7 @@ from ambertill.clock import get_local_date
 from ambertill.errors import InvalidFieldError, ServerBusyError
 from ambertill.imports.parsing.job import ParsedFile, ParseJob
 from ambertill.imports.parsing.problems import FileError
-from ambertill.imports.parsing.sale_rows import StoreFacts
+from ambertill.imports.parsing.sale_rows import TargetStore
 from ambertill.imports.parsing.worker import parse_file_in_worker
 from ambertill.models.brands import Brand
 from ambertill.models.imports import Import
@@ -23,16 +23,16 @@ STDERR_DESCRIPTOR = 2
 
 async def build_parse_job(session: AsyncSession, record: Import, directory: Path) -> ParseJob:
     brand = await session.get_one(Brand, record.brand_id)
-    store_facts = None
+    target_store = None
     if record.store_id:
         store = await session.get_one(Store, record.store_id)
         today = get_local_date(record.created_at, store.timezone)
-        store_facts = StoreFacts(store.name, store.timezone, today)
+        target_store = TargetStore(store.name, store.timezone, today)
     return ParseJob(
         directory,
         record.kind,
         brand.currency,
-        store_facts,
+        target_store,
         record.column_mapping,
         record.date_order,
         record.decimal_separator,

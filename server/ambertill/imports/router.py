@@ -5,18 +5,18 @@ from fastapi import APIRouter, BackgroundTasks, Form, Query, UploadFile
 
 from ambertill.auth.context import Context, ContextDep
 from ambertill.auth.permissions import Permission
-from ambertill.brands.currencies import get_currency_exponent
+from ambertill.brands.currencies import load_currency_exponent
 from ambertill.exports.csv_writer import CsvResponse, DecimalMark, build_csv_response
 from ambertill.imports import exports, service, undo
 from ambertill.imports.lifecycle import fail_dead_import
 from ambertill.imports.runner import run_import
 from ambertill.imports.schemas import ImportListItem, ImportRead, ImportUpdate, build_import_read
-from ambertill.models.brands import Brand
 from ambertill.models.imports import Import, ImportKind, ImportStatus
 from ambertill.pagination import PageQuery
 from ambertill.schemas import Page
+from ambertill.uploads import UploadRoute
 
-router = APIRouter(tags=["imports"])
+router = APIRouter(tags=["imports"], route_class=UploadRoute)
 
 DecimalMarkQuery = Annotated[DecimalMark, Query(alias="decimalMark")]
 
@@ -28,7 +28,7 @@ async def load_import(context: Context, import_id: UUID) -> Import:
 
 async def load_export_exponent(context: Context, brand_id: UUID) -> int:
     context.caller.authorize_brand(brand_id, Permission.MANAGE_BRAND)
-    return get_currency_exponent((await context.session.get_one(Brand, brand_id)).currency)
+    return await load_currency_exponent(context.session, brand_id)
 
 
 @router.post("/brands/{brand_id}/imports", status_code=201)

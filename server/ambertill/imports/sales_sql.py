@@ -2,7 +2,7 @@
 
 from sqlalchemy import text
 
-# An order's identity is its store, local date and number, whether it was imported or rung up.
+# An order's identity is its store, local date and number, whether it was imported or checked out.
 DELETE_KNOWN_ORDERS = text("""
     WITH deleted AS (
         DELETE FROM staged_orders s USING orders o

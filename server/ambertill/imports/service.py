@@ -12,10 +12,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import defer
 
 from ambertill.auth.context import Context
-from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
+from ambertill.errors import ConflictError, InvalidFieldError
 from ambertill.imports.files import load_files, store_files, write_upload
 from ambertill.imports.lifecycle import (
-    delete_surplus_previews,
+    delete_excess_previews,
     fail_dead_import,
     require_idle_brand,
 )
@@ -39,8 +39,7 @@ CURSOR_TYPE = TypeAdapter(tuple[UUID])
 
 
 async def parse_upload(context: Context, job: ParseJob) -> ParsedFile:
-    # Nothing is written yet. Ending the transaction frees its connection while the parser runs.
-    await context.session.commit()
+    await context.release_connection()
     return await run_parse_job(job)
 
 
@@ -81,17 +80,8 @@ async def create_import(
         job = await build_parse_job(context.session, record, directory)
         await save_preview(context, record, job, await parse_upload(context, job))
         await store_files(context.session, record, directory, [UPLOAD_FILE_NAME])
-    await delete_surplus_previews(context.session, brand_id)
+    await delete_excess_previews(context.session, brand_id)
     return record
-
-
-async def lock_import(context: Context, record: Import) -> None:
-    """Lock and reload `record`, which a concurrent request may have discarded."""
-    locked = await context.session.get(
-        Import, record.id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if locked is None:
-        raise NotFoundError("Import", record.id)
 
 
 def require_preview(record: Import) -> None:
@@ -118,13 +108,13 @@ async def update_import(context: Context, record: Import, body: ImportUpdate) ->
         job = await build_parse_job(context.session, record, directory)
         job = replace(job, **body.model_dump(exclude_unset=True))
         parsed = await parse_upload(context, job)
-        await lock_import(context, record)
+        await context.lock(record)
         require_preview(record)
         await save_preview(context, record, job, parsed)
 
 
 async def discard_import(context: Context, record: Import) -> None:
-    await lock_import(context, record)
+    await context.lock(record)
     require_preview(record)
     await context.session.delete(record)
 
@@ -132,7 +122,7 @@ async def discard_import(context: Context, record: Import) -> None:
 async def start_import(context: Context, record: Import) -> bool:
     """Mark `record` as running. Return False if an earlier request already started it."""
     if record.status is ImportStatus.PREVIEW:
-        await lock_import(context, record)
+        await context.lock(record)
     if record.status in (ImportStatus.RUNNING, ImportStatus.COMPLETED):
         return False
     require_preview(record)

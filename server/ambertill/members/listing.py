@@ -10,7 +10,12 @@ from ambertill.auth.context import Context
 from ambertill.levels.thresholds import build_level_filter, load_levels
 from ambertill.members.schemas import MemberQuery, MemberRead
 from ambertill.members.search import build_best_match_filter, build_search_filter
-from ambertill.members.segments import Segment, build_segment_filter, get_brand_today
+from ambertill.members.segments import (
+    Segment,
+    build_new_member_filter,
+    build_segment_filter,
+    get_brand_today,
+)
 from ambertill.members.service import build_member_read
 from ambertill.models.members import Level, Member
 from ambertill.pagination import decode_cursor, split_page
@@ -27,7 +32,7 @@ async def list_members(context: Context, brand_id: UUID, query: MemberQuery) -> 
         level = await context.get_in_brand(Level, query.level_id, brand_id)
         conditions.append(build_level_filter(levels, level))
     if query.segment is Segment.NEW and query.from_date and query.to_date:
-        conditions.append(Member.first_visit_date.between(query.from_date, query.to_date))
+        conditions.append(build_new_member_filter(query.from_date, query.to_date))
     elif query.segment:
         today = await get_brand_today(context.session, brand_id, context.now)
         conditions.append(build_segment_filter(query.segment, today))

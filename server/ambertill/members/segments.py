@@ -30,6 +30,11 @@ async def get_brand_today(session: AsyncSession, brand_id: UUID, now: datetime) 
     return min(get_local_date(now, timezone) for timezone in timezones)
 
 
+def build_new_member_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
+    """Return the condition of `NEW` for a report's range."""
+    return Member.erased_at.is_(None) & Member.first_visit_date.between(start_date, end_date)
+
+
 def build_segment_filter(segment: Segment, today: date) -> ColumnElement[bool]:
     """Return the condition on `Member` for `segment`. An erased member is in none.
 

@@ -4,7 +4,12 @@ from typing import Any
 from sqlalchemy import CTE, func, select, text, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.members.segments import Segment, build_segment_filter, get_brand_today
+from ambertill.members.segments import (
+    Segment,
+    build_new_member_filter,
+    build_segment_filter,
+    get_brand_today,
+)
 from ambertill.models.members import Member
 from ambertill.models.orders import Order
 from ambertill.models.rollups import DayRollup
@@ -107,9 +112,7 @@ async def count_segments(session: AsyncSession, scope: ReportScope) -> SegmentCo
     """Count the whole brand's members as of today. Only `new` depends on the range."""
     today = await get_brand_today(session, scope.brand_id, scope.now)
     conditions = {segment: build_segment_filter(segment, today) for segment in Segment}
-    conditions[Segment.NEW] = Member.erased_at.is_(None) & Member.first_visit_date.between(
-        scope.start_date, scope.end_date
-    )
+    conditions[Segment.NEW] = build_new_member_filter(scope.start_date, scope.end_date)
     counts = [func.count().filter(value).label(name.value) for name, value in conditions.items()]
     result = await session.execute(select(*counts).where(Member.brand_id == scope.brand_id))
     return SegmentCounts.model_validate(result.one())

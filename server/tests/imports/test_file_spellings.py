@@ -149,7 +149,7 @@ def test_a_numeric_workbook_cell_is_never_ambiguous(server):
 
 def test_workbook_dates_keep_their_time(cafe):
     times = [datetime.fromisoformat(text) for text in ("2026-03-02 00:00", "2026-03-02 09:30")]
-    rows = [["Date", "Item", "Total"], *[[moment, "Latte", 4.5] for moment in times]]
+    rows = [["Date", "Item", "Total"], *[[timestamp, "Latte", 4.5] for timestamp in times]]
 
     import_file(cafe, "sales", build_workbook(rows))
 

@@ -1,5 +1,6 @@
 import pytest
 
+from ambertill.imports.parsing.sales import MAX_IMPORTED_LINE_COUNT
 from tests.support.cafe import Cafe
 from tests.support.imports import (
     SALES_FILE,
@@ -216,3 +217,12 @@ def test_an_invalid_phone_keeps_the_sale(cafe):
 
     assert list_problems(record["rowWarnings"]) == [(2, "member_ignored")]
     assert [order.member_id for order in load_orders(cafe)] == [None]
+
+
+def test_an_order_with_too_many_lines_is_reported_and_left_out(cafe):
+    rows = "A9,2026-03-03,08:05,Drinks,Latte,1,4.50,\n" * (MAX_IMPORTED_LINE_COUNT + 1)
+
+    record = preview_file(cafe, "sales", SALES_FILE + rows)
+
+    assert [error["code"] for error in record["rowErrors"]] == ["too_many_lines"]
+    assert record["summary"]["addedCount"] == 2

@@ -19,7 +19,7 @@ from ambertill.imports.parsing.problems import (
     SkipReason,
 )
 from ambertill.imports.parsing.rows import RowReader, load_cells
-from ambertill.imports.parsing.sale_rows import SaleRowReader, StoreFacts
+from ambertill.imports.parsing.sale_rows import SaleRowReader, TargetStore
 from ambertill.imports.parsing.sales import SalesReader
 from ambertill.imports.parsing.tables import Table, open_table
 from ambertill.imports.parsing.text import clean_text
@@ -40,7 +40,7 @@ class ParseJob:
     directory: Path
     kind: ImportKind
     currency: str
-    store: StoreFacts | None = None
+    store: TargetStore | None = None
     # None asks for a suggestion.
     column_mapping: dict[str, str] | None = None
     date_order: DateOrder | None = None

@@ -73,7 +73,7 @@ def read_member(reader: RowReader, row_numbers_by_digits: dict[str, int]) -> Mem
     name = f"{reader.get_text('name')} {reader.get_text('lastName')}".strip()
     if not name:
         reader.warn("name", "name_missing", "The row has no name; a new member is named by phone")
-    name = reader.fit_name("name", name)
+    name = reader.limit_name_length("name", name)
     return MemberRecord(generate_id(), phone.digits, phone.text, name, points)
 
 

@@ -163,7 +163,7 @@ class MenuReader:
 
         is_option_row = "optionChoice" in filled_fields
         parts = [reader.get_text(name) for name in VARIATION_FIELDS if name in filled_fields]
-        variation_name = reader.fit_name("variation", " / ".join(parts))
+        variation_name = reader.limit_name_length("variation", " / ".join(parts))
         draft = self.find_draft(is_option_row, variation_name) or self.start_draft(row_number)
         try:
             reader.check_cell_count()

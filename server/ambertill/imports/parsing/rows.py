@@ -160,7 +160,7 @@ class RowReader:
         except CellError as error:
             raise self.build_error(field_name, error.code, error.message, **error.params) from error
 
-    def fit_name(self, field_name: str, name: str) -> str:
+    def limit_name_length(self, field_name: str, name: str) -> str:
         """Shorten a `name` that is too long, with a warning at its first occurrence."""
         if len(name) > MAX_NAME_LENGTH and name not in self.shortened_names:
             self.shortened_names.add(name)
@@ -169,7 +169,7 @@ class RowReader:
         return shorten_name(name)
 
     def read_name(self, field_name: str) -> str:
-        return self.fit_name(field_name, self.get_text(field_name))
+        return self.limit_name_length(field_name, self.get_text(field_name))
 
     def read_flag(self, field_name: str) -> bool | None:
         if not self.get_text(field_name):

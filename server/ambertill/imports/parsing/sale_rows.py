@@ -13,10 +13,10 @@ from ambertill.imports.parsing.members import Phone, parse_phone
 from ambertill.imports.parsing.problems import CellError, RowError, SkipReason
 from ambertill.imports.parsing.rows import CACHE_SIZE, RowReader
 from ambertill.models.imports import DateOrder
-from ambertill.schemas import MAX_PRICE
+from ambertill.schemas import MAX_LINE_QTY, MAX_PRICE
 
 MAX_QTY = 99_999
-MAX_LINE_AMOUNT = MAX_PRICE * 999
+MAX_LINE_AMOUNT = MAX_PRICE * MAX_LINE_QTY
 EARLIEST_DATE = date(1970, 1, 2)
 DEFAULT_TIME = time(12)
 AMOUNT_FIELDS = ("qty", "unitPrice", "lineSubtotal", "lineTotal", "lineCost")
@@ -24,13 +24,13 @@ STATUS_FIELDS = ("status", "transactionType")
 
 
 @dataclass(frozen=True)
-class StoreFacts:
+class TargetStore:
     name: str
     timezone: str
     today: date
 
 
-class Moment(NamedTuple):
+class SaleTime(NamedTuple):
     local_time: datetime
     has_time: bool
 
@@ -43,7 +43,7 @@ class LineAmounts(NamedTuple):
 
 
 class SaleRowReader:
-    def __init__(self, reader: RowReader, store: StoreFacts, date_order: DateOrder) -> None:
+    def __init__(self, reader: RowReader, store: TargetStore, date_order: DateOrder) -> None:
         self.reader = reader
         self.store = store
         self.zone = ZoneInfo(store.timezone)
@@ -51,7 +51,7 @@ class SaleRowReader:
         self.parse_time = lru_cache(CACHE_SIZE)(parse_time)
         self.status_fields = [name for name in STATUS_FIELDS if name in reader.mapping]
         self.read_skip_reason = reader.memoize(self._read_skip_reason, *STATUS_FIELDS)
-        self.read_moment = reader.memoize(self._read_moment, "date", "time")
+        self.read_sale_time = reader.memoize(self._read_sale_time, "date", "time")
         self.read_amounts = reader.memoize(self._read_amounts, *AMOUNT_FIELDS)
         self.read_phone = reader.memoize(self._read_phone, "memberPhone")
 
@@ -86,7 +86,7 @@ class SaleRowReader:
         message = f"date is not between {EARLIEST_DATE} and today, {self.store.today}"
         return CellError("date_out_of_range", message)
 
-    def _read_moment(self) -> Moment:
+    def _read_sale_time(self) -> SaleTime:
         reader = self.reader
         date_cell = reader.read_value("date", self.parse_date_cell)
         if date_cell is None:
@@ -94,13 +94,13 @@ class SaleRowReader:
         day, time_in_date = date_cell
         time_of_day = reader.read_value("time", self.parse_time_cell) or time_in_date
         wall_time = time_of_day or DEFAULT_TIME
-        moment = datetime.combine(day, wall_time, wall_time.tzinfo or self.zone)
+        timestamp = datetime.combine(day, wall_time, wall_time.tzinfo or self.zone)
         # The round trip through UTC moves a time that daylight saving skips to one that exists.
-        local_time = moment.astimezone(UTC).astimezone(self.zone)
+        local_time = timestamp.astimezone(UTC).astimezone(self.zone)
         if local_time.date() > self.store.today:
             error = self.build_range_error()
             raise reader.build_error("date", error.code, error.message)
-        return Moment(local_time, has_time=time_of_day is not None)
+        return SaleTime(local_time, has_time=time_of_day is not None)
 
     def _read_amounts(self) -> LineAmounts | None:
         """Return the line's amounts, or None for a refund: a negative quantity or amount."""

@@ -22,6 +22,8 @@ from ambertill.models.orders import OrderType
 from ambertill.models.stores import PaymentMethod
 
 ROW_HASH_LENGTH = 10
+# Order lists return whole orders, so a wrongly mapped key must not create huge ones.
+MAX_IMPORTED_LINE_COUNT = 1000
 
 
 class OrderRecord(NamedTuple):
@@ -117,12 +119,12 @@ class SalesReader:
 
     def _read_order_key(self) -> str:
         order_key = self.reader.read_value("orderKey", parse_identifier) or ""
-        return self.reader.fit_name("orderKey", order_key)
+        return self.reader.limit_name_length("orderKey", order_key)
 
     def mark_order_invalid(self) -> None:
         local_date = None
         with suppress(RowError):
-            local_date = self.row.read_moment().local_time.date()
+            local_date = self.row.read_sale_time().local_time.date()
         with suppress(RowError):
             self.invalid_orders.add((local_date, self.read_order_key()))
 
@@ -132,7 +134,7 @@ class SalesReader:
         amounts = self.row.read_amounts()
         if amounts is None:
             return SkipReason.REFUND
-        local_time, has_time = self.row.read_moment()
+        local_time, has_time = self.row.read_sale_time()
         item_key = self.read_item_key()
         order = self.find_order(local_time, amounts)
         self.untimed_row_count += not has_time
@@ -161,6 +163,10 @@ class SalesReader:
         if self.orders[key].store_name != store_name:
             message = "Another store in the file has this orderKey on this date"
             raise reader.build_error("orderKey", "order_key_shared", message)
+        if self.orders[key].line_count >= MAX_IMPORTED_LINE_COUNT:
+            limit = MAX_IMPORTED_LINE_COUNT
+            message = f"More than {limit} rows have this orderKey on this date"
+            raise reader.build_error("orderKey", "too_many_lines", message, limit=limit)
         return self.orders[key]
 
     def derive_number(self, local_time: datetime, amounts: LineAmounts) -> str:
