@@ -1,16 +1,15 @@
 """Wait and preparation times by period, from counts of orders per whole second."""
 
 from bisect import bisect_right
-from collections import Counter, defaultdict
-from datetime import datetime, time, timedelta
+from collections import Counter
+from datetime import datetime, time
 from itertools import accumulate
 from typing import Any
 
 from sqlalchemy import (
     ARRAY,
-    Integer,
+    SmallInteger,
     SQLColumnExpression,
-    Text,
     Uuid,
     Values,
     column,
@@ -18,6 +17,7 @@ from sqlalchemy import (
     select,
     values,
 )
+from sqlalchemy.dialects.postgresql import INTERVAL
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.insights.schemas import Duration, KitchenSpeed, PeriodSpeed, Shortfall
@@ -27,8 +27,10 @@ from ambertill.reports.scope import ReportScope
 
 # The number of orders for each duration in seconds.
 Histogram = Counter[int]
+Instant = SQLColumnExpression[datetime | None]
 
 MIN_ORDER_COUNT = 10
+PERIODS = list(PeriodName)
 
 
 def calculate_percentile(histogram: Histogram, fraction: float) -> int:
@@ -62,9 +64,9 @@ def build_speed_fields(waits: Histogram, preparations: Histogram) -> dict[str, A
 
 
 async def load_period_table(session: AsyncSession, scope: ReportScope) -> Values:
-    """Return each store's ascending start minutes, and the period `names` around them.
+    """Return each store's ascending start minutes, and the indexes in `PERIODS` around them.
 
-    The last period runs past midnight, so it also names the minutes before the first start.
+    The last period runs past midnight, so it also has the minutes before the first start.
     """
     stores = await session.execute(
         select(Store.id, Store.periods).where(Store.id.in_(scope.store_ids))
@@ -73,48 +75,47 @@ async def load_period_table(session: AsyncSession, scope: ReportScope) -> Values
     for store_id, periods in stores:
         starts = sorted((time.fromisoformat(each["start"]), each["name"]) for each in periods)
         start_minutes = [start.hour * 60 + start.minute for start, _ in starts]
-        rows.append((store_id, start_minutes, [name for _, name in [starts[-1], *starts]]))
+        indexes = [PERIODS.index(name) for _, name in [starts[-1], *starts]]
+        rows.append((store_id, start_minutes, indexes))
     return values(
         column("store_id", Uuid),
-        column("start_minutes", ARRAY(Integer)),
-        column("names", ARRAY(Text)),
+        column("start_minutes", ARRAY(SmallInteger)),
+        column("indexes", ARRAY(SmallInteger)),
         name="periods",
     ).data(rows)
 
 
 async def load_histograms(
-    session: AsyncSession,
-    scope: ReportScope,
-    periods: Values,
-    duration: SQLColumnExpression[datetime | timedelta | None],
-) -> dict[str, Histogram]:
-    index = func.width_bucket(Order.local_minute.cast(Integer), periods.c.start_minutes) + 1
+    session: AsyncSession, scope: ReportScope, periods: Values, start: Instant, end: Instant
+) -> list[Histogram]:
+    """Return the durations from `start` to `end`, for each of `PERIODS`."""
+    position = func.width_bucket(Order.local_minute, periods.c.start_minutes) + 1
     rows = await session.execute(
         select(
-            periods.c.names[index].label("period"),
-            func.date_part("epoch", duration).cast(Integer).label("seconds"),
+            periods.c.indexes[position].label("period_index"),
+            (end - start).cast(INTERVAL(precision=0)).label("duration"),
             func.count(),
         )
         .join_from(Order, periods, periods.c.store_id == Order.store_id)
         .where(scope.build_order_filter(), Order.import_id.is_(None))
-        .group_by("period", "seconds")
+        .group_by("period_index", "duration")
     )
-    histograms: dict[str, Histogram] = defaultdict(Counter)
-    for period, seconds, order_count in rows:
-        histograms[period][seconds] = order_count
+    histograms: list[Histogram] = [Counter() for _ in PERIODS]
+    for period_index, duration, order_count in rows:
+        histograms[period_index][int(duration.total_seconds())] = order_count
     return histograms
 
 
 async def build_kitchen_speed(session: AsyncSession, scope: ReportScope) -> KitchenSpeed:
     periods = await load_period_table(session, scope)
-    waits = await load_histograms(session, scope, periods, Order.started_at - Order.created_at)
+    waits = await load_histograms(session, scope, periods, Order.created_at, Order.started_at)
     preparations = await load_histograms(
-        session, scope, periods, Order.completed_at - Order.started_at
+        session, scope, periods, Order.started_at, Order.completed_at
     )
     return KitchenSpeed(
-        **build_speed_fields(sum(waits.values(), Counter()), sum(preparations.values(), Counter())),
+        **build_speed_fields(sum(waits, Counter()), sum(preparations, Counter())),
         items=[
-            PeriodSpeed(name=name, **build_speed_fields(waits[name], preparations[name]))
-            for name in PeriodName
+            PeriodSpeed(name=name, **build_speed_fields(waits[index], preparations[index]))
+            for index, name in enumerate(PERIODS)
         ],
     )

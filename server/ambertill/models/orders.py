@@ -134,6 +134,13 @@ class Order(StoreRecord):
             postgresql_include=["store_id", "local_date", "total"],
             postgresql_where=IS_MEMBER_SALE,
         ),
+        Index(
+            "ix_orders_kitchen_times",
+            "store_id",
+            "local_date",
+            postgresql_include=["local_minute", "created_at", "started_at", "completed_at"],
+            postgresql_where=text("status = 'completed' AND import_id IS NULL"),
+        ),
         Index("ix_orders_open_store", "store_id", postgresql_where=IS_OPEN),
         Index("uq_orders_open_table", "table_id", unique=True, postgresql_where=IS_OPEN),
         Index(

@@ -34,7 +34,7 @@ def build_text_cte(name: str, sql: str) -> CTE:
 SELECTED_LINES = build_text_cte(
     "selected_lines",
     """
-    SELECT o.brand_id, o.store_id, o.local_date, o.tax_mode, l.order_id,
+    SELECT o.brand_id, o.store_id, o.local_date, o.tax_mode,
         l.menu_item_id, l.category_id_snapshot, l.qty, l.total, l.discount, l.cost, l.tax_rate,
         l.tax, CASE WHEN o.tax_mode = 'inclusive' THEN l.tax ELSE 0 END AS inclusive_tax
     FROM selected_orders o JOIN order_lines l ON l.order_id = o.id
@@ -141,10 +141,10 @@ LINE_SUMS = {
 MAX_PAIRED_ITEM_COUNT = 20
 ITEM_PAIRS = f"""(
     SELECT brand_id, local_date, first_item_id, second_item_id
-    FROM (
-        SELECT brand_id, local_date, array_agg(DISTINCT menu_item_id) AS item_ids
-        FROM selected_lines GROUP BY order_id, brand_id, local_date
-    ) baskets,
+    FROM selected_orders o,
+    LATERAL (
+        SELECT array_agg(DISTINCT menu_item_id) AS item_ids FROM order_lines WHERE order_id = o.id
+    ) basket,
     unnest(item_ids) AS first_item_id,
     unnest(CASE WHEN cardinality(item_ids) <= {MAX_PAIRED_ITEM_COUNT} THEN item_ids
         ELSE ARRAY[first_item_id] END) AS second_item_id

@@ -32,6 +32,9 @@ COMPANION_ITEMS = {
     "Earl Grey": "Shortcake",
 }
 COMPANION_PROBABILITY = 0.35
+# Relative demand over the last `RECENT_DAY_COUNT` days, which gives the insights a trend to find.
+RECENT_DEMAND_FACTORS = {"Espresso": 0.4, "Cold brew": 3.5}
+RECENT_DAY_COUNT = 14
 
 
 @dataclass(frozen=True)
@@ -68,11 +71,17 @@ class BasketGenerator:
             for day_part in range(len(DAY_PART_END_HOURS) + 1)
         ]
 
-    def draw_basket(self, minute: int) -> list[BasketLine]:
+    def draw_basket(self, minute: int, age_days: int = 0) -> list[BasketLine]:
         generator = self.generator
         day_part = sum(minute // 60 >= end_hour for end_hour in DAY_PART_END_HOURS)
         [item_count] = generator.choices([1, 2, 3], [50, 38, 12])
-        items = generator.choices(self.items, self.weights_by_day_part[day_part], k=item_count)
+        weights = self.weights_by_day_part[day_part]
+        if age_days <= RECENT_DAY_COUNT:
+            weights = [
+                weight * RECENT_DEMAND_FACTORS.get(item.name, 1)
+                for item, weight in zip(self.items, weights, strict=True)
+            ]
+        items = generator.choices(self.items, weights, k=item_count)
         if items[0].name in COMPANION_ITEMS and generator.random() < COMPANION_PROBABILITY:
             items.append(self.items_by_name[COMPANION_ITEMS[items[0].name]])
         return [

@@ -50,7 +50,7 @@ def generate_visits(
         for slot in slots:
             minute, store_index, sequence = slot
             if age_days > 0 or minute <= get_local_minute(end_time, timezone):
-                basket = baskets.draw_basket(minute)
+                basket = baskets.draw_basket(minute, age_days)
                 yield Visit(
                     stores[store_index], day, minute, sequence, basket, member_slots.get(slot)
                 )

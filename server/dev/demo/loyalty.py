@@ -6,6 +6,8 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import select
+
 from ambertill.auth.context import Context
 from ambertill.coupons.distribution import distribute_coupon
 from ambertill.coupons.schemas import Audience, CouponCreate, DistributionRequest
@@ -13,8 +15,8 @@ from ambertill.coupons.service import create_coupon
 from ambertill.levels.schemas import LevelCreate
 from ambertill.levels.service import create_level
 from ambertill.members.phones import get_phone_digits
-from ambertill.members.segments import get_brand_today
-from ambertill.models.coupons import Coupon
+from ambertill.members.segments import Segment, build_segment_filter, get_brand_today
+from ambertill.models.coupons import Coupon, CouponIssue
 from ambertill.models.members import Level, Member
 
 MEMBER_COUNT = 400
@@ -93,3 +95,21 @@ async def create_coupons(context: Context, brand_id: UUID) -> list[Coupon]:
         coupons.append(coupon)
     await context.session.flush()
     return coupons
+
+
+async def delete_at_risk_issues(context: Context, brand_id: UUID) -> None:
+    """Leave the at-risk members without a coupon, so that Home suggests sending them one."""
+    today = await get_brand_today(context.session, brand_id, context.now)
+    rows = await context.session.execute(
+        select(CouponIssue, Coupon)
+        .join(Coupon)
+        .join(Member, Member.id == CouponIssue.member_id)
+        .where(
+            Coupon.brand_id == brand_id,
+            CouponIssue.used_order_id.is_(None),
+            build_segment_filter(Segment.AT_RISK, today),
+        )
+    )
+    for issue, coupon in rows.all():
+        coupon.issued_count -= 1
+        await context.session.delete(issue)

@@ -112,6 +112,7 @@ async def create_demo_brand(public: PublicContext) -> None:
         cook=users[Role.KITCHEN],
         end_time=context.now - service_day.DURATION,
     )
+    await loyalty.delete_at_risk_issues(context, brand_id)
     await service_day.create_service_day(context, stores[0])
 
 

@@ -1,0 +1,134 @@
+import { scaleLinear, scaleSqrt } from "d3-scale";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Rect, Text as SvgText } from "react-native-svg";
+
+import useFormatters from "../../hooks/useFormatters";
+import useTheme from "../../hooks/useTheme";
+import { AXIS_FONT_SIZE } from "../charts/chartLayout";
+import ChartTooltip from "../charts/ChartTooltip";
+import useChartSelection from "../charts/useChartSelection";
+import MENU_CLASS_TONES from "./menuClassTones";
+
+const HEIGHT = 256;
+const AXIS_SIZE = 18;
+const PLOT_BOTTOM = HEIGHT - AXIS_SIZE;
+const INSET = 14;
+const QUADRANT_GAP = 1.5;
+const MIN_QUADRANT_SHARE = 0.25;
+
+/** Returns the extent of `values`, widened so that each side of `threshold` has room. */
+function calculateDomain(values, threshold) {
+	const [min, max] = [Math.min(...values), Math.max(...values)];
+	const padding = (max - min || 1) * MIN_QUADRANT_SHARE;
+	return [Math.min(min, threshold - padding), Math.max(max, threshold + padding)];
+}
+
+/** Plots each item's share of the units against its unit margin, over the four classes. */
+export default function MenuMatrix({ insight, selectedClass }) {
+	const { t } = useTranslation("insights");
+	const { colors, fonts, tones } = useTheme();
+	const { formatMoney, formatNumber } = useFormatters();
+	const [width, setWidth] = useState(0);
+	const { items, popularityThreshold, averageUnitMargin } = insight;
+
+	// A few items take most of the sales, and a linear axis would crowd the rest together.
+	const getX = scaleSqrt(
+		[0, Math.max(popularityThreshold * 2, ...items.map(({ share }) => share))],
+		[AXIS_SIZE + INSET, width - INSET],
+	);
+	const margins = items.map(({ unitMargin }) => unitMargin);
+	const getY = scaleLinear(calculateDomain(margins, averageUnitMargin), [
+		PLOT_BOTTOM - INSET,
+		INSET,
+	]);
+	const points = items.map((item) => ({ ...item, x: getX(item.share), y: getY(item.unitMargin) }));
+	const { selectedIndex, selectionProps } = useChartSelection(points.length, (touch) => {
+		const distances = points.map(({ x, y }) => Math.hypot(x - touch.locationX, y - touch.locationY));
+		return distances.indexOf(Math.min(...distances));
+	});
+	const selectedPoint = points[selectedIndex];
+	const columnEdges = [AXIS_SIZE, getX(popularityThreshold), width];
+	const rowEdges = [0, getY(averageUnitMargin), PLOT_BOTTOM];
+	const axisText = {
+		fill: colors.textSecondary,
+		fontFamily: fonts.regular,
+		fontSize: AXIS_FONT_SIZE,
+		textAnchor: "middle",
+	};
+
+	function renderQuadrant([name, tone], index) {
+		const [left, right] = columnEdges.slice(index % 2);
+		const [top, bottom] = rowEdges.slice(Math.floor(index / 2));
+		return (
+			<Rect
+				key={name}
+				x={left + QUADRANT_GAP}
+				y={top + QUADRANT_GAP}
+				width={right - left - 2 * QUADRANT_GAP}
+				height={bottom - top - 2 * QUADRANT_GAP}
+				rx={8}
+				fill={tones[tone].fill}
+				fillOpacity={name === selectedClass ? 0.18 : 0.07}
+				stroke={name === selectedClass ? tones[tone].border : "none"}
+			/>
+		);
+	}
+
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={t("menu.chart")}
+			style={styles.container}
+			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+			{...selectionProps}
+		>
+			{width > 0 && (
+				<View style={styles.canvas}>
+					<Svg width={width} height={HEIGHT}>
+						{Object.entries(MENU_CLASS_TONES).map(renderQuadrant)}
+						<SvgText x={(AXIS_SIZE + width) / 2} y={HEIGHT - 3} {...axisText}>
+							{t("menu.popularityAxis")}
+						</SvgText>
+						<SvgText x={-PLOT_BOTTOM / 2} y={AXIS_FONT_SIZE} transform="rotate(-90)" {...axisText}>
+							{t("menu.marginAxis")}
+						</SvgText>
+						{points.map(({ id, x, y, menuClass }, index) => (
+							<Circle
+								key={id}
+								cx={x}
+								cy={y}
+								r={index === selectedIndex ? 7 : 5}
+								fill={tones[MENU_CLASS_TONES[menuClass]].fill}
+								stroke={index === selectedIndex ? colors.text : colors.card}
+								strokeWidth={1.5}
+							/>
+						))}
+					</Svg>
+					{selectedPoint && (
+						<ChartTooltip
+							x={selectedPoint.x}
+							chartWidth={width}
+							title={selectedPoint.name}
+							value={t("menu.unitMargin", { amount: formatMoney(selectedPoint.unitMargin) })}
+							details={[
+								t("reports:soldCount", {
+									count: selectedPoint.qty,
+									number: formatNumber(selectedPoint.qty),
+								}),
+								t(`menu.classes.${selectedPoint.menuClass}.name`),
+							]}
+						/>
+					)}
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { height: HEIGHT },
+	canvas: { pointerEvents: "none" },
+});
