@@ -6,6 +6,8 @@ import { BRAND_ID, buildHome, LOCAL_DATE, STORE_ID } from "./factories";
 /** The API at the HTTP boundary. A later handler for a URL replaces the earlier one. */
 export const api = new MockAdapter(apiClient);
 
+const INSIGHT_NAMES = ["cohorts", "forecast", "item-pairs", "kitchen-speed", "menu-engineering"];
+
 let revision = 0;
 
 /** Answers the orders poll and list with `orders`. Call it again to report a change. */
@@ -43,4 +45,12 @@ export function resetApi() {
 	api.onGet(`/brands/${BRAND_ID}/menu`).reply(200, { categories: [], items: [] });
 	api.onGet(`/stores/${STORE_ID}/tables`).reply(200, { items: [] });
 	api.onGet(`/stores/${STORE_ID}/home`).reply(200, buildHome());
+	api.onGet(`/stores/${STORE_ID}/findings`).reply(200, { items: [] });
+	for (const name of INSIGHT_NAMES) {
+		api.onGet(`/reports/${name}`).reply(200, {
+			shortfall: { unit: "orders", count: 50 },
+			items: [],
+			uncostedItems: [],
+		});
+	}
 }

@@ -73,7 +73,10 @@ function CohortGrid({ cohorts }) {
 		const alpha = MIN_ALPHA + (MAX_ALPHA - MIN_ALPHA) * month.rate;
 		const backgroundColor = applyAlpha(tones.accent.fill, alpha);
 		return (
-			<View key={offset} style={[cellStyle, { backgroundColor }, month.isPartial && styles.partial]}>
+			<View
+				key={offset}
+				style={[cellStyle, { backgroundColor }, month.isPartial && styles.partial]}
+			>
 				<Text size={12} weight="semibold" tabular>
 					{formatPercent(month.rate)}
 				</Text>

@@ -45,7 +45,9 @@ export default function MenuMatrix({ insight, selectedClass }) {
 	]);
 	const points = items.map((item) => ({ ...item, x: getX(item.share), y: getY(item.unitMargin) }));
 	const { selectedIndex, selectionProps } = useChartSelection(points.length, (touch) => {
-		const distances = points.map(({ x, y }) => Math.hypot(x - touch.locationX, y - touch.locationY));
+		const distances = points.map(({ x, y }) =>
+			Math.hypot(x - touch.locationX, y - touch.locationY),
+		);
 		return distances.indexOf(Math.min(...distances));
 	});
 	const selectedPoint = points[selectedIndex];

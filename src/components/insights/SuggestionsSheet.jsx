@@ -20,7 +20,12 @@ import Text from "../ui/Text";
 import MenuItemImage from "./MenuItemImage";
 import ShortfallMessage from "./ShortfallMessage";
 
-const REASON_TONES = { high_margin: "info", rising: "accent", star: "success", best_seller: "primary" };
+const REASON_TONES = {
+	high_margin: "info",
+	rising: "accent",
+	star: "success",
+	best_seller: "primary",
+};
 
 export default function SuggestionsSheet({ onClose }) {
 	const { t } = useTranslation("insights");

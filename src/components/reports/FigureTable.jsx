@@ -1,29 +1,9 @@
-import { Fragment, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-
-import useLayout from "../../hooks/useLayout";
-import { sizes, spacing } from "../../styles/tokens";
-import Button from "../ui/Button";
 import Card from "../ui/Card";
-import Column from "../ui/Column";
-import Divider from "../ui/Divider";
-import Icon from "../ui/Icon";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import FigureList from "./FigureList";
 
-const FIRST_ROW_COUNT = 10;
-const MORE_ROW_COUNT = 30;
-
-/**
- * A table of `records`, of which long ones are shown in parts. `describeRow(record, index)` returns
- * `{ key, label, detail?, value, tone?, badge?, leading?, onPress? }`.
- */
-export default function FigureTable({ title, caption, records, describeRow }) {
-	const { t } = useTranslation("reports");
-	const [rowCount, setRowCount] = useState(FIRST_ROW_COUNT);
-	const rows = records.slice(0, rowCount).map(describeRow);
-
+/** A FigureList on a card. */
+export default function FigureTable({ title, caption, ...listProps }) {
 	return (
 		<Card title={title}>
 			{caption ? (
@@ -31,61 +11,7 @@ export default function FigureTable({ title, caption, records, describeRow }) {
 					{caption}
 				</Text>
 			) : null}
-			<Column gap="sm">
-				{rows.map(({ key, ...row }, index) => (
-					<Fragment key={key}>
-						{index > 0 && <Divider />}
-						<FigureRow {...row} />
-					</Fragment>
-				))}
-			</Column>
-			{records.length > rowCount && (
-				<Button
-					variant="secondary"
-					size="small"
-					label={t("showMore", { number: records.length - rowCount })}
-					onPress={() => setRowCount(rowCount + MORE_ROW_COUNT)}
-				/>
-			)}
+			<FigureList {...listProps} />
 		</Card>
 	);
 }
-
-function FigureRow({ label, detail, value, tone, badge, leading, onPress }) {
-	const { isCompact } = useLayout();
-	const Container = onPress ? Touchable : View;
-
-	return (
-		<Container accessible testID="figure-row" onPress={onPress} style={styles.row}>
-			{leading}
-			<View style={isCompact ? styles.stackedCells : styles.cells}>
-				<View style={styles.texts}>
-					<Text weight="semibold" numberOfLines={3}>
-						{label}
-					</Text>
-					{detail ? (
-						<Text variant="caption" tone="secondary" tabular>
-							{detail}
-						</Text>
-					) : null}
-				</View>
-				<View style={isCompact ? styles.inlineFigures : styles.figures}>
-					<Text weight="semibold" tone={tone} tabular>
-						{value}
-					</Text>
-					{badge}
-				</View>
-			</View>
-			{onPress && <Icon name="chevron-forward" size={16} tone="secondary" />}
-		</Container>
-	);
-}
-
-const styles = StyleSheet.create({
-	row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 10 },
-	cells: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
-	stackedCells: { flex: 1, gap: spacing.xs },
-	texts: { flexGrow: 1, flexShrink: 1 },
-	figures: { alignItems: "flex-end", gap: 2 },
-	inlineFigures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-});

@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import Findings from "../insights/Findings";
+import useCurrentStore from "../../hooks/useCurrentStore";
 import useHome from "../../hooks/useHome";
+import { useFindings } from "../../hooks/useInsights";
 import useRoutes from "../../hooks/useRoutes";
 import HomeHeader from "../home/HomeHeader";
 import KitchenSummary from "../home/KitchenSummary";
@@ -53,14 +56,19 @@ function MainAction() {
 export default function HomeScreen() {
 	const query = useHome();
 	const topSellers = query.data?.sales?.topSellers ?? [];
+	const { hasPermission } = useCurrentStore();
+	const showsFindings = hasPermission("view_reports") && Boolean(query.data) && !query.data.setup;
+	const findingsQuery = useFindings({ enabled: showsFindings });
+	const refresh = () => Promise.all([query.refetch(), showsFindings && findingsQuery.refetch()]);
 
 	return (
-		<Screen header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={query.refetch}>
+		<Screen header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={refresh}>
 			<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
 				{(home) => <Summary home={home} />}
 			</QueryView>
 			<MainAction />
 			<Shortcuts />
+			{showsFindings && <Findings query={findingsQuery} />}
 			{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
 		</Screen>
 	);

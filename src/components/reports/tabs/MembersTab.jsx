@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import CohortsCard from "../../insights/CohortsCard";
 import useFormatters from "../../../hooks/useFormatters";
 import useRoutes from "../../../hooks/useRoutes";
 import useTheme from "../../../hooks/useTheme";
@@ -33,6 +34,7 @@ export default function MembersTab({ scope }) {
 					<RepurchaseCard report={report} />
 					<MemberTiles report={report} scope={scope} />
 					<SegmentsCard segments={report.segments} />
+					<CohortsCard scope={scope} />
 					<TopSpenders spenders={report.topSpenders} />
 				</>
 			)}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import ItemPairsCard from "../../insights/ItemPairsCard";
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../../hooks/useFormatters";
@@ -33,13 +34,13 @@ export default function MenuRankingTab({ scope }) {
 				onChange={setView}
 			/>
 			<ReportView name="menu-ranking" params={scope}>
-				{(report) => <Ranking key={view} report={report} view={view} />}
+				{(report) => <Ranking key={view} report={report} scope={scope} view={view} />}
 			</ReportView>
 		</>
 	);
 }
 
-function Ranking({ report, view }) {
+function Ranking({ report, scope, view }) {
 	const { t } = useTranslation("reports");
 	const { formatMoney, formatNumber, formatPercent } = useFormatters();
 	const { data: menu } = useMenu();
@@ -101,6 +102,7 @@ function Ranking({ report, view }) {
 					items={items.slice(0, CHART_ITEM_COUNT).map(describeBar)}
 				/>
 			</FindingCard>
+			{view !== "slow" && <ItemPairsCard scope={scope} />}
 			<ComparisonTable
 				title={t(view === "slow" ? "ranking.slowTable" : "ranking.bestTable")}
 				previousRange={report.previousRange}

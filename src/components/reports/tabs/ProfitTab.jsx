@@ -1,4 +1,5 @@
 import { useState } from "react";
+import MenuEngineeringCards from "../../insights/MenuEngineeringCards";
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../../hooks/useFormatters";
@@ -32,6 +33,7 @@ export default function ProfitTab({ scope }) {
 					{report.items.length > 0 ? (
 						<>
 							<ProfitStatement report={report} />
+							<MenuEngineeringCards scope={scope} />
 							<ProfitTables report={report} />
 						</>
 					) : (

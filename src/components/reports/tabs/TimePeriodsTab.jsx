@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import KitchenSpeedCard from "../../insights/KitchenSpeedCard";
 import useFormatters from "../../../hooks/useFormatters";
 import { buildHeatmap, calculateShare, findLargest, sumField } from "../../../utils/reportFigures";
 import { joinDetails } from "../../../utils/text";
@@ -15,12 +16,12 @@ import ShareBars from "../ShareBars";
 export default function TimePeriodsTab({ scope }) {
 	return (
 		<ReportView name="time-periods" params={scope}>
-			{(report) => <Periods report={report} />}
+			{(report) => <Periods report={report} scope={scope} />}
 		</ReportView>
 	);
 }
 
-function Periods({ report: { items, heatmap, previousRange } }) {
+function Periods({ report: { items, heatmap, previousRange }, scope }) {
 	const { t } = useTranslation("reports");
 	const { formatMoney, formatNumber, formatPercent } = useFormatters();
 	const getLabel = ({ name }) => t(`common:period.${name}`);
@@ -52,6 +53,7 @@ function Periods({ report: { items, heatmap, previousRange } }) {
 						/>
 					</FindingCard>
 					<BusiestHours cells={heatmap} />
+					<KitchenSpeedCard scope={scope} />
 				</>
 			) : (
 				<NoSalesCard />

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import ForecastCards from "../../insights/ForecastCards";
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../../hooks/useFormatters";
@@ -38,13 +39,20 @@ export default function TrendsTab({ scope, interval, onIntervalChange }) {
 				onChange={setMetric}
 			/>
 			<ReportView name="trends" params={{ ...scope, interval }}>
-				{(report) => <Trend report={report} metric={metric} onIntervalChange={onIntervalChange} />}
+				{(report) => (
+					<Trend
+						report={report}
+						scope={scope}
+						metric={metric}
+						onIntervalChange={onIntervalChange}
+					/>
+				)}
 			</ReportView>
 		</>
 	);
 }
 
-function Trend({ report, metric, onIntervalChange }) {
+function Trend({ report, scope, metric, onIntervalChange }) {
 	const { t } = useTranslation("reports");
 	const { formatCompactMoney, formatCompactNumber, formatMoney, formatNumber, getToday } =
 		useFormatters();
@@ -100,6 +108,7 @@ function Trend({ report, metric, onIntervalChange }) {
 					onChange={onIntervalChange}
 				/>
 			</HeadlineCard>
+			<ForecastCards scope={scope} showOrders={metric === "orders"} />
 			{report.orderCount > 0 ? (
 				<ComparisonTable
 					title={t(`trends.tables.${interval}`)}

@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import SuggestionsSheet from "../../insights/SuggestionsSheet";
 import { useTranslation } from "react-i18next";
 
 import useIsOnline from "../../../hooks/useIsOnline";
@@ -15,6 +16,7 @@ import ChipStrip from "../../ui/ChipStrip";
 import EmptyState from "../../ui/EmptyState";
 import Header from "../../ui/Header";
 import IconButton from "../../ui/IconButton";
+import ListRow from "../../ui/ListRow";
 import Screen from "../../ui/Screen";
 import SearchField from "../../ui/SearchField";
 
@@ -30,6 +32,7 @@ export default function MenuScreen({ route }) {
 	const [search, setSearch] = useState("");
 	const [categoryId, setCategoryId] = useState(ALL_CATEGORIES);
 	const [soldOutItem, setSoldOutItem] = useState(null);
+	const [isSuggesting, setIsSuggesting] = useState(false);
 	const [isAddingCategory, setIsAddingCategory] = useState(Boolean(route.params?.addCategory));
 	const { categories, items } = query.data ?? EMPTY_MENU;
 	const hasCategories = categories.length > 0;
@@ -129,6 +132,19 @@ export default function MenuScreen({ route }) {
 				key={category?.id}
 				query={query}
 				rows={rows}
+				header={
+					items.length > 0 &&
+					!search &&
+					!category && (
+						<ListRow
+							card
+							icon="sparkles-outline"
+							title={t("insights:suggestions.title")}
+							subtitle={t("insights:suggestions.entry")}
+							onPress={() => setIsSuggesting(true)}
+						/>
+					)
+				}
 				empty={renderEmptyState()}
 				renderItem={(item) => (
 					<MenuItemRow
@@ -139,6 +155,7 @@ export default function MenuScreen({ route }) {
 				)}
 			/>
 			{isAddingCategory && <CategorySheet onClose={() => setIsAddingCategory(false)} />}
+			{isSuggesting && <SuggestionsSheet onClose={() => setIsSuggesting(false)} />}
 			{soldOutItem && <SoldOutSheet item={soldOutItem} onClose={() => setSoldOutItem(null)} />}
 		</Screen>
 	);
