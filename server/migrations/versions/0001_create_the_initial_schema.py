@@ -744,6 +744,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("import_id IS NOT NULL"),
     )
     op.create_index(
+        "ix_orders_kitchen_times",
+        "orders",
+        ["store_id", "local_date"],
+        unique=False,
+        postgresql_include=["local_minute", "created_at", "started_at", "completed_at"],
+        postgresql_where=sa.text("status = 'completed' AND import_id IS NULL"),
+    )
+    op.create_index(
         op.f("ix_orders_member_id_created_at"),
         "orders",
         ["member_id", "created_at"],
@@ -1151,6 +1159,12 @@ def downgrade() -> None:
         op.f("ix_orders_member_id_created_at"),
         table_name="orders",
         postgresql_where=sa.text("member_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_orders_kitchen_times",
+        table_name="orders",
+        postgresql_include=["local_minute", "created_at", "started_at", "completed_at"],
+        postgresql_where=sa.text("status = 'completed' AND import_id IS NULL"),
     )
     op.drop_index(
         op.f("ix_orders_import_id"),
