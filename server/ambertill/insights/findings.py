@@ -3,7 +3,6 @@
 from collections.abc import Mapping, Sequence
 from datetime import date
 from statistics import median
-from typing import NamedTuple
 
 from sqlalchemy import case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,6 +20,7 @@ from ambertill.members.segments import Segment, build_segment_filter, get_brand_
 from ambertill.models.coupons import CouponIssue
 from ambertill.models.members import Member
 from ambertill.models.rollups import HourRollup
+from ambertill.reports.sales import SalesSums
 from ambertill.reports.scope import ONE_DAY, ONE_WEEK, ReportScope
 from ambertill.reports.sources import build_sum
 
@@ -34,13 +34,8 @@ VALUABLE_SPEND_PERCENTILE = 0.8
 MIN_VALUABLE_VISIT_COUNT = 2
 
 
-class Sales(NamedTuple):
-    revenue: int
-    order_count: int
-
-
 def detect_slow_day(
-    sales: Mapping[date, Sales], day: date, end_hour: int | None
+    sales: Mapping[date, SalesSums], day: date, end_hour: int | None
 ) -> SlowDayFinding | None:
     """Compare `day` with the other trading days in `sales`. A closed day is not a slow one."""
     others = [each for other_day, each in sales.items() if other_day != day]
@@ -86,7 +81,7 @@ async def find_slow_day(
         )
         .group_by(HourRollup.local_date)
     )
-    sales = {each: Sales(revenue, order_count) for each, revenue, order_count in rows}
+    sales = {each: SalesSums(revenue, order_count) for each, revenue, order_count in rows}
     return detect_slow_day(sales, day, end_hour)
 
 

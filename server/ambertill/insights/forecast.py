@@ -105,7 +105,8 @@ async def load_histories(session: AsyncSession, scope: ReportScope) -> dict[UUID
         )
         for store in scope.stores
     }
-    history_scope = scope.replace_range(scope.end_date - HISTORY_SPAN, scope.end_date)
+    start_date = min(history.end_date for history in histories.values()) - HISTORY_SPAN
+    history_scope = scope.replace_range(start_date, scope.end_date)
     rows = await load_sums(
         session, history_scope, DayRollup, ["scope_id", "local_date"], ["revenue", "order_count"]
     )

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from ambertill.insights.findings import Sales, detect_slow_day
+from ambertill.insights.findings import detect_slow_day
+from ambertill.reports.sales import SalesSums
 from tests.support.insights import (
     TODAY,
     build_order_rows,
@@ -22,7 +23,7 @@ def list_findings(cafe):
 
 def detect_today(revenue, earlier_revenues, order_count=20):
     sales = {
-        TODAY - timedelta(weeks=index): Sales(value, order_count)
+        TODAY - timedelta(weeks=index): SalesSums(value, order_count)
         for index, value in enumerate([revenue, *earlier_revenues])
         if value is not None
     }

@@ -23,6 +23,12 @@ def test_an_unfinished_today_is_left_out(cafe):
     assert list_revenues(get_report(cafe, "forecast")) == [4500] * 7
 
 
+def test_a_future_end_date_uses_the_history_so_far(cafe):
+    import_daily_orders(cafe, list_days_ago(14), [(cafe.latte, 2)])
+
+    assert list_revenues(get_report(cafe, "forecast", "2026-12-31")) == [900] * 7
+
+
 def test_a_short_history_says_how_many_days_are_missing(cafe):
     import_daily_orders(cafe, list_days_ago(5), [(cafe.latte, 2)])
 

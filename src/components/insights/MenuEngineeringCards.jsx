@@ -10,6 +10,7 @@ import FigureTable from "../reports/FigureTable";
 import ChoiceTile from "../ui/ChoiceTile";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
+import Text from "../ui/Text";
 import InsightCard from "./InsightCard";
 import InsightSummary from "./InsightSummary";
 import MENU_CLASS_TONES from "./menuClassTones";
@@ -104,7 +105,12 @@ function MenuClasses({ insight }) {
 				firstRowCount={FIRST_ROW_COUNT}
 				describeRow={(item) => ({
 					...describeItem(item),
-					value: t("menu.unitMargin", { amount: formatMoney(item.unitMargin) }),
+					value: formatMoney(item.unitMargin),
+					badge: (
+						<Text variant="caption" tone="secondary">
+							{t("menu.perUnit")}
+						</Text>
+					),
 					tone: item.unitMargin < 0 ? "danger" : undefined,
 				})}
 			/>

@@ -2,7 +2,7 @@ import { scaleLinear, scaleSqrt } from "d3-scale";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Rect, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Rect, Text as SvgText } from "react-native-svg";
 
 import useFormatters from "../../hooks/useFormatters";
 import useTheme from "../../hooks/useTheme";
@@ -11,10 +11,12 @@ import ChartTooltip from "../charts/ChartTooltip";
 import useChartSelection from "../charts/useChartSelection";
 import MENU_CLASS_TONES from "./menuClassTones";
 
-const HEIGHT = 256;
+const HEIGHT = 272;
 const AXIS_SIZE = 18;
 const PLOT_BOTTOM = HEIGHT - AXIS_SIZE;
 const INSET = 14;
+const LABEL_INSET = 9;
+const LABEL_HEIGHT = 16;
 const QUADRANT_GAP = 1.5;
 const MIN_QUADRANT_SHARE = 0.25;
 
@@ -40,8 +42,8 @@ export default function MenuMatrix({ insight, selectedClass }) {
 	);
 	const margins = items.map(({ unitMargin }) => unitMargin);
 	const getY = scaleLinear(calculateDomain(margins, averageUnitMargin), [
-		PLOT_BOTTOM - INSET,
-		INSET,
+		PLOT_BOTTOM - INSET - LABEL_HEIGHT,
+		INSET + LABEL_HEIGHT,
 	]);
 	const points = items.map((item) => ({ ...item, x: getX(item.share), y: getY(item.unitMargin) }));
 	const { selectedIndex, selectionProps } = useChartSelection(points.length, (touch) => {
@@ -63,18 +65,29 @@ export default function MenuMatrix({ insight, selectedClass }) {
 	function renderQuadrant([name, tone], index) {
 		const [left, right] = columnEdges.slice(index % 2);
 		const [top, bottom] = rowEdges.slice(Math.floor(index / 2));
+		const isLeft = index % 2 === 0;
 		return (
-			<Rect
-				key={name}
-				x={left + QUADRANT_GAP}
-				y={top + QUADRANT_GAP}
-				width={right - left - 2 * QUADRANT_GAP}
-				height={bottom - top - 2 * QUADRANT_GAP}
-				rx={8}
-				fill={tones[tone].fill}
-				fillOpacity={name === selectedClass ? 0.18 : 0.07}
-				stroke={name === selectedClass ? tones[tone].border : "none"}
-			/>
+			<G key={name}>
+				<Rect
+					x={left + QUADRANT_GAP}
+					y={top + QUADRANT_GAP}
+					width={right - left - 2 * QUADRANT_GAP}
+					height={bottom - top - 2 * QUADRANT_GAP}
+					rx={8}
+					fill={tones[tone].fill}
+					fillOpacity={name === selectedClass ? 0.18 : 0.07}
+					stroke={name === selectedClass ? tones[tone].border : "none"}
+				/>
+				<SvgText
+					x={isLeft ? left + LABEL_INSET : right - LABEL_INSET}
+					y={index < 2 ? top + LABEL_INSET + AXIS_FONT_SIZE - 2 : bottom - LABEL_INSET}
+					{...axisText}
+					fill={tones[tone].color}
+					textAnchor={isLeft ? "start" : "end"}
+				>
+					{t(`menu.classes.${name}.name`)}
+				</SvgText>
+			</G>
 		);
 	}
 

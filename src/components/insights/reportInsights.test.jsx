@@ -1,11 +1,11 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { api } from "../../../test/api";
-import { buildStore, LOCAL_DATE } from "../../../test/factories";
+import { LOCAL_DATE } from "../../../test/factories";
 import { renderApp } from "../../../test/renderApp";
 import { getLastReportParams, mockReport } from "../../../test/reportFactories";
-import { getServerNow } from "../../services/serverClock";
-import { addDays, getLocalDate } from "../../utils/dates";
+import { recordServerTime } from "../../services/serverClock";
+import { addDays } from "../../utils/dates";
 
 function renderInsight(tab, name, insight) {
 	mockReport(tab);
@@ -55,15 +55,14 @@ describe("Forecast", () => {
 	});
 
 	test("starts after today, whatever the report's dates", async () => {
+		recordServerTime("2026-03-10T17:00:00Z");
 		mockReport("trends");
 		const params = { tab: "trends", from: "2026-01-01", to: "2026-01-31" };
 		await renderApp({ route: "Reports", params });
 
 		await screen.findByText("Not enough to go on yet");
 
-		expect(getLastReportParams("forecast").to).toBe(
-			getLocalDate(getServerNow(), buildStore().timezone),
-		);
+		expect(getLastReportParams("forecast").to).toBe("2026-03-10");
 	});
 
 	test("says how many days are missing, and shows no figure", async () => {
@@ -95,7 +94,7 @@ describe("Menu engineering", () => {
 
 		const card = within(screen.getByTestId("menu-engineering"));
 		expect(card.getByText("Rework them, or take them off the menu.")).toBeOnTheScreen();
-		expect(card.getByTestId("figure-row")).toHaveTextContent(/Water20 sold\$1\.00 each/);
+		expect(card.getByTestId("figure-row")).toHaveTextContent(/Water20 sold\$1\.00profit each/);
 	});
 
 	test("names the item nearest to a touch on the chart", async () => {

@@ -57,9 +57,12 @@ export default function HomeScreen() {
 	const query = useHome();
 	const topSellers = query.data?.sales?.topSellers ?? [];
 	const { hasPermission } = useCurrentStore();
-	const showsFindings = hasPermission("view_reports") && Boolean(query.data) && !query.data.setup;
-	const findingsQuery = useFindings({ enabled: showsFindings });
-	const refresh = () => Promise.all([query.refetch(), showsFindings && findingsQuery.refetch()]);
+	const loadsFindings = hasPermission("view_reports") && Boolean(query.data);
+	const findingsQuery = useFindings({ enabled: loadsFindings });
+	// During set-up, only imported sales can give a finding.
+	const showsFindings =
+		loadsFindings && (!query.data.setup || findingsQuery.data?.items.length > 0);
+	const refresh = () => Promise.all([query.refetch(), loadsFindings && findingsQuery.refetch()]);
 
 	return (
 		<Screen header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={refresh}>
