@@ -13,8 +13,8 @@ MAX_MEGAPIXELS = 50
 MAX_SIDE_PIXELS = 640
 WEBP_QUALITY = 82
 
-# A decoded image of the largest size takes 200 MB, so few are decoded at once.
-executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
+# Each copy of an image of the largest size takes 200 MB, so one image is processed at a time.
+executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
 
 
 def shrink_image(image: Image.Image) -> Image.Image:
@@ -22,12 +22,14 @@ def shrink_image(image: Image.Image) -> Image.Image:
     if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
         raise Image.DecompressionBombError
     image.draft("RGB", (2 * MAX_SIDE_PIXELS, 2 * MAX_SIDE_PIXELS))
-    ImageOps.exif_transpose(image, in_place=True)
     if image.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
-    image = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    if image.mode != mode:
+        image = image.convert(mode)
     image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS), Image.Resampling.LANCZOS)
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 

@@ -57,6 +57,17 @@ def test_the_exif_orientation_is_applied(cafe):
     assert load_uploaded_image(cafe, content).size == (20, 40)
 
 
+@pytest.mark.parametrize(
+    ("image_format", "mode"), [("JPEG", "CMYK"), ("PNG", "P"), ("WEBP", "RGB")]
+)
+def test_the_exif_orientation_is_applied_to_a_shrunk_photo(cafe, image_format, mode):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    content = encode_image(image_format, mode=mode, size=(1280, 640), exif=exif)
+
+    assert load_uploaded_image(cafe, content).size == (320, 640)
+
+
 def test_metadata_is_removed(cafe):
     content = encode_jpeg_with_exif(ExifTags.Base.Artist, "Mara Okafor")
 
