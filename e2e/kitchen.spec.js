@@ -1,6 +1,12 @@
-const { expect, openFromMore, openTab, setApiReachable, test } = require("./support/fixtures");
+const {
+	expect,
+	getButton,
+	openFromMore,
+	openTab,
+	setApiReachable,
+	test,
+} = require("./support/fixtures");
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getBoardNumbers = (page, name) => page.getByRole("list", { name }).getByRole("listitem");
 
 test("a finished order is Ready, frees its table and counts as revenue", async ({

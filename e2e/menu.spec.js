@@ -1,15 +1,11 @@
 const path = require("node:path");
 
 const { createEmail } = require("./support/accounts");
-const { expect, openFromMore, openTab, test } = require("./support/fixtures");
+const { expect, getButton, openFromMore, openTab, test } = require("./support/fixtures");
 
 const PHOTO_PATH = path.join(__dirname, "../assets/icon.png");
 // Another device learns of a change from its next poll, 5 s later at most.
 const POLL_TIMEOUT = { timeout: 20_000 };
-
-function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
 
 function getItemButton(page, name) {
 	return page.getByRole("button", { name: new RegExp(`^${name}`) });

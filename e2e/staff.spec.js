@@ -1,11 +1,10 @@
 const { createEmail, createShop, signUp } = require("./support/accounts");
 const { addToCart, expectReceipt, getConfirmButton, openPayment } = require("./support/counter");
-const { expect, openFromMore, openTab, test } = require("./support/fixtures");
+const { expect, getButton, openFromMore, openTab, test } = require("./support/fixtures");
 const { inviteStaff, readEmailLink } = require("./support/invitations");
 
 const NEW_PASSWORD = "a brand new password";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
 
 test("an invited cashier accepts from the e-mail, sells, is revoked and lands on Sign in", async ({

@@ -1,4 +1,3 @@
-import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import useCartStore from "../src/stores/useCartStore";
@@ -44,8 +43,4 @@ export async function renderPos({
 	mockMenu(items, categories);
 	useCartStore.setState({ carts: { [STORE_ID]: cart } });
 	return renderApp({ role: "cashier", route: "Pos", ...options });
-}
-
-export function findButton(name) {
-	return screen.findByRole("button", { name });
 }

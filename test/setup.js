@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { focusManager, onlineManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
-import { act } from "react";
 
 import "../src/locales/i18n";
 import { recordServerTime } from "../src/services/serverClock";
@@ -20,13 +19,10 @@ timeoutManager.setTimeoutProvider({
 	clearInterval: (timer) => clearInterval(timer),
 });
 
-// A response may arrive between two steps of a test, outside Testing Library's own act scopes.
-notifyManager.setNotifyFunction((notify) => {
-	if (globalThis.IS_REACT_ACT_ENVIRONMENT) {
-		act(notify);
-	} else {
-		notify();
-	}
+// The whole app runs on real timers, so responses, list layout and tab transitions update it
+// between the steps of a test. Only Testing Library's own scopes are act environments.
+beforeAll(() => {
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 beforeEach(async () => {

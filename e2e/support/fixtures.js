@@ -43,8 +43,12 @@ const test = baseTest.extend({
 	},
 });
 
+function getButton(scope, name) {
+	return scope.getByRole("button", { name, exact: true });
+}
+
 function pressButton(scope, name) {
-	return scope.getByRole("button", { name, exact: true }).click();
+	return getButton(scope, name).click();
 }
 
 function openTab(page, name) {
@@ -84,6 +88,7 @@ async function waitForEmail(address) {
 
 module.exports = {
 	expect,
+	getButton,
 	openFromMore,
 	openTab,
 	pressButton,

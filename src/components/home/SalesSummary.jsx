@@ -14,7 +14,7 @@ import RevenueChart from "./RevenueChart";
 export default function SalesSummary({ home }) {
 	const { t } = useTranslation("home");
 	const { formatDate, formatMoney, formatNumber } = useFormatters();
-	const { canOpen, openRoute } = useRoutes();
+	const { openRoute } = useRoutes();
 	const { isCompact } = useLayout();
 	const { localDate, orderCount, openOrderCount, sales } = home;
 	const hasChart = sales.hours.some((hour) => hour.revenue > 0 || hour.previousRevenue > 0);
@@ -51,7 +51,7 @@ export default function SalesSummary({ home }) {
 					label={t("openNow")}
 					value={formatNumber(openOrderCount)}
 					tone={openOrderCount > 0 ? "primary" : undefined}
-					onPress={() => openRoute(canOpen("Kitchen") ? "Kitchen" : "Orders")}
+					onPress={() => openRoute("Kitchen")}
 				/>
 			</Row>
 			{isCompact && <Row>{averageTile}</Row>}

@@ -3,6 +3,7 @@ import { getLinkingURL } from "expo-linking";
 
 import { api, getRequestBodies } from "../../../test/api";
 import { buildUser, STORE_ID } from "../../../test/factories";
+import { findButton } from "../../../test/queries";
 import { renderApp } from "../../../test/renderApp";
 
 const PREVIEW_URL = "/staff/preview-invitation";
@@ -11,8 +12,6 @@ const INVALID_TOKEN = {
 	fields: { token: { code: "invitation_invalid" } },
 };
 const LINK_OPTIONS = { route: "AcceptInvitation", params: { token: "abc" } };
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 function mockInvitation(fields) {
 	api.onPost(PREVIEW_URL).reply(200, {

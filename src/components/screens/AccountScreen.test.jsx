@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import createFakePush from "../../../dev/push.fake";
 import { api } from "../../../test/api";
+import { getButton } from "../../../test/queries";
 import { renderApp } from "../../../test/renderApp";
 import { THEMES } from "../../styles/themes";
 
-const getButton = (name) => screen.getByRole("button", { name });
 const getRadio = (name) => screen.getByRole("radio", { name });
 
 async function changePassword() {

@@ -21,7 +21,7 @@ const SKELETON_HEIGHTS = [206, 74];
 
 function Summary({ home }) {
 	const { t } = useTranslation("home");
-	const { canOpen, openRoute } = useRoutes();
+	const { openRoute } = useRoutes();
 	const { earlierOpenOrderCount, sales, setup } = home;
 
 	return (
@@ -30,7 +30,7 @@ function Summary({ home }) {
 				<Notice
 					tone="primary"
 					message={t("earlierOrders", { count: earlierOpenOrderCount })}
-					action={canOpen("Kitchen") && { label: t("review"), onPress: () => openRoute("Kitchen") }}
+					action={{ label: t("review"), onPress: () => openRoute("Kitchen") }}
 				/>
 			)}
 			{setup && <SetupChecklist setup={setup} />}
@@ -47,9 +47,7 @@ function MainAction() {
 		return <Button icon="add" label={t("newOrder")} onPress={() => openRoute("Pos")} />;
 	}
 	return (
-		canOpen("Kitchen") && (
-			<Button icon="flame-outline" label={t("kitchen.open")} onPress={() => openRoute("Kitchen")} />
-		)
+		<Button icon="flame-outline" label={t("kitchen.open")} onPress={() => openRoute("Kitchen")} />
 	);
 }
 

@@ -1,15 +1,14 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { getRequestBodies } from "../../../test/api";
 import { buildOrder } from "../../../test/factories";
 import { mockStatusChange, renderKitchen } from "../../../test/kitchen";
+import { getButton } from "../../../test/queries";
 
 jest.useFakeTimers();
 
 const FINISH_BODY = { status: "completed", expectedStatus: "in_progress" };
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 describe("Finish", () => {
 	let url;

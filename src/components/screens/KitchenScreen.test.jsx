@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { api, getRequestBodies, mockOrders } from "../../../test/api";
 import { buildOrder, buildOrderLine } from "../../../test/factories";
 import { advanceOrder, getTimeAgo, mockStatusChange, renderKitchen } from "../../../test/kitchen";
+import { getButton } from "../../../test/queries";
 import { pollNow, renderApp, setOnline } from "../../../test/renderApp";
 import { recordServerTime } from "../../services/serverClock";
 import KitchenLine from "../kitchen/KitchenLine";
@@ -14,7 +15,6 @@ jest.mock("../kitchen/KitchenLine", () => ({
 }));
 jest.useFakeTimers();
 
-const getButton = (name) => screen.getByRole("button", { name });
 const listCardNumbers = () =>
 	screen.getAllByRole("heading", { name: /^Order \d/ }).map(({ props }) => props.children);
 

@@ -5,13 +5,13 @@ import { api, getIdempotencyKeys, getRequestBodies } from "../../../test/api";
 import {
 	buildCart,
 	buildCouponIssue,
-	findButton,
 	latte,
 	member,
 	mockMenu,
 	renderPos,
 } from "../../../test/counter";
 import { buildOrder, buildTender, buildUser } from "../../../test/factories";
+import { findButton } from "../../../test/queries";
 import { renderApp, setOnline } from "../../../test/renderApp";
 
 const UNRESOLVED_TITLE = "Payment not confirmed";

@@ -1,14 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { api, getRequestBodies } from "../../../test/api";
-import {
-	buildCart,
-	buildCouponIssue,
-	findButton,
-	latte,
-	member,
-	renderPos,
-} from "../../../test/counter";
+import { buildCart, buildCouponIssue, latte, member, renderPos } from "../../../test/counter";
 import {
 	buildCategory,
 	buildMenuItem,
@@ -16,6 +9,7 @@ import {
 	buildTable,
 	STORE_ID,
 } from "../../../test/factories";
+import { findButton } from "../../../test/queries";
 import { setOnline } from "../../../test/renderApp";
 import Text from "../ui/Text";
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { findButton } from "../../../test/counter";
 import { buildOrder } from "../../../test/factories";
+import { findButton } from "../../../test/queries";
 import { renderApp } from "../../../test/renderApp";
 
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { api } from "../../../../test/api";
 import { buildImport, buildSummary, IMPORT_ID } from "../../../../test/importFactories";
+import { findButton } from "../../../../test/queries";
 import { renderApp } from "../../../../test/renderApp";
 
 const PATH = `/imports/${IMPORT_ID}`;
@@ -11,7 +12,6 @@ function renderImport(overrides) {
 	return renderApp({ role: "owner", route: "ImportDetail", params: { importId: IMPORT_ID } });
 }
 
-const findButton = (name) => screen.findByRole("button", { name });
 const getPatchBody = () => JSON.parse(api.history.patch[0].data);
 
 test("an unknown file cannot continue until its required columns are matched", async () => {

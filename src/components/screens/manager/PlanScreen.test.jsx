@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import createFakeBilling from "../../../../dev/billing.fake";
+import { getButton } from "../../../../test/queries";
 import { renderApp } from "../../../../test/renderApp";
 
 jest.useFakeTimers();
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 async function renderPlan(options) {
 	const billing = createFakeBilling({ delayMs: 0, ...options });

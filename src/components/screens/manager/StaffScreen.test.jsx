@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { api, getRequestBodies } from "../../../../test/api";
 import { BRAND_ID, buildStore, buildUser, STORE_ID } from "../../../../test/factories";
+import { getButton } from "../../../../test/queries";
 import { renderApp, setOnline } from "../../../../test/renderApp";
 import useSessionStore from "../../../stores/useSessionStore";
 
@@ -29,8 +30,6 @@ const EXPIRED_INVITATION = buildStaffMember({
 	status: "invited",
 	invitationExpiresAt: "2026-03-10T12:00:00Z",
 });
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 function mockStaff(...members) {
 	api.onGet(`/brands/${BRAND_ID}/staff`).reply(200, { items: [OWNER, ...members] });
