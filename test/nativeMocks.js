@@ -26,7 +26,15 @@ jest.mock("expo-audio", () => {
 	return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
 });
 // A glyph is a text character, which Testing Library would add to its button's accessible name.
-jest.mock("@react-native-vector-icons/ionicons", () => {
+jest.mock("@react-native-vector-icons/common", () => {
 	const { View } = require("react-native");
-	return { __esModule: true, default: View, Ionicons: View };
+	return {
+		createIconSet: (glyphs) =>
+			function Icon({ name, ...props }) {
+				if (!(name in glyphs)) {
+					throw new Error(`assets/icons has no "${name}": run npm run generate:icons`);
+				}
+				return <View name={name} {...props} />;
+			},
+	};
 });

@@ -12,13 +12,13 @@ import useStyles from "../hooks/useStyles";
 import { spacing } from "../styles/tokens";
 
 const TAB_ICONS = {
-	Home: "home",
-	Pos: "grid",
-	Orders: "receipt",
-	Reports: "stats-chart",
-	Members: "people",
-	Kitchen: "flame",
-	More: "ellipsis-horizontal",
+	Home: { selected: "home", unselected: "home-outline" },
+	Pos: { selected: "grid", unselected: "grid-outline" },
+	Orders: { selected: "receipt", unselected: "receipt-outline" },
+	Reports: { selected: "stats-chart", unselected: "stats-chart-outline" },
+	Members: { selected: "people", unselected: "people-outline" },
+	Kitchen: { selected: "flame", unselected: "flame-outline" },
+	More: { selected: "ellipsis-horizontal", unselected: "ellipsis-horizontal-outline" },
 };
 const INDICATOR_SPRING = { duration: 280, dampingRatio: 0.8 };
 const LABEL_SIZE = 11;
@@ -80,7 +80,7 @@ export default function TabBar({ state, navigation, insets }) {
 								style={styles.tab}
 							>
 								<Icon
-									name={`${TAB_ICONS[route.name]}${isSelected ? "" : "-outline"}`}
+									name={TAB_ICONS[route.name][isSelected ? "selected" : "unselected"]}
 									size={22}
 									tone={tone}
 								/>

@@ -1,9 +1,18 @@
-import { Ionicons } from "@react-native-vector-icons/ionicons";
+import { createIconSet } from "@react-native-vector-icons/common";
 
+import GLYPHS from "../../../assets/icons/glyphs.json";
 import useTheme from "../../hooks/useTheme";
 import { getToneColor } from "../../styles/colors";
 
-/** A decorative Ionicons glyph, hidden from screen readers. */
+const Ionicons = createIconSet(GLYPHS, {
+	postScriptName: "Ionicons",
+	fontFileName: "Ionicons.ttf",
+});
+
+/**
+ * A decorative Ionicons glyph, hidden from screen readers. The font holds only the names that
+ * appear as whole strings in src/: run `npm run generate:icons` after using a new one.
+ */
 export default function Icon({ name, size = 20, tone, color, style }) {
 	const theme = useTheme();
 	return (
