@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { fetchCouponIssues } from "../services/couponService";
 import { showToast } from "../stores/useToastStore";
+import { getOrderDetails } from "../utils/cart";
 import { getUnusableReason } from "../utils/couponRules";
 import { resolveCurrentStore } from "../utils/currentStore";
 import { useCartActions } from "./useCart";
 import useCurrentStore from "./useCurrentStore";
 import useFormatters from "./useFormatters";
 import useMenu from "./useMenu";
+import useTables from "./useTables";
 
 export const PAYMENT_CATALOG_KEY = ["paymentCatalog"];
 
@@ -24,6 +26,7 @@ export default function usePaymentCatalog() {
 	const { getToday } = useFormatters();
 	const { getCart, editCart } = useCartActions();
 	const menuQuery = useMenu();
+	const tablesQuery = useTables();
 
 	/** Drops a coupon that was spent elsewhere, or has expired, since it was applied. */
 	async function checkCoupon() {
@@ -37,11 +40,22 @@ export default function usePaymentCatalog() {
 		}
 	}
 
+	/** Drops a table that was occupied or deleted since it was chosen. */
+	async function checkTable() {
+		const { data: tables, isSuccess } = await tablesQuery.refetch();
+		const { tableId, tableLabel } = getOrderDetails(getCart());
+		const isFree = tables?.some((table) => table.id === tableId && !table.occupiedOrderId);
+		if (tableId && isSuccess && !isFree && !getCart().pendingCheckout) {
+			editCart((cart) => ({ ...cart, table: null }));
+			showToast(t("table.dropped", { label: tableLabel }), { tone: "primary" });
+		}
+	}
+
 	async function fetchCatalog() {
 		const [{ data: menu }] = await Promise.all([
 			menuQuery.refetch(),
 			queryClient.refetchQueries({ queryKey: ["me"] }),
-			queryClient.refetchQueries({ queryKey: ["tables"] }),
+			checkTable(),
 			checkCoupon(),
 		]);
 		return {

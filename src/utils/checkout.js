@@ -41,11 +41,14 @@ export function applyRejection(cart, error) {
 	const isCouponInvalid =
 		isMemberInvalid || Boolean(fields.couponIssueId) || code === "coupon_already_used";
 
+	// Of the records that a cart names, only a table gives 404 once it is deleted.
+	const isTableInvalid = Boolean(fields.tableId) || ["table_occupied", "not_found"].includes(code);
+
 	return {
 		...cart,
 		pendingCheckout: null,
 		rejection: { code, params },
-		table: code === "table_occupied" || fields.tableId ? null : cart.table,
+		table: isTableInvalid ? null : cart.table,
 		member: isMemberInvalid ? null : cart.member,
 		couponIssue: isCouponInvalid ? null : cart.couponIssue,
 	};
