@@ -102,7 +102,7 @@ function StageBar({ stage, duration: { median, p90 }, maxSeconds }) {
 
 	return (
 		<Column gap="xs">
-			<Row wrap justify="space-between" style={styles.figures}>
+			<Row wrap gap="xs" justify="space-between">
 				<Text variant="caption" weight="semibold" tone={tone} tabular>
 					{t(`kitchen.${stage}`, { duration: formatDuration(median) })}
 				</Text>
@@ -122,5 +122,3 @@ function StageBar({ stage, duration: { median, p90 }, maxSeconds }) {
 		</Column>
 	);
 }
-
-const styles = StyleSheet.create({ figures: { rowGap: 0 } });
