@@ -106,3 +106,11 @@ export function listDistinctOptionGroups(items) {
 	const groups = items.flatMap(nestOptionGroups);
 	return [...new Map(groups.map((group) => [JSON.stringify(group), group])).values()];
 }
+
+/** Returns the likeliest category of a new item: an empty one, or that of the last saved item. */
+export function suggestCategoryId({ categories, items }) {
+	const usedIds = new Set(items.map(({ categoryId }) => categoryId));
+	const emptyCategory = categories.findLast(({ id }) => !usedIds.has(id));
+	const [latestItem] = [...items].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+	return emptyCategory?.id ?? latestItem?.categoryId;
+}

@@ -42,6 +42,15 @@ describe.each([
 	});
 });
 
+test("LineChart joins a partial last point with a line of its own", async () => {
+	const data = [...POINTS, { label: "Thu", value: 2, isPartial: true }];
+	await renderInApp(<LineChart label="Orders" data={data} />);
+
+	await touchChart(0);
+
+	expect(screen.getByTestId("partial-segment")).toBeOnTheScreen();
+});
+
 test("Heatmap shows the value of the touched cell", async () => {
 	await renderInApp(
 		<Heatmap

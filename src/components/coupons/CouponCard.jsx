@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { COUPON_STATUS_TONES, isDistributable } from "../../utils/couponRules";
 import { joinDetails } from "../../utils/text";
@@ -10,9 +11,11 @@ import Column from "../ui/Column";
 import ProgressBar from "../ui/ProgressBar";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
+import Perforation from "./Perforation";
 
 export default function CouponCard({ coupon, onPress }) {
 	const { t } = useTranslation("coupons");
+	const { isCompact } = useLayout();
 	const format = useLoyaltyFormatters();
 	const { status, minSpend, pointsCost, issuedCount, usedCount } = coupon;
 	const tone = isDistributable(coupon) ? "primary" : "neutral";
@@ -22,9 +25,9 @@ export default function CouponCard({ coupon, onPress }) {
 	});
 
 	return (
-		<Card onPress={onPress}>
+		<Card onPress={onPress} style={styles.card}>
 			<Column gap="xs">
-				<Row wrap justify="space-between">
+				<Row wrap={!isCompact} justify="space-between" style={isCompact && styles.stacked}>
 					<Text variant="title" tone={tone} tabular style={styles.shrink}>
 						{t("valueOff", { value: format.formatCouponValue(coupon) })}
 					</Text>
@@ -38,6 +41,7 @@ export default function CouponCard({ coupon, onPress }) {
 					)}
 				</Text>
 			</Column>
+			<Perforation />
 			{issuedCount > 0 && <ProgressBar value={usedCount / issuedCount} tone={tone} />}
 			<Row wrap justify="space-between">
 				<Text variant="caption" weight="semibold" tone="secondary" tabular>
@@ -51,4 +55,8 @@ export default function CouponCard({ coupon, onPress }) {
 	);
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+	card: { overflow: "hidden" },
+	stacked: { flexDirection: "column-reverse", alignItems: "flex-start" },
+	shrink: { flexShrink: 1 },
+});

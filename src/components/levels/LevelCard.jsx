@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { sizes, spacing } from "../../styles/tokens";
 import Card from "../ui/Card";
@@ -16,6 +17,7 @@ import Touchable from "../ui/Touchable";
 /** `share` is the part of all members who are at `level`, from 0 to 1. */
 export default function LevelCard({ level, share, tone, onEdit, onShowMembers }) {
 	const { t } = useTranslation("members");
+	const { isCompact } = useLayout();
 	const format = useLoyaltyFormatters();
 	const threshold =
 		level.minSpend === 0
@@ -25,7 +27,7 @@ export default function LevelCard({ level, share, tone, onEdit, onShowMembers })
 	return (
 		<Card>
 			<Row gap="md">
-				<IconTile icon="ribbon-outline" tone={tone} />
+				{!isCompact && <IconTile icon="ribbon-outline" tone={tone} />}
 				<Column fill gap="none">
 					<Text variant="heading">{level.name}</Text>
 					<Text variant="caption" tone="secondary">

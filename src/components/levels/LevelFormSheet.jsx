@@ -7,9 +7,9 @@ import useIsOnline from "../../hooks/useIsOnline";
 import { useDeleteLevel, useSaveLevel } from "../../hooks/useLevels";
 import { showToast } from "../../stores/useToastStore";
 import { createLevelSchema } from "../../utils/memberRules";
-import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
+import IconButton from "../ui/IconButton";
 import MoneyField from "../ui/MoneyField";
 import Notice from "../ui/Notice";
 
@@ -38,12 +38,14 @@ export default function LevelFormSheet({ level, onClose }) {
 		<FormSheet
 			apiForm={apiForm}
 			title={level ? t("levels.edit") : t("levels.add")}
+			actions={level && !isBaseLevel && <DeleteLevelButton level={level} onDeleted={onClose} />}
 			onClose={onClose}
 		>
 			<FormField
 				control={form.control}
 				name="name"
 				label={t("form.name")}
+				autoFocus={!level}
 				autoCapitalize="words"
 				enterKeyHint={isBaseLevel ? "done" : "next"}
 				onSubmitEditing={isBaseLevel ? submit : () => form.setFocus("minSpend")}
@@ -70,7 +72,6 @@ export default function LevelFormSheet({ level, onClose }) {
 						enterKeyHint="done"
 						onSubmitEditing={submit}
 					/>
-					{level && <DeleteLevelButton level={level} onDeleted={onClose} />}
 				</>
 			)}
 		</FormSheet>
@@ -93,9 +94,8 @@ function DeleteLevelButton({ level, onDeleted }) {
 		});
 
 	return (
-		<Button
-			variant="danger"
-			size="small"
+		<IconButton
+			tone="danger"
 			icon="trash-outline"
 			label={t("levels.delete")}
 			loading={deletion.isPending}

@@ -11,15 +11,23 @@ import QueryView from "../ui/QueryView";
 import StatTile from "../ui/StatTile";
 import TileRow from "../ui/TileRow";
 
+// A longer amount widens its tile, so that its text stays legible.
+const TILE_CHARACTER_COUNT = 7;
+
 export default function MemberFigures({ member, analyticsQuery }) {
 	const { t } = useTranslation("members");
 	const { formatDay, formatMoney, formatNumber } = useFormatters();
+	const spendText = formatMoney(member.totalSpend);
 
 	return (
 		<>
 			<TileRow>
 				<StatTile label={t("profile.visits")} value={formatNumber(member.visits)} />
-				<StatTile label={t("profile.totalSpend")} value={formatMoney(member.totalSpend)} />
+				<StatTile
+					label={t("profile.totalSpend")}
+					value={spendText}
+					style={{ flex: Math.max(1, spendText.length / TILE_CHARACTER_COUNT) }}
+				/>
 				<StatTile label={t("profile.lastVisit")} value={formatDay(member.lastVisitDate)} />
 			</TileRow>
 			{member.visits > 0 && (

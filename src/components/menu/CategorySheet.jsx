@@ -62,6 +62,7 @@ export default function CategorySheet({ category, itemCount = 0, onSaved, onClos
 				label={t("category.name")}
 				placeholder={t("category.namePlaceholder")}
 				hint={itemCount > 0 ? t("errors:category_not_empty") : undefined}
+				autoFocus={!category}
 				enterKeyHint="done"
 				onSubmitEditing={apiForm.submit}
 			/>

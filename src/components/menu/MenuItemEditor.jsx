@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import useIsOnline from "../../hooks/useIsOnline";
 import useMenuItemForm from "../../hooks/useMenuItemForm";
 import useUnsavedChangesGuard from "../../hooks/useUnsavedChangesGuard";
+import { suggestCategoryId } from "../../utils/menuItemForm";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
 import RowGroup from "../ui/RowGroup";
@@ -41,7 +42,7 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 	const scrollRef = useRef(null);
 	const apiForm = useMenuItemForm({
 		initialItem: item,
-		categoryId: categoryId ?? menu.categories[0]?.id,
+		categoryId: categoryId ?? suggestCategoryId(menu),
 		onSaved: leave,
 	});
 	const { form, control, savedItem } = apiForm;
@@ -72,6 +73,7 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 				control={control}
 				name="name"
 				label={t("item.name")}
+				autoFocus={!item}
 				enterKeyHint="next"
 				onSubmitEditing={() => form.setFocus("price")}
 			/>

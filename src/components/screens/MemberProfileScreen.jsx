@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useFormatters from "../../hooks/useFormatters";
+import useIsSplitLayout from "../../hooks/useIsSplitLayout";
 import { useMember, useMemberAnalytics } from "../../hooks/useMembers";
 import useRefetchLoyalty from "../../hooks/useRefetchLoyalty";
 import { joinDetails } from "../../utils/text";
@@ -20,6 +21,7 @@ import QueryView from "../ui/QueryView";
 import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
 import Skeleton from "../ui/Skeleton";
+import SplitColumns from "../ui/SplitColumns";
 
 const TABS = { orders: MemberOrdersTab, points: MemberPointsTab, coupons: MemberCouponsTab };
 
@@ -28,6 +30,7 @@ export default function MemberProfileScreen({ route }) {
 	const { t } = useTranslation("members");
 	const { formatDate } = useFormatters();
 	const { hasPermission } = useCurrentStore();
+	const isSplit = useIsSplitLayout();
 	const refetchLoyalty = useRefetchLoyalty();
 	const query = useMember(memberId);
 	const analyticsQuery = useMemberAnalytics(memberId);
@@ -55,6 +58,7 @@ export default function MemberProfileScreen({ route }) {
 
 	return (
 		<Screen
+			wide={isSplit}
 			onRefresh={refresh}
 			header={
 				<Header
@@ -74,21 +78,26 @@ export default function MemberProfileScreen({ route }) {
 		>
 			<QueryView query={query} skeleton={<Skeleton heights={[190, 72, 140, 52]} />}>
 				{() => (
-					<>
+					<SplitColumns
+						secondary={
+							<>
+								<SegmentedControl
+									label={t("profile.history")}
+									options={Object.keys(TABS).map((value) => ({
+										value,
+										label: t(`profile.tabs.${value}`),
+									}))}
+									value={tabName}
+									onChange={setTabName}
+								/>
+								<Tab member={member} />
+							</>
+						}
+					>
 						{member.erasedAt && <Notice message={t("erase.notice")} />}
 						<MembershipCard member={member} />
 						<MemberFigures member={member} analyticsQuery={analyticsQuery} />
-						<SegmentedControl
-							label={t("profile.history")}
-							options={Object.keys(TABS).map((value) => ({
-								value,
-								label: t(`profile.tabs.${value}`),
-							}))}
-							value={tabName}
-							onChange={setTabName}
-						/>
-						<Tab member={member} />
-					</>
+					</SplitColumns>
 				)}
 			</QueryView>
 			{isEditing && (

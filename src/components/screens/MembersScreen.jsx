@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import useDebouncedValue from "../../hooks/useDebouncedValue";
+import useIsOnline from "../../hooks/useIsOnline";
 import { useLevels } from "../../hooks/useLevels";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { useMembers } from "../../hooks/useMembers";
@@ -23,6 +24,7 @@ export default function MembersScreen({ route }) {
 	const { t } = useTranslation("members");
 	const { formatMemberCount } = useLoyaltyFormatters();
 	const { canOpen, openRoute } = useRoutes();
+	const isOnline = useIsOnline();
 	const [search, setSearch] = useState("");
 	const [filters, setFilters] = useState(route.params ?? {});
 	const [draft, setDraft] = useState(null);
@@ -38,6 +40,7 @@ export default function MembersScreen({ route }) {
 	const enrolAction = {
 		label: t("newMember"),
 		icon: "person-add-outline",
+		disabled: !isOnline,
 		onPress: () => setDraft(buildMemberDraft(search)),
 	};
 
@@ -82,7 +85,9 @@ export default function MembersScreen({ route }) {
 						actions={<IconButton {...enrolAction} />}
 					/>
 					<SearchField label={t("search")} value={search} onChange={setSearch} />
-					<MemberFilters filters={filters} onChange={setFilters} />
+					{(memberCount !== 0 || hasFilters) && (
+						<MemberFilters filters={filters} onChange={setFilters} />
+					)}
 				</>
 			}
 			footer={
@@ -101,7 +106,9 @@ export default function MembersScreen({ route }) {
 				key={JSON.stringify([filters, debouncedSearch])}
 				query={query}
 				empty={renderEmptyState()}
-				renderItem={({ item }) => <MemberRow member={item} onPress={() => openProfile(item)} />}
+				renderItem={({ item }) => (
+					<MemberRow member={item} levels={levels} onPress={() => openProfile(item)} />
+				)}
 			/>
 			{draft && (
 				<MemberFormSheet draft={draft} onSaved={openProfile} onClose={() => setDraft(null)} />

@@ -43,7 +43,12 @@ export default function InviteSheet({ revokedMember, onClose }) {
 			onClose={onClose}
 			submitButton={{ icon: "paper-plane-outline", label: t("invite.submit") }}
 		>
-			<EmailField control={control} autoComplete="off" enterKeyHint="done" />
+			<EmailField
+				control={control}
+				autoFocus={!revokedMember}
+				autoComplete="off"
+				enterKeyHint="done"
+			/>
 			<AccessFields control={control} />
 			<Field label={t("invite.language")}>
 				<FormField

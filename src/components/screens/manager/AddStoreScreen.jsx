@@ -49,6 +49,7 @@ export default function AddStoreScreen({ navigation }) {
 				control={control}
 				name="name"
 				label={t("details.name")}
+				autoFocus
 				autoCapitalize="words"
 				enterKeyHint="done"
 			/>

@@ -62,7 +62,7 @@ function CouponEditor({ coupon, header, onSaved }) {
 				<SubmitButton apiForm={apiForm} label={t("common:actions.save")} disabled={!isOnline} />
 			}
 		>
-			<CouponFields form={form} isIssued={coupon?.issuedCount > 0} />
+			<CouponFields form={form} isNew={!coupon} isIssued={coupon?.issuedCount > 0} />
 		</Screen>
 	);
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCoupons } from "../../../hooks/useCoupons";
+import useIsOnline from "../../../hooks/useIsOnline";
 import { isDistributable } from "../../../utils/couponRules";
 import CouponCard from "../../coupons/CouponCard";
 import Button from "../../ui/Button";
@@ -15,6 +16,7 @@ import Skeleton from "../../ui/Skeleton";
 export default function CouponsScreen({ navigation, route }) {
 	const distributeToSegment = route.params?.distributeToSegment;
 	const { t } = useTranslation("coupons");
+	const isOnline = useIsOnline();
 	const query = useCoupons();
 	const coupons = query.data?.items ?? [];
 	const currentCoupons = coupons.filter(isDistributable);
@@ -23,6 +25,7 @@ export default function CouponsScreen({ navigation, route }) {
 	const createAction = {
 		icon: "add",
 		label: t("newCoupon"),
+		disabled: !isOnline,
 		onPress: () => navigation.navigate("CouponEditor", { distributeToSegment }),
 	};
 

@@ -2,9 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../../hooks/useFormatters";
+import useIsOnline from "../../../hooks/useIsOnline";
 import { useLevels } from "../../../hooks/useLevels";
 import LevelCard from "../../levels/LevelCard";
 import LevelFormSheet from "../../levels/LevelFormSheet";
+import { getLevelTone } from "../../levels/levelTones";
 import Button from "../../ui/Button";
 import Header from "../../ui/Header";
 import Notice from "../../ui/Notice";
@@ -13,23 +15,23 @@ import Screen from "../../ui/Screen";
 import Skeleton from "../../ui/Skeleton";
 
 const MINOR_UNITS_PER_POINT = 100;
-const LEVEL_TONES = ["success", "info", "primary", "accent"];
 
 export default function LevelsScreen({ navigation }) {
 	const { t } = useTranslation("members");
 	const { formatMoney } = useFormatters();
+	const isOnline = useIsOnline();
 	const query = useLevels();
 	// `{level}` while the sheet is open; a new level has none.
 	const [editor, setEditor] = useState(null);
 
 	function renderLevels(levels) {
 		const memberCount = levels.reduce((sum, level) => sum + level.memberCount, 0);
-		return levels.map((level, index) => (
+		return levels.map((level) => (
 			<LevelCard
 				key={level.id}
 				level={level}
 				share={memberCount > 0 ? level.memberCount / memberCount : null}
-				tone={LEVEL_TONES[index % LEVEL_TONES.length]}
+				tone={getLevelTone(level, levels)}
 				onEdit={() => setEditor({ level })}
 				onShowMembers={() => navigation.navigate("MemberList", { levelId: level.id })}
 			/>
@@ -39,7 +41,14 @@ export default function LevelsScreen({ navigation }) {
 	return (
 		<Screen
 			header={<Header title={t("levels.title")} />}
-			footer={<Button icon="add" label={t("levels.add")} onPress={() => setEditor({})} />}
+			footer={
+				<Button
+					icon="add"
+					label={t("levels.add")}
+					disabled={!isOnline}
+					onPress={() => setEditor({})}
+				/>
+			}
 			onRefresh={query.refetch}
 		>
 			<Notice

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import useCurrentStore from "../../../hooks/useCurrentStore";
 import useFormatters from "../../../hooks/useFormatters";
+import useIsSplitLayout from "../../../hooks/useIsSplitLayout";
 import useLayout from "../../../hooks/useLayout";
 import { useRefreshReports } from "../../../hooks/useReport";
 import { resolveRange } from "../../../utils/reportRanges";
@@ -21,6 +22,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	const { t } = useTranslation("reports");
 	const { brand, stores, hasPermission } = useCurrentStore();
 	const { isCompact } = useLayout();
+	const isSplit = useIsSplitLayout();
 	const refreshReports = useRefreshReports();
 	const scrollRef = useRef(null);
 	const [interval, setTrendInterval] = useState("day");
@@ -86,7 +88,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	);
 
 	return (
-		<Screen header={header} scrollRef={scrollRef} onRefresh={refreshReports}>
+		<Screen wide={isSplit} header={header} scrollRef={scrollRef} onRefresh={refreshReports}>
 			{isCompact && rangeControl}
 			{isCompact && storeFilter}
 			<tab.Component scope={scope} interval={interval} onIntervalChange={setTrendInterval} />
