@@ -9,6 +9,7 @@ import { joinDetails } from "../../../utils/text";
 import DonutChart from "../../charts/DonutChart";
 import Card from "../../ui/Card";
 import ChipStrip from "../../ui/ChipStrip";
+import SplitColumns from "../../ui/SplitColumns";
 import ComparisonTable from "../ComparisonTable";
 import FindingCard from "../FindingCard";
 import MoneyChart from "../MoneyChart";
@@ -57,7 +58,16 @@ function Categories({ report }) {
 	}
 
 	return (
-		<>
+		<SplitColumns
+			secondary={
+				<ComparisonTable
+					title={t("categories.table")}
+					previousRange={report.previousRange}
+					records={items}
+					describeRow={describeCategory}
+				/>
+			}
+		>
 			<FindingCard
 				finding={t("revenueShare", { name: items[0].name, share: formatShare(items[0]) })}
 			>
@@ -70,13 +80,7 @@ function Categories({ report }) {
 				/>
 			</FindingCard>
 			{report.trendRanges.length > 1 && <CategoryTrend report={report} />}
-			<ComparisonTable
-				title={t("categories.table")}
-				previousRange={report.previousRange}
-				records={items}
-				describeRow={describeCategory}
-			/>
-		</>
+		</SplitColumns>
 	);
 }
 

@@ -13,6 +13,7 @@ import EmptyState from "../../ui/EmptyState";
 import FittedText from "../../ui/FittedText";
 import Icon from "../../ui/Icon";
 import ProgressBar from "../../ui/ProgressBar";
+import SplitColumns from "../../ui/SplitColumns";
 import StatTile from "../../ui/StatTile";
 import Text from "../../ui/Text";
 import TileRow from "../../ui/TileRow";
@@ -30,13 +31,18 @@ export default function MembersTab({ scope }) {
 	return (
 		<ReportView name="members" params={scope}>
 			{(report) => (
-				<>
+				<SplitColumns
+					secondary={
+						<>
+							<CohortsCard scope={scope} />
+							<TopSpenders spenders={report.topSpenders} />
+						</>
+					}
+				>
 					<RepurchaseCard report={report} />
 					<MemberTiles report={report} scope={scope} />
 					<SegmentsCard segments={report.segments} />
-					<CohortsCard scope={scope} />
-					<TopSpenders spenders={report.topSpenders} />
-				</>
+				</SplitColumns>
 			)}
 		</ReportView>
 	);

@@ -9,6 +9,7 @@ import { joinDetails } from "../../../utils/text";
 import RankedBars from "../../charts/RankedBars";
 import ItemImage from "../../menu/ItemImage";
 import SegmentedControl from "../../ui/SegmentedControl";
+import SplitColumns from "../../ui/SplitColumns";
 import ComparisonTable from "../ComparisonTable";
 import FindingCard from "../FindingCard";
 import NoSalesCard from "../NoSalesCard";
@@ -95,7 +96,16 @@ function Ranking({ report, scope, view }) {
 	}
 
 	return (
-		<>
+		<SplitColumns
+			secondary={
+				<ComparisonTable
+					title={t(view === "slow" ? "ranking.slowTable" : "ranking.bestTable")}
+					previousRange={report.previousRange}
+					records={items}
+					describeRow={describeRow}
+				/>
+			}
+		>
 			<FindingCard finding={describeFinding()}>
 				<RankedBars
 					tone={view === "slow" ? "danger" : "primary"}
@@ -103,12 +113,6 @@ function Ranking({ report, scope, view }) {
 				/>
 			</FindingCard>
 			{view !== "slow" && <ItemPairsCard scope={scope} />}
-			<ComparisonTable
-				title={t(view === "slow" ? "ranking.slowTable" : "ranking.bestTable")}
-				previousRange={report.previousRange}
-				records={items}
-				describeRow={describeRow}
-			/>
-		</>
+		</SplitColumns>
 	);
 }

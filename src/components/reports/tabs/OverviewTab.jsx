@@ -4,6 +4,7 @@ import useFormatters from "../../../hooks/useFormatters";
 import { sumField } from "../../../utils/reportFigures";
 import DeltaBadge from "../../charts/DeltaBadge";
 import Card from "../../ui/Card";
+import SplitColumns from "../../ui/SplitColumns";
 import StatTile from "../../ui/StatTile";
 import Text from "../../ui/Text";
 import TileRow from "../../ui/TileRow";
@@ -21,12 +22,20 @@ export default function OverviewTab({ scope }) {
 	return (
 		<ReportView name="overview" params={scope}>
 			{(report) => (
-				<>
+				<SplitColumns
+					secondary={
+						<>
+							{report.orderCount > 0 ? <Breakdowns report={report} /> : <NoSalesCard />}
+							{report.orderCount + report.refundCount > 0 && <NetRevenueCard report={report} />}
+							{report.taxTotal + report.refundedTax > 0 && <TaxRatesCard scope={scope} />}
+						</>
+					}
+				>
 					<Totals report={report} />
-					{report.orderCount > 0 ? <Breakdowns report={report} /> : <NoSalesCard />}
-					{report.orderCount + report.refundCount > 0 && <NetRevenueCard report={report} />}
-					{report.taxTotal + report.refundedTax > 0 && <TaxRatesCard scope={scope} />}
-				</>
+					{report.orderCount > 0 && report.stores.length > 1 && (
+						<StoresCard stores={report.stores} />
+					)}
+				</SplitColumns>
 			)}
 		</ReportView>
 	);
@@ -72,13 +81,19 @@ function Totals({ report }) {
 	);
 }
 
+function StoresCard({ stores }) {
+	const { t } = useTranslation("reports");
+	const items = stores.map(({ id, name, revenue }) => ({ key: id, label: name, value: revenue }));
+
+	return (
+		<Card title={t("overview.byStore")}>
+			<ShareBars tone="primary" items={items} />
+		</Card>
+	);
+}
+
 function Breakdowns({ report }) {
 	const { t } = useTranslation("reports");
-	const stores = report.stores.map(({ id, name, revenue }) => ({
-		key: id,
-		label: name,
-		value: revenue,
-	}));
 	const orderTypes = report.orderTypes
 		.filter(({ orderCount }) => orderCount > 0)
 		.map(({ type, revenue }) => ({ label: t(`common:orderType.${type}`), value: revenue }));
@@ -88,11 +103,6 @@ function Breakdowns({ report }) {
 
 	return (
 		<>
-			{stores.length > 1 && (
-				<Card title={t("overview.byStore")}>
-					<ShareBars tone="primary" items={stores} />
-				</Card>
-			)}
 			<Card title={t("overview.byOrderType")}>
 				<ShareBars tone="info" items={orderTypes.sort(compareValues)} />
 			</Card>

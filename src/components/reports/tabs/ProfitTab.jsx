@@ -11,6 +11,7 @@ import Card from "../../ui/Card";
 import Divider from "../../ui/Divider";
 import Notice from "../../ui/Notice";
 import SegmentedControl from "../../ui/SegmentedControl";
+import SplitColumns from "../../ui/SplitColumns";
 import Text from "../../ui/Text";
 import FigureTable from "../FigureTable";
 import HeadlineCard from "../HeadlineCard";
@@ -27,19 +28,22 @@ export default function ProfitTab({ scope }) {
 	return (
 		<ReportView name="profit" params={scope}>
 			{(report) => (
-				<>
+				<SplitColumns
+					secondary={
+						report.items.length > 0 ? (
+							<>
+								<MenuEngineeringCards scope={scope} />
+								<ProfitTables report={report} />
+							</>
+						) : (
+							<NoSalesCard />
+						)
+					}
+				>
 					<ProfitHeadline report={report} />
 					<MissingCostNotice items={report.items.filter((item) => item.uncostedQty > 0)} />
-					{report.items.length > 0 ? (
-						<>
-							<ProfitStatement report={report} />
-							<MenuEngineeringCards scope={scope} />
-							<ProfitTables report={report} />
-						</>
-					) : (
-						<NoSalesCard />
-					)}
-				</>
+					{report.items.length > 0 && <ProfitStatement report={report} />}
+				</SplitColumns>
 			)}
 		</ReportView>
 	);

@@ -6,6 +6,7 @@ import { buildHeatmap, calculateShare, findLargest, sumField } from "../../../ut
 import { joinDetails } from "../../../utils/text";
 import Heatmap from "../../charts/Heatmap";
 import Card from "../../ui/Card";
+import SplitColumns from "../../ui/SplitColumns";
 import Text from "../../ui/Text";
 import ComparisonTable from "../ComparisonTable";
 import FindingCard from "../FindingCard";
@@ -44,7 +45,19 @@ function Periods({ report: { items, heatmap, previousRange }, scope }) {
 	}
 
 	return (
-		<>
+		<SplitColumns
+			secondary={
+				<>
+					{heatmap.length > 0 && <KitchenSpeedCard scope={scope} />}
+					<ComparisonTable
+						title={t("periods.table")}
+						previousRange={previousRange}
+						records={items}
+						describeRow={describePeriod}
+					/>
+				</>
+			}
+		>
 			{heatmap.length > 0 ? (
 				<>
 					<FindingCard finding={t("revenueShare", { name: getLabel(best), share })}>
@@ -53,18 +66,11 @@ function Periods({ report: { items, heatmap, previousRange }, scope }) {
 						/>
 					</FindingCard>
 					<BusiestHours cells={heatmap} />
-					<KitchenSpeedCard scope={scope} />
 				</>
 			) : (
 				<NoSalesCard />
 			)}
-			<ComparisonTable
-				title={t("periods.table")}
-				previousRange={previousRange}
-				records={items}
-				describeRow={describePeriod}
-			/>
-		</>
+		</SplitColumns>
 	);
 }
 

@@ -7,6 +7,7 @@ import { addDays, countDaysBetween } from "../../../utils/dates";
 import { joinDetails } from "../../../utils/text";
 import LineChart from "../../charts/LineChart";
 import SegmentedControl from "../../ui/SegmentedControl";
+import SplitColumns from "../../ui/SplitColumns";
 import ComparisonTable from "../ComparisonTable";
 import HeadlineCard from "../HeadlineCard";
 import NoSalesCard from "../NoSalesCard";
@@ -80,7 +81,20 @@ function Trend({ report, scope, metric, onIntervalChange }) {
 	}
 
 	return (
-		<>
+		<SplitColumns
+			secondary={
+				report.orderCount > 0 ? (
+					<ComparisonTable
+						title={t(`trends.tables.${interval}`)}
+						previousRange={previousRange}
+						records={[...items].reverse()}
+						describeRow={describePoint}
+					/>
+				) : (
+					<NoSalesCard />
+				)
+			}
+		>
 			<HeadlineCard
 				title={t(metric)}
 				value={report[field]}
@@ -109,16 +123,6 @@ function Trend({ report, scope, metric, onIntervalChange }) {
 				/>
 			</HeadlineCard>
 			<ForecastCards scope={scope} showOrders={metric === "orders"} />
-			{report.orderCount > 0 ? (
-				<ComparisonTable
-					title={t(`trends.tables.${interval}`)}
-					previousRange={previousRange}
-					records={[...items].reverse()}
-					describeRow={describePoint}
-				/>
-			) : (
-				<NoSalesCard />
-			)}
-		</>
+		</SplitColumns>
 	);
 }
