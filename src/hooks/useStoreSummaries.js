@@ -5,6 +5,8 @@ import { joinDetails } from "../utils/text";
 import useCurrentStore from "./useCurrentStore";
 import useFormatters from "./useFormatters";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Returns a short description of each section of the current store's settings. */
 export default function useStoreSummaries() {
 	const { t } = useTranslation("stores");
@@ -13,8 +15,8 @@ export default function useStoreSummaries() {
 
 	function describeDays({ firstDayIndex, lastDayIndex, intervals }) {
 		const days = [...new Set([firstDayIndex, lastDayIndex])].map((index) => formatWeekday(index));
-		const hours = intervals.map(
-			({ start, end }) => `${formatClockTime(start)} – ${formatClockTime(end)}`,
+		const hours = intervals.map(({ start, end }) =>
+			`${formatClockTime(start)} – ${formatClockTime(end)}`.replaceAll(" ", NO_BREAK_SPACE),
 		);
 		return `${days.join("–")} ${hours.join(", ")}`;
 	}

@@ -1,6 +1,5 @@
 const { createShop } = require("../../support/accounts");
-const { openFromMore, setApiReachable } = require("../../support/fixtures");
-const { loadStateScenes } = require("../loadStates");
+const { setApiReachable } = require("../../support/fixtures");
 const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
@@ -17,7 +16,7 @@ scene("menu-empty", { path: "/menu", createAccount }, ({ page, t }) =>
 	page.getByText(t("menu:empty.title")).waitFor(),
 );
 
-scene("menu-cached", { path: "/menu" }, async ({ page, t }) => {
+scene("menu-offline", { path: "/menu" }, async ({ page, t }) => {
 	await page.getByRole("button", { name: /^Americano/ }).waitFor();
 	await setApiReachable(page, false);
 	await page.getByRole("alert").getByText(t("common:offline")).waitFor();
@@ -78,8 +77,4 @@ scene(
 		await page.getByText(LONG_NAMES.item).last().click();
 		await page.getByText(t("menu:item.edit")).waitFor();
 	},
-);
-
-loadStateScenes("menu", { request: /\/menu$/ }, ({ page, t }) =>
-	openFromMore(page, t("menu:title")),
 );

@@ -1,6 +1,5 @@
 const { createShop } = require("../../support/accounts");
-const { openFromMore } = require("../../support/fixtures");
-const { loadStateScenes } = require("../loadStates");
+const { setApiReachable } = require("../../support/fixtures");
 const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
@@ -72,6 +71,8 @@ scene(
 	({ page, t }) => page.getByText(t("stores:tips.title")).waitFor(),
 );
 
-loadStateScenes("tables", { request: /\/tables$/ }, ({ page, t }) =>
-	openFromMore(page, t("tables:title")),
-);
+scene("tables-offline", { path: "/tables" }, async ({ page, t }) => {
+	await page.getByText("Terrace").waitFor();
+	await setApiReachable(page, false);
+	await page.getByRole("alert").getByText(t("common:offline")).waitFor();
+});

@@ -9,7 +9,7 @@ import ChartTooltip from "./ChartTooltip";
 import { AXIS_FONT_SIZE, estimateLabelWidth, selectLabelIndexes } from "./chartLayout";
 import useChartSelection from "./useChartSelection";
 
-const PADDING = { top: 10, bottom: 24, side: 7, axisGap: 8 };
+const PADDING = { top: 10, bottom: 24, side: 7, axisGap: 8, labelEdge: 3 };
 const TICK_COUNT = 3;
 
 /**
@@ -64,7 +64,7 @@ export default function CartesianChart({
 	const selectedPoint = data[selectedIndex];
 
 	function getLabelX(index) {
-		const halfWidth = estimateLabelWidth([data[index].label]) / 2;
+		const halfWidth = estimateLabelWidth([data[index].label]) / 2 + PADDING.labelEdge;
 		return Math.min(Math.max(getX(index), halfWidth), width - halfWidth);
 	}
 

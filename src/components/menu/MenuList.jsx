@@ -13,7 +13,7 @@ function CategoryHeading({ category, itemCount }) {
 	const { t } = useTranslation("menu");
 	return (
 		<SectionLabel
-			style={{ paddingTop: spacing.xs }}
+			style={{ flexWrap: "nowrap", paddingTop: spacing.xs }}
 			accessory={
 				<Text variant="caption" tone="secondary">
 					{t("itemCount", { count: itemCount })}

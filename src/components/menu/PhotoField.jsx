@@ -1,14 +1,16 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import pickPhoto from "../../services/photoPicker";
-import { radius } from "../../styles/tokens";
+import useTheme from "../../hooks/useTheme";
+import { radius, sizes } from "../../styles/tokens";
 import Button from "../ui/Button";
 import Column from "../ui/Column";
 import Field from "../ui/Field";
 import IconTile from "../ui/IconTile";
 import Row from "../ui/Row";
+import Touchable from "../ui/Touchable";
 import ItemImage from "./ItemImage";
 
 const PREVIEW_SIZE = 96;
@@ -32,6 +34,7 @@ function Preview({ photo, item }) {
  */
 export default function PhotoField({ item, value, error, onChange, onError }) {
 	const { t } = useTranslation("menu");
+	const { colors } = useTheme();
 
 	async function choosePhoto(source) {
 		const { file, errorCode } = await pickPhoto(source);
@@ -44,7 +47,24 @@ export default function PhotoField({ item, value, error, onChange, onError }) {
 	return (
 		<Field error={error}>
 			<Row gap="md" align="flex-start">
-				<Preview photo={value} item={item} />
+				<View>
+					<Preview photo={value} item={item} />
+					{Boolean(value.url ?? value.file) && (
+						<Touchable
+							aria-label={t("photo.remove")}
+							onPress={() => onChange({ url: null, file: null })}
+							style={styles.remove}
+						>
+							<IconTile
+								round
+								icon="trash-outline"
+								tone="danger"
+								size={30}
+								style={{ backgroundColor: colors.elevated }}
+							/>
+						</Touchable>
+					)}
+				</View>
 				<Column gap="sm" fill>
 					<Button
 						variant="secondary"
@@ -60,14 +80,6 @@ export default function PhotoField({ item, value, error, onChange, onError }) {
 						label={t("photo.choose")}
 						onPress={() => choosePhoto("library")}
 					/>
-					{Boolean(value.url ?? value.file) && (
-						<Button
-							variant="ghost"
-							size="small"
-							label={t("photo.remove")}
-							onPress={() => onChange({ url: null, file: null })}
-						/>
-					)}
 				</Column>
 			</Row>
 		</Field>
@@ -76,4 +88,14 @@ export default function PhotoField({ item, value, error, onChange, onError }) {
 
 const styles = StyleSheet.create({
 	preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: radius.control },
+	remove: {
+		position: "absolute",
+		right: 0,
+		bottom: 0,
+		width: sizes.touchTarget,
+		height: sizes.touchTarget,
+		alignItems: "flex-end",
+		justifyContent: "flex-end",
+		padding: 4,
+	},
 });

@@ -23,6 +23,7 @@ export default function TableArea({ area, tables, isEditing, getPressHandler }) 
 	return (
 		<Column gap="sm">
 			<SectionLabel
+				style={styles.heading}
 				accessory={
 					<Text variant="caption" tone="secondary">
 						{t("freeCount", { count: countFreeTables(tables), total: tables.length })}
@@ -43,6 +44,7 @@ export default function TableArea({ area, tables, isEditing, getPressHandler }) 
 }
 
 const styles = StyleSheet.create({
+	heading: { flexWrap: "nowrap" },
 	grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
 	cell: { padding: spacing.xs },
 });

@@ -8,6 +8,8 @@ import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
+const LONG_LABEL_LENGTH = 12;
+
 /** A table and its state. `isEditing` marks the tile as a way into the table's form. */
 export default function TableTile({ table, isEditing, onPress }) {
 	const { t } = useTranslation("tables");
@@ -30,7 +32,12 @@ export default function TableTile({ table, isEditing, onPress }) {
 			style={[styles.tile, isOccupied && styles.occupied]}
 		>
 			<Row gap="xs">
-				<Text variant="heading" weight="bold" numberOfLines={3} style={styles.text}>
+				<Text
+					variant="heading"
+					weight="bold"
+					size={table.label.length > LONG_LABEL_LENGTH ? 13 : undefined}
+					style={styles.text}
+				>
 					{table.label}
 				</Text>
 				{isEditing && <Icon name="create-outline" size={18} tone="secondary" />}

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useNavigationState } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,7 +18,9 @@ export default function Header({ title, subtitle, icon, actions, onBack }) {
 	const isTabScreen = useIsTabScreen();
 	const { isCompact } = useLayout();
 	const isFocused = useIsFocused();
-	const hasBackButton = Boolean(onBack) || (!isTabScreen && navigation.canGoBack());
+	// canGoBack() is still false during the first render of a screen that a link opened.
+	const isPushed = useNavigationState((state) => state.index > 0);
+	const hasBackButton = Boolean(onBack) || (!isTabScreen && isPushed);
 	useBackButton(onBack, isFocused && Boolean(onBack));
 
 	return (
