@@ -8,14 +8,9 @@ const SERVER_ERROR = {
 	json: { code: "internal_error", message: "Unexpected server error" },
 };
 
-/**
- * Declares the scenes `name`-loading, -load-error and -offline of a screen that has no data yet.
- * The app opens at More, and `openScreen({ page, t })` goes to the screen. `request` is a regular
- * expression for the API paths that are held or failed.
- */
-function loadStateScenes(name, { request, ...options }, openScreen) {
+function describeLoadStates(request) {
 	const isRequested = (url) => url.origin === stack.apiUrl && request.test(url.pathname);
-	const states = {
+	return {
 		loading: {
 			intercept: (page) => page.route(isRequested, () => {}),
 			locate: (page, t) => page.getByRole("progressbar", { name: t("ui:loading") }),
@@ -29,8 +24,15 @@ function loadStateScenes(name, { request, ...options }, openScreen) {
 			locate: (page, t) => page.getByText(t("ui:offline.title")),
 		},
 	};
+}
 
-	for (const [stateName, { intercept, locate }] of Object.entries(states)) {
+/**
+ * Declares the scenes `name`-loading, -load-error and -offline of a screen that has no data yet.
+ * The app opens at More, and `openScreen({ page, t })` goes to the screen. `request` is a regular
+ * expression for the API paths that are held or failed.
+ */
+function loadStateScenes(name, { request, ...options }, openScreen) {
+	for (const [stateName, { intercept, locate }] of Object.entries(describeLoadStates(request))) {
 		scene(`${name}-${stateName}`, { path: "/more", ...options }, async ({ page, t }) => {
 			await page.getByTestId("more-entries").waitFor();
 			await page.waitForLoadState("networkidle");
@@ -41,4 +43,18 @@ function loadStateScenes(name, { request, ...options }, openScreen) {
 	}
 }
 
-module.exports = { loadStateScenes };
+/** Like `loadStateScenes`, for a `request` that the app sends as it starts. It has no offline scene. */
+function startupStateScenes(name, { request, ...options }, openScreen) {
+	const states = describeLoadStates(request);
+
+	for (const stateName of ["loading", "load-error"]) {
+		const { intercept, locate } = states[stateName];
+		const sceneOptions = { ...options, beforeLoad: intercept, isLoading: true };
+		scene(`${name}-${stateName}`, sceneOptions, async ({ page, t }) => {
+			await openScreen?.({ page, t });
+			await locate(page, t).last().waitFor();
+		});
+	}
+}
+
+module.exports = { loadStateScenes, startupStateScenes };

@@ -39,16 +39,23 @@ async function findAccessibilityViolations(page) {
  *
  * The app opens at `path`, signed in as the demo's `role` (null: signed out), or as the account
  * that `createAccount()` returns. `prepare({ page, t, account })` then brings up the state to
- * capture, and waits until it is visible.
+ * capture, and waits until it is visible. `isRotated` swaps the variant's width and height,
+ * `beforeLoad(page)` runs before the app starts, and `isLoading` skips the wait for open requests.
  */
-function scene(name, { role = "owner", path: appPath, createAccount }, prepare) {
+function scene(name, options, prepare) {
+	const { role = "owner", path: appPath, createAccount, beforeLoad } = options;
+
 	test(name, async ({ openApp }, { project }) => {
 		const { preferences } = project.metadata;
 		const account = createAccount ? await createAccount() : role && (await signInToDemo(role));
-		const page = await openApp(account, { path: appPath, preferences });
+		const { width, height } = project.use.viewport;
+		const viewport = options.isRotated ? { width: height, height: width } : { width, height };
+		const page = await openApp(account, { path: appPath, preferences, viewport, beforeLoad });
 
 		await prepare({ page, account, t: createTranslator(preferences.language) });
-		await page.waitForLoadState("networkidle");
+		if (!options.isLoading) {
+			await page.waitForLoadState("networkidle");
+		}
 		await page.screenshot({
 			path: path.join(ROOT_DIRECTORY, "screenshots", project.name, `${name}.png`),
 			animations: "disabled",

@@ -21,19 +21,21 @@ const test = baseTest.extend({
 	shop: async ({}, use) => use(await createShop()),
 
 	/**
-	 * `openApp(account, { path, preferences, ...contextOptions })` opens the app on a new device,
-	 * signed in as `account` or signed out for null. An uncaught error fails the test.
+	 * `openApp(account, { path, preferences, beforeLoad, ...contextOptions })` opens the app on a new
+	 * device, signed in as `account` or signed out for null. `beforeLoad(page)` can intercept the
+	 * first requests. An uncaught error fails the test.
 	 */
 	openApp: async ({ browser }, use) => {
 		const contexts = [];
 		const pageErrors = [];
 
-		await use(async (account, { path = "/", preferences, ...contextOptions } = {}) => {
+		await use(async (account, { path = "/", preferences, beforeLoad, ...contextOptions } = {}) => {
 			const storageState = createStorageState(account, preferences);
 			const context = await browser.newContext({ storageState, ...contextOptions });
 			contexts.push(context);
 			const page = await context.newPage();
 			page.on("pageerror", (error) => pageErrors.push(error.stack || error.message));
+			await beforeLoad?.(page);
 			await page.goto(path);
 			return page;
 		});

@@ -1,4 +1,4 @@
-import { useIsRestoring, useQueryClient } from "@tanstack/react-query";
+import { onlineManager, useIsRestoring, useQueryClient } from "@tanstack/react-query";
 import { NavigationBar } from "expo-navigation-bar";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -53,6 +53,15 @@ export default function Root() {
 	const isRestoring = useIsRestoring();
 	// After a render error, navigation must not reopen the link or pending route that caused it.
 	const completeNavigationStart = useSessionStore((state) => state.completeNavigationStart);
+	const queryClient = useQueryClient();
+
+	// Cached data may have caused the error. Offline, it is all that the screens can show.
+	function recoverFromError() {
+		completeNavigationStart();
+		if (onlineManager.isOnline()) {
+			queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== "me" });
+		}
+	}
 
 	useEffect(() => {
 		setBackgroundColorAsync(colors.background);
@@ -65,7 +74,7 @@ export default function Root() {
 	}, [isRestoring]);
 
 	return (
-		<ErrorBoundary FallbackComponent={RecoveryScreen} onReset={completeNavigationStart}>
+		<ErrorBoundary FallbackComponent={RecoveryScreen} onReset={recoverFromError}>
 			<StatusBar style={contentStyle} />
 			<NavigationBar style={contentStyle} />
 			{!isRestoring && <SessionContent />}

@@ -42,7 +42,7 @@ function Indicator({ index, width }) {
 export default function TabBar({ state, navigation, insets }) {
 	const { t } = useTranslation();
 	const styles = useStyles(createStyles);
-	const { textScale } = useLayout();
+	const { isShort, textScale } = useLayout();
 	const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
 	const [barWidth, setBarWidth] = useState(0);
 	const tabWidth = barWidth / state.routes.length;
@@ -59,7 +59,12 @@ export default function TabBar({ state, navigation, insets }) {
 		return null;
 	}
 	return (
-		<View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+		<View
+			style={[
+				styles.container,
+				{ paddingBottom: Math.max(insets.bottom, isShort ? spacing.xs : spacing.md) },
+			]}
+		>
 			<View style={styles.bar}>
 				<View
 					testID="tab-bar"
@@ -77,7 +82,7 @@ export default function TabBar({ state, navigation, insets }) {
 								role="tab"
 								aria-selected={isSelected}
 								onPress={() => selectTab(route)}
-								style={styles.tab}
+								style={[styles.tab, isShort && styles.shortTab]}
 							>
 								<Icon
 									name={TAB_ICONS[route.name][isSelected ? "selected" : "unselected"]}
@@ -115,6 +120,7 @@ const createStyles = ({ colors, tones, radius, sizes }) => ({
 		justifyContent: "center",
 		gap: 3,
 	},
+	shortTab: { minHeight: sizes.touchTarget, flexDirection: "row", gap: 6 },
 	indicator: {
 		position: "absolute",
 		top: 0,

@@ -12,6 +12,7 @@ const DARK_PALETTE = {
 	text: "#F8FAFC",
 	textSecondary: "#94A3B8",
 	border: applyAlpha("#94A3B8", 0.14),
+	skeleton: applyAlpha("#94A3B8", 0.12),
 	overlay: applyAlpha("#000000", 0.65),
 	shadow: applyAlpha("#000000", 0.5),
 	primary: "#F59E0B",
@@ -24,7 +25,7 @@ const DARK_PALETTE = {
 	accent: "#A78BFA",
 	lime: "#A3E635",
 	teal: "#2DD4BF",
-	orange: "#FB923C",
+	fuchsia: "#E879F9",
 };
 
 const LIGHT_PALETTE = {
@@ -34,6 +35,7 @@ const LIGHT_PALETTE = {
 	text: INK,
 	textSecondary: "#475569",
 	border: applyAlpha(INK, 0.1),
+	skeleton: applyAlpha(INK, 0.06),
 	overlay: applyAlpha(INK, 0.5),
 	shadow: applyAlpha(INK, 0.18),
 	primary: "#92400E",
@@ -46,10 +48,10 @@ const LIGHT_PALETTE = {
 	accent: "#6D28D9",
 	lime: "#3F6212",
 	teal: "#115E59",
-	orange: "#9A3412",
+	fuchsia: "#86198F",
 };
 
-const CATEGORY_HUES = ["primary", "success", "info", "accent", "danger", "lime", "orange", "teal"];
+const CATEGORY_HUES = ["primary", "success", "info", "accent", "danger", "lime", "fuchsia", "teal"];
 
 /** `color` is for text, `vivid` for the tint and border, and `fill` for a surface under `onFill`. */
 function createTone(colors, color, vivid = color, fill = color) {
@@ -118,7 +120,7 @@ export const THEMES = {
 		"#7C3AED",
 		"#E11D48",
 		"#65A30D",
-		"#EA580C",
+		"#C026D3",
 		"#0D9488",
 	]),
 };

@@ -1,5 +1,6 @@
 const { createShop } = require("../../support/accounts");
 const { setApiReachable } = require("../../support/fixtures");
+const { startupStateScenes } = require("../loadStates");
 const { scene } = require("../scene");
 
 const LONG_NAME = "Slow-roasted heirloom tomato and whipped ricotta on focaccia";
@@ -59,14 +60,24 @@ scene(
 	waitForNumbers,
 );
 
-scene("pickup-board-landscape", { role: "kitchen", path: "/pickup-board" }, async ({ page }) => {
-	const sides = Object.values(page.viewportSize());
-	await page.setViewportSize({ width: Math.max(...sides), height: Math.min(...sides) });
-	await waitForNumbers({ page });
-});
+scene(
+	"pickup-board-rotated",
+	{ role: "kitchen", path: "/pickup-board", isRotated: true },
+	waitForNumbers,
+);
 
 scene(
 	"pickup-board-empty",
 	{ createAccount: withOrders([]), path: "/pickup-board" },
 	({ page, t }) => page.getByText(t("kitchen:board.nonePreparing")).waitFor(),
 );
+
+scene("kitchen-rotated", { role: "kitchen", path: "/kitchen", isRotated: true }, waitForCards);
+
+startupStateScenes("kitchen", { role: "kitchen", path: "/kitchen", request: /^\/orders$/ });
+
+startupStateScenes("pickup-board", {
+	role: "kitchen",
+	path: "/pickup-board",
+	request: /^\/orders$/,
+});

@@ -1,5 +1,8 @@
+const { randomUUID } = require("node:crypto");
+
 const { createShop } = require("../../support/accounts");
 const { pressButton, setApiReachable } = require("../../support/fixtures");
+const { startupStateScenes } = require("../loadStates");
 const { scene } = require("../scene");
 
 const ORDER_ROW_NAME = /\$/;
@@ -120,3 +123,7 @@ scene("refund-receipt", completedOrder, async ({ page, t }) => {
 	await pressButton(page, t("orders:refund.confirm"));
 	await page.getByRole("button", { name: t("common:actions.done") }).waitFor();
 });
+
+startupStateScenes("orders", { path: "/orders", request: /^\/orders$/ });
+
+startupStateScenes("order-detail", { path: `/orders/${randomUUID()}`, request: /^\/orders\/./ });

@@ -1,4 +1,5 @@
 const { createShop } = require("../../support/accounts");
+const { loadStateScenes } = require("../loadStates");
 const { scene } = require("../scene");
 
 /** Returns an owner with one balanced shift, one that is short, and an open one. */
@@ -45,3 +46,13 @@ scene("shift-summary", withShifts, async ({ page, t }) => {
 	await page.getByRole("button", { name: t("shifts:reportNumber", { number: 2 }) }).click();
 	await page.getByRole("button", { name: t("common:actions.print") }).waitFor();
 });
+
+scene("shift-cash-out", withShifts, async ({ page, t }) => {
+	await page.getByRole("button", { name: t("shifts:movement.cash_out.title") }).click();
+	await page.getByRole("button", { name: t("shifts:movement.cash_out.action") }).click();
+	await page.getByRole("alert").first().waitFor();
+});
+
+loadStateScenes("shifts", { request: /\/shifts/ }, ({ page, t }) =>
+	page.getByRole("button", { name: t("shifts:title") }).click(),
+);

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import useActiveOrders from "../../hooks/useActiveOrders";
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { isOrderOpen } from "../../utils/orderFeed";
 import Card from "../ui/Card";
 import FittedText from "../ui/FittedText";
@@ -13,10 +14,14 @@ import Text from "../ui/Text";
 export default function KitchenSummary({ home }) {
 	const { t } = useTranslation("home");
 	const { formatNumber, formatTime } = useFormatters();
+	const { isCompact } = useLayout();
 	const { orders } = useActiveOrders();
 	const waitingOrders = orders.filter(({ status }) => status === "pending");
 	const preparingOrders = orders.filter(({ status }) => status === "in_progress");
 	const oldestOrder = orders.find(isOrderOpen);
+	const finishedTile = (
+		<StatTile label={t("kitchen.finished")} value={formatNumber(home.orderCount)} tone="success" />
+	);
 
 	return (
 		<>
@@ -42,14 +47,9 @@ export default function KitchenSummary({ home }) {
 					value={formatNumber(preparingOrders.length)}
 					tone="info"
 				/>
+				{!isCompact && finishedTile}
 			</Row>
-			<Row>
-				<StatTile
-					label={t("kitchen.finished")}
-					value={formatNumber(home.orderCount)}
-					tone="success"
-				/>
-			</Row>
+			{isCompact && <Row>{finishedTile}</Row>}
 		</>
 	);
 }

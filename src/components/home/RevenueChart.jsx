@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { getTradingHours } from "../../utils/tradingHours";
 import LineChart from "../charts/LineChart";
 
@@ -8,6 +9,7 @@ import LineChart from "../charts/LineChart";
 export default function RevenueChart({ sales, localDate }) {
 	const { t } = useTranslation("home");
 	const { formatDate, formatHour, formatMoney } = useFormatters();
+	const { hasTwoColumns, isShort } = useLayout();
 	const data = getTradingHours(sales).map(({ hour, revenue, previousRevenue }) => ({
 		label: formatHour(hour),
 		value: hour <= sales.currentHour ? revenue : null,
@@ -17,7 +19,7 @@ export default function RevenueChart({ sales, localDate }) {
 	return (
 		<LineChart
 			data={data}
-			height={104}
+			height={hasTwoColumns && !isShort ? 148 : 104}
 			showYAxis={false}
 			label={t("chartLabel", { weekday: formatDate(localDate, "weekday") })}
 			comparisonLabel={t("lastWeek")}

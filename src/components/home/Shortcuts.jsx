@@ -11,20 +11,23 @@ import Text from "../ui/Text";
 
 const MAX_SHORTCUT_COUNT = 4;
 
-/** In order of priority; a role gets the first ones that it may open. */
+/** In order of priority; a role gets the first ones that it may open and has no tab for. */
 const SHORTCUTS = [
 	{ route: "Kitchen", icon: "flame-outline", tone: "primary" },
 	{ route: "PickupBoard", icon: "tv-outline", tone: "info" },
 	{ route: "Members", icon: "people-outline", tone: "accent" },
 	{ route: "Tables", icon: "restaurant-outline", tone: "success" },
+	{ route: "Shift", icon: "cash-outline", tone: "accent" },
 	{ route: "SoldOut", icon: "ban-outline", tone: "danger" },
 ];
 
 export default function Shortcuts() {
 	const { t } = useTranslation("home");
-	const { canOpen, openRoute } = useRoutes();
+	const { stackRoutes, openRoute } = useRoutes();
 	const { isCompact } = useLayout();
-	const shortcuts = SHORTCUTS.filter(({ route }) => canOpen(route)).slice(0, MAX_SHORTCUT_COUNT);
+	const shortcuts = SHORTCUTS.filter(({ route }) =>
+		stackRoutes.some(({ name }) => name === route),
+	).slice(0, MAX_SHORTCUT_COUNT);
 
 	return (
 		<Row wrap align="stretch">

@@ -70,7 +70,7 @@ function KitchenCard({ order, actionState, onStart, onFinish, onUndo }) {
 	const tone = useServerTime((now) => getTimerTone(getElapsedSeconds(order.createdAt, now)));
 	const customerName = order.customerName ?? order.memberName;
 	const details = (
-		<Text variant="caption" tone="secondary" numberOfLines={3} style={!isCompact && styles.fill}>
+		<Text variant="caption" tone="secondary" style={!isCompact && styles.fill}>
 			{joinDetails(describeOrderType(order, t), customerName)}
 		</Text>
 	);

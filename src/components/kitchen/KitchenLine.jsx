@@ -17,7 +17,7 @@ export default function KitchenLine({ line }) {
 				</Text>
 			</View>
 			<View style={styles.texts}>
-				<Row gap="xs" align="baseline" wrap>
+				<Row align="baseline" wrap style={styles.name}>
 					<Text variant="heading" style={styles.text}>
 						{line.nameSnapshot}
 					</Text>
@@ -48,5 +48,6 @@ const createStyles = ({ colors, radius, spacing }) => ({
 		backgroundColor: colors.elevated,
 	},
 	texts: { flex: 1, paddingTop: 2 },
+	name: { rowGap: 0 },
 	text: { flexShrink: 1 },
 });

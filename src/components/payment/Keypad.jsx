@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import useLayout from "../../hooks/useLayout";
 import useStyles from "../../hooks/useStyles";
 import Column from "../ui/Column";
 import Icon from "../ui/Icon";
@@ -13,14 +14,19 @@ const KEY_ROWS = [
 	["7", "8", "9"],
 	["00", "0", "delete"],
 ];
+const SHORT_KEY_ROWS = [
+	["1", "2", "3", "4", "5", "delete"],
+	["6", "7", "8", "9", "0", "00"],
+];
 
 export default function Keypad({ onPressKey }) {
 	const { t } = useTranslation("payment");
+	const { isShort } = useLayout();
 	const styles = useStyles(createStyles);
 
 	return (
 		<Column gap="sm" role="group" aria-label={t("keypad.label")} style={styles.keypad}>
-			{KEY_ROWS.map((keys) => (
+			{(isShort ? SHORT_KEY_ROWS : KEY_ROWS).map((keys) => (
 				<Row key={keys[0]} align="stretch" style={styles.row}>
 					{keys.map((key) => (
 						<Touchable

@@ -6,7 +6,7 @@ import useCheckout, { useCheckoutStatus } from "../../hooks/useCheckout";
 import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLayout from "../../hooks/useLayout";
-import { sizes, spacing } from "../../styles/tokens";
+import { spacing } from "../../styles/tokens";
 import { getOrderDetails, isTableMissing } from "../../utils/cart";
 import { describeOrderType } from "../../utils/orderRows";
 import { createQuote } from "../../utils/quote";
@@ -20,6 +20,7 @@ import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import AmountDue from "./AmountDue";
 import MethodPicker from "./MethodPicker";
+import OrderLinesCard from "./OrderLinesCard";
 import PaymentNotice from "./PaymentNotice";
 import TenderEntry from "./TenderEntry";
 import TenderList from "./TenderList";
@@ -30,8 +31,7 @@ import useTenderEntry from "./useTenderEntry";
 export default function PaymentForm({ menu, store, isRefreshing }) {
 	const { t } = useTranslation("payment");
 	const { formatMoney } = useFormatters();
-	const { isCompact, textScale, width } = useLayout();
-	const hasTwoColumns = width / textScale >= sizes.contentWidth;
+	const { isCompact, hasTwoColumns } = useLayout();
 	const isOnline = useIsOnline();
 	const cart = useCart();
 	const { editCart } = useCartActions();
@@ -123,6 +123,7 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 					{quote.amountDue === 0 && entry.remaining === 0 && (
 						<Notice tone="success" message={t("nothingToPay")} />
 					)}
+					{hasTwoColumns && <OrderLinesCard quote={quote} />}
 				</Column>
 				{isCollecting && (
 					<Column fill={hasTwoColumns} style={styles.entry}>

@@ -17,14 +17,14 @@ import ItemOptionsSheet from "./ItemOptionsSheet";
 import MenuTile, { TILE_GAP } from "./MenuTile";
 
 const MIN_TILE_WIDTH = { phone: 112, tablet: 136 };
-const IMAGE_SIZE_RATIO = 0.68;
+const IMAGE_SIZE_RATIO = { regular: 0.68, short: 0.36 };
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** The category strip and the items of `posMenu`. A `search` that is not null replaces the strip. */
 export default function MenuGrid({ posMenu, search, width, onRefresh }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
-	const { isTablet, textScale } = useLayout();
+	const { isShort, isTablet, textScale } = useLayout();
 	const { addToCart } = useCartEditing();
 	const [chosenCategoryId, setChosenCategoryId] = useState(null);
 	const [optionsItem, setOptionsItem] = useState(null);
@@ -37,9 +37,11 @@ export default function MenuGrid({ posMenu, search, width, onRefresh }) {
 		() => filterItems(posMenu.items, { categoryId, search: search ?? "" }),
 		[posMenu, categoryId, search],
 	);
-	const minTileWidth = (isTablet ? MIN_TILE_WIDTH.tablet : MIN_TILE_WIDTH.phone) * textScale;
+	const minTileWidth =
+		(isTablet && !isShort ? MIN_TILE_WIDTH.tablet : MIN_TILE_WIDTH.phone) * textScale;
 	const columnCount = Math.max(2, Math.floor((width + TILE_GAP) / minTileWidth));
-	const imageSize = Math.round(((width + TILE_GAP) / columnCount) * IMAGE_SIZE_RATIO);
+	const imageSizeRatio = isShort ? IMAGE_SIZE_RATIO.short : IMAGE_SIZE_RATIO.regular;
+	const imageSize = Math.round(((width + TILE_GAP) / columnCount) * imageSizeRatio);
 
 	const handleItemPress = useCallback(
 		(item) => {

@@ -81,4 +81,4 @@ export default function TablePickerSheet({ onClose }) {
 	);
 }
 
-const styles = StyleSheet.create({ table: { width: "31.4%", minHeight: 68 } });
+const styles = StyleSheet.create({ table: { minWidth: "31.4%", maxWidth: "100%", minHeight: 68 } });

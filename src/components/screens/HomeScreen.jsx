@@ -1,21 +1,24 @@
 import { useTranslation } from "react-i18next";
 
-import Findings from "../insights/Findings";
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useHome from "../../hooks/useHome";
 import { useFindings } from "../../hooks/useInsights";
+import useLayout from "../../hooks/useLayout";
 import useRoutes from "../../hooks/useRoutes";
 import HomeHeader from "../home/HomeHeader";
 import KitchenSummary from "../home/KitchenSummary";
+import OldestOrders from "../home/OldestOrders";
 import SalesSummary from "../home/SalesSummary";
 import SetupChecklist from "../home/SetupChecklist";
 import Shortcuts from "../home/Shortcuts";
 import TopSellers from "../home/TopSellers";
+import Findings from "../insights/Findings";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import QueryView from "../ui/QueryView";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
+import SplitView from "../ui/SplitView";
 
 const SKELETON_HEIGHTS = [206, 74];
 
@@ -53,6 +56,8 @@ function MainAction() {
 
 export default function HomeScreen() {
 	const query = useHome();
+	const { hasTwoColumns } = useLayout();
+	const isKitchenSummary = Boolean(query.data) && !query.data.sales;
 	const topSellers = query.data?.sales?.topSellers ?? [];
 	const { hasPermission } = useCurrentStore();
 	const loadsFindings = hasPermission("view_reports") && Boolean(query.data);
@@ -63,14 +68,26 @@ export default function HomeScreen() {
 	const refresh = () => Promise.all([query.refetch(), loadsFindings && findingsQuery.refetch()]);
 
 	return (
-		<Screen header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={refresh}>
-			<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
-				{(home) => <Summary home={home} />}
-			</QueryView>
-			<MainAction />
-			<Shortcuts />
-			{showsFindings && <Findings query={findingsQuery} />}
-			{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
+		<Screen wide header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={refresh}>
+			<SplitView
+				start={
+					<>
+						<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
+							{(home) => <Summary home={home} />}
+						</QueryView>
+						{hasTwoColumns && <OldestOrders />}
+					</>
+				}
+				end={
+					<>
+						<MainAction />
+						<Shortcuts />
+						{!hasTwoColumns && isKitchenSummary && <OldestOrders />}
+						{showsFindings && <Findings query={findingsQuery} />}
+						{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
+					</>
+				}
+			/>
 		</Screen>
 	);
 }

@@ -76,3 +76,32 @@ test("the figures follow an order that changes on another device", async () => {
 
 	expect(await screen.findByText("$9.00")).toBeOnTheScreen();
 });
+
+test("lists the orders that have waited longest for kitchen staff", async () => {
+	mockHome({ sales: undefined, openOrderCount: 1 });
+	mockOrders([buildOrder({ pickupNumber: 7 })]);
+
+	await renderApp({ role: "kitchen" });
+
+	expect(await screen.findByRole("button", { name: /Takeout · Pending/ })).toBeOnTheScreen();
+});
+
+test("gives a cashier a shortcut to the shift, and none to a tab", async () => {
+	await renderApp({ role: "cashier" });
+
+	expect(await screen.findByRole("button", { name: "Shift" })).toBeOnTheScreen();
+	expect(screen.queryByRole("button", { name: "Members" })).not.toBeOnTheScreen();
+});
+
+test("recovery discards a cached reply that cannot be rendered", async () => {
+	const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+	mockHome({ sales: {} });
+	const { user } = await renderApp();
+	const recoveryButton = await screen.findByRole("button", { name: "Back to Home" });
+	mockHome();
+
+	await user.press(recoveryButton);
+
+	expect(await screen.findByText("Revenue today")).toBeOnTheScreen();
+	consoleError.mockRestore();
+});

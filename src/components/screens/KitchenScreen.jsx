@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import useActiveOrders from "../../hooks/useActiveOrders";
 import useCancellationNotice from "../../hooks/useCancellationNotice";
 import useKitchenActions from "../../hooks/useKitchenActions";
+import useLayout from "../../hooks/useLayout";
 import useNewOrderAlert from "../../hooks/useNewOrderAlert";
 import useKitchenStore from "../../stores/useKitchenStore";
 import { isOrderOpen } from "../../utils/orderFeed";
@@ -20,6 +21,7 @@ import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
 
 const FILTERS = ["all", "pending", "in_progress"];
+const FILTER_WIDTH = 360;
 
 function filterOrders(orders, filter) {
 	return filter === "all" ? orders : orders.filter(({ status }) => status === filter);
@@ -29,6 +31,7 @@ export default function KitchenScreen({ navigation }) {
 	const { t } = useTranslation("kitchen");
 	const feed = useActiveOrders();
 	const actions = useKitchenActions();
+	const { hasTwoColumns, textScale } = useLayout();
 	const isFocused = useIsFocused();
 	const { isMuted, toggleMuted } = useKitchenStore();
 	const [filter, setFilter] = useState("all");
@@ -38,6 +41,19 @@ export default function KitchenScreen({ navigation }) {
 	const { cancelledOrders, dismissNotice } = useCancellationNotice(feed.orders);
 	useNewOrderAlert(hasLoaded ? openOrders : null);
 
+	const filterControl = hasLoaded && (
+		<SegmentedControl
+			label={t("filter")}
+			options={FILTERS.map((value) => ({
+				value,
+				label: t(`filters.${value}`, { orderCount: filterOrders(openOrders, value).length }),
+			}))}
+			value={filter}
+			onChange={setFilter}
+			style={hasTwoColumns && { width: FILTER_WIDTH * textScale, flexShrink: 1 }}
+		/>
+	);
+
 	const header = (
 		<>
 			<Header
@@ -46,6 +62,7 @@ export default function KitchenScreen({ navigation }) {
 				subtitle={t(hasLoaded && !feed.isStale ? "live" : "connecting")}
 				actions={
 					<>
+						{hasTwoColumns && filterControl}
 						<IconButton
 							icon={isMuted ? "volume-mute" : "volume-high-outline"}
 							active={isMuted}
@@ -62,17 +79,7 @@ export default function KitchenScreen({ navigation }) {
 			/>
 			<StaleNotice feed={feed} />
 			<CancellationNotice orders={cancelledOrders} onDismiss={dismissNotice} />
-			{hasLoaded && (
-				<SegmentedControl
-					label={t("filter")}
-					options={FILTERS.map((value) => ({
-						value,
-						label: t(`filters.${value}`, { orderCount: filterOrders(openOrders, value).length }),
-					}))}
-					value={filter}
-					onChange={setFilter}
-				/>
-			)}
+			{!hasTwoColumns && filterControl}
 		</>
 	);
 

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useRoutes from "../../hooks/useRoutes";
 import { joinDetails } from "../../utils/text";
-import Column from "../ui/Column";
 import Header from "../ui/Header";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import Screen from "../ui/Screen";
+import SplitView from "../ui/SplitView";
 import Text from "../ui/Text";
 
 const GROUPS = ["service", "loyalty", "store", "business", "account"];
@@ -21,6 +21,23 @@ export default function MoreScreen() {
 		name,
 		routes: stackRoutes.filter(({ more }) => more?.group === name),
 	})).filter(({ routes }) => routes.length > 0);
+	const splitIndex = Math.floor(groups.length / 2);
+
+	function renderGroup({ name, routes }) {
+		return (
+			<RowGroup key={name} title={t(`more.groups.${name}`)}>
+				{routes.map((route) => (
+					<ListRow
+						key={route.name}
+						icon={route.more.icon}
+						tone={route.more.tone}
+						title={t(route.more.labelKey)}
+						onPress={() => openRoute(route.name)}
+					/>
+				))}
+			</RowGroup>
+		);
+	}
 
 	return (
 		<Screen
@@ -39,21 +56,11 @@ export default function MoreScreen() {
 				subtitle={joinDetails(brand.name, t("switchStore"))}
 				onPress={() => openRoute("StorePicker")}
 			/>
-			<Column testID="more-entries">
-				{groups.map(({ name, routes }) => (
-					<RowGroup key={name} title={t(`more.groups.${name}`)}>
-						{routes.map((route) => (
-							<ListRow
-								key={route.name}
-								icon={route.more.icon}
-								tone={route.more.tone}
-								title={t(route.more.labelKey)}
-								onPress={() => openRoute(route.name)}
-							/>
-						))}
-					</RowGroup>
-				))}
-			</Column>
+			<SplitView
+				testID="more-entries"
+				start={groups.slice(0, splitIndex).map(renderGroup)}
+				end={groups.slice(splitIndex).map(renderGroup)}
+			/>
 			<Text variant="caption" tone="secondary" align="center">
 				{t("more.version", { version: Constants.expoConfig?.version })}
 			</Text>

@@ -24,6 +24,7 @@ import QueryView from "../ui/QueryView";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
+import SplitView from "../ui/SplitView";
 
 const SKELETON_HEIGHTS = [96, 200, 72, 160];
 
@@ -32,22 +33,26 @@ function OrderSections({ order }) {
 	const { printKitchenTicket } = usePrinting(order.storeId);
 
 	return (
-		<>
-			<OrderSummary order={order} />
-			{order.tenders.length > 0 && <OrderPayments order={order} />}
-			{order.refunds.length > 0 && <RefundList order={order} />}
-			{order.memberId && <OrderLoyalty order={order} />}
-			{order.timeline.length > 0 && <OrderTimeline order={order} />}
-			{!order.imported && (
-				<ListRow
-					card
-					icon="print-outline"
-					tone="info"
-					title={t("detail.printKitchenTicket")}
-					onPress={() => printKitchenTicket(order)}
-				/>
-			)}
-		</>
+		<SplitView
+			start={<OrderSummary order={order} />}
+			end={
+				<>
+					{order.tenders.length > 0 && <OrderPayments order={order} />}
+					{order.refunds.length > 0 && <RefundList order={order} />}
+					{order.memberId && <OrderLoyalty order={order} />}
+					{order.timeline.length > 0 && <OrderTimeline order={order} />}
+					{!order.imported && (
+						<ListRow
+							card
+							icon="print-outline"
+							tone="info"
+							title={t("detail.printKitchenTicket")}
+							onPress={() => printKitchenTicket(order)}
+						/>
+					)}
+				</>
+			}
+		/>
 	);
 }
 

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useDebouncedValue from "../../hooks/useDebouncedValue";
@@ -55,7 +56,7 @@ export default function OrdersScreen({ navigation }) {
 	const { t } = useTranslation("orders");
 	const { store } = useCurrentStore();
 	const { formatDay, formatTime, formatDateTime, getLocalDate, getToday } = useFormatters();
-	const { isCompact } = useLayout();
+	const { isCompact, hasTwoColumns } = useLayout();
 	const [searchText, setSearchText] = useState("");
 	const [filters, setFilters] = useState(NO_FILTERS);
 	const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -88,6 +89,16 @@ export default function OrdersScreen({ navigation }) {
 		);
 	}
 
+	const searchField = (
+		<SearchField
+			label={t(isCompact ? "list.searchCompact" : "list.search")}
+			value={searchText}
+			onChange={setSearchText}
+			style={hasTwoColumns && styles.headerSearch}
+			maxLength={MAX_SEARCH_LENGTH}
+		/>
+	);
+
 	const header = (
 		<>
 			<Header
@@ -95,21 +106,19 @@ export default function OrdersScreen({ navigation }) {
 				title={t("title")}
 				subtitle={savedAt ? describeSavedTime() : store.name}
 				actions={
-					<IconButton
-						icon="options-outline"
-						label={t("filters.title")}
-						active={sheetFilterCount > 0}
-						count={sheetFilterCount}
-						onPress={() => setIsFilterSheetOpen(true)}
-					/>
+					<>
+						{hasTwoColumns && searchField}
+						<IconButton
+							icon="options-outline"
+							label={t("filters.title")}
+							active={sheetFilterCount > 0}
+							count={sheetFilterCount}
+							onPress={() => setIsFilterSheetOpen(true)}
+						/>
+					</>
 				}
 			/>
-			<SearchField
-				label={t(isCompact ? "list.searchCompact" : "list.search")}
-				value={searchText}
-				onChange={setSearchText}
-				maxLength={MAX_SEARCH_LENGTH}
-			/>
+			{!hasTwoColumns && searchField}
 			<ChipStrip
 				label={t("filters.status")}
 				options={buildStatusOptions(t)}
@@ -147,3 +156,5 @@ export default function OrdersScreen({ navigation }) {
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({ headerSearch: { width: 360, flexShrink: 1 } });

@@ -17,23 +17,26 @@ import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import Text from "../ui/Text";
 
+const MAX_SHORT_NAME_LENGTH = 28;
+
 export default function PickupBoardScreen({ navigation }) {
 	const { t } = useTranslation("kitchen");
 	const { store } = useCurrentStore();
 	const feed = useActiveOrders();
 	const isFocused = useIsFocused();
-	const { isCompact } = useLayout();
+	const { isCompact, isTablet } = useLayout();
+	const isLongName = !isTablet && store.name.length > MAX_SHORT_NAME_LENGTH;
 
 	const header = (
 		<>
 			<Row>
 				<Text
 					variant="display"
-					size={isCompact ? 18 : 28}
+					size={isCompact || isLongName ? 18 : 28}
 					align="center"
 					role="heading"
 					aria-level={1}
-					numberOfLines={2}
+					numberOfLines={3}
 					style={styles.storeName}
 				>
 					{store.name}

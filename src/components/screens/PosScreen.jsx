@@ -79,9 +79,10 @@ function Counter({ menu, onRefresh }) {
 						onChangeSearch={setSearch}
 						onChooseMember={chooseMember}
 						onShowHeldCarts={() => setOpenSheet("heldCarts")}
-					/>
+					>
+						<OrderTypeBar onChooseTable={chooseTable} />
+					</PosHeader>
 					<TakenPaymentNotice />
-					{search === null && <OrderTypeBar onChooseTable={chooseTable} />}
 					{posMenu.items.length > 0 ? (
 						<MenuGrid posMenu={posMenu} search={search} width={gridWidth} onRefresh={onRefresh} />
 					) : (

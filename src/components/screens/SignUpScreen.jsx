@@ -6,11 +6,11 @@ import { useSignUp } from "../../hooks/useAuth";
 import { emailRule, nameRule, passwordRule } from "../../utils/validation";
 import EmailField from "../auth/EmailField";
 import PasswordField from "../auth/PasswordField";
+import EmptyState from "../ui/EmptyState";
 import FormField from "../ui/FormField";
 import Header from "../ui/Header";
 import Screen from "../ui/Screen";
 import SubmitButton from "../ui/SubmitButton";
-import Text from "../ui/Text";
 
 const schema = z.object({ name: nameRule, email: emailRule, password: passwordRule });
 
@@ -30,7 +30,12 @@ export default function SignUpScreen() {
 			header={<Header title={t("signUp.title")} />}
 			footer={<SubmitButton apiForm={apiForm} label={t("signUp.submit")} />}
 		>
-			<Text tone="secondary">{t("signUp.intro")}</Text>
+			<EmptyState
+				compact
+				icon="storefront-outline"
+				title={t("signUp.heading")}
+				message={t("signUp.intro")}
+			/>
 			<FormField
 				control={control}
 				name="name"

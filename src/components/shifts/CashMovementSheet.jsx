@@ -38,6 +38,7 @@ export default function CashMovementSheet({ shift, kind, onClose }) {
 						as={MoneyField}
 						control={control}
 						name="amount"
+						autoFocus
 						label={t("movement.amount")}
 						enterKeyHint="next"
 						onSubmitEditing={() => setFocus("reason")}

@@ -63,6 +63,7 @@ export default function CloseShiftSheet({ shift, onShiftClosed, onClose }) {
 						as={MoneyField}
 						control={control}
 						name="countedCash"
+						autoFocus
 						label={t("report.countedCash")}
 						hint={t("close.hint")}
 						enterKeyHint="next"

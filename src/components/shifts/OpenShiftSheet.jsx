@@ -38,6 +38,7 @@ export default function OpenShiftSheet({ previousOpeningCash = null, onClose }) 
 					as={MoneyField}
 					control={control}
 					name="openingCash"
+					autoFocus={previousOpeningCash === null}
 					label={t("report.openingCash")}
 					hint={t("open.hint")}
 				/>

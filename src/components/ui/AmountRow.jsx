@@ -1,13 +1,17 @@
 import { StyleSheet } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import Row from "./Row";
 import Text from "./Text";
 
 /** A `label` with its formatted `value` at the end of the line. `emphasis` marks a total. */
 export default function AmountRow({ label, value, tone, color, emphasis = false, style }) {
-	const textProps = { tone, color, size: emphasis ? 20 : undefined };
+	const { isCompact } = useLayout();
+	const canWrap = emphasis || isCompact;
+	const emphasisSize = isCompact ? 17 : 20;
+	const textProps = { tone, color, size: emphasis ? emphasisSize : undefined };
 	return (
-		<Row accessible wrap={emphasis} gap="md" align="flex-start" style={[styles.row, style]}>
+		<Row accessible wrap={canWrap} gap="md" align="flex-start" style={[styles.row, style]}>
 			<Text {...textProps} weight={emphasis ? "bold" : "regular"} style={styles.label}>
 				{label}
 			</Text>
@@ -16,7 +20,7 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 				weight={emphasis ? "bold" : "semibold"}
 				align="right"
 				tabular
-				style={[styles.value, !emphasis && styles.limitedValue]}
+				style={[styles.value, !canWrap && styles.limitedValue]}
 			>
 				{value}
 			</Text>
@@ -27,6 +31,6 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 const styles = StyleSheet.create({
 	row: { rowGap: 0 },
 	label: { flexShrink: 1 },
-	value: { marginLeft: "auto" },
+	value: { maxWidth: "100%", marginLeft: "auto" },
 	limitedValue: { maxWidth: "70%" },
 });

@@ -35,7 +35,11 @@ export default function FieldButton({
 				onPress={handlePress}
 				style={[styles.box, error && styles.invalid]}
 			>
-				<Text tone={text ? undefined : "secondary"} numberOfLines={2} style={styles.value}>
+				<Text
+					tone={text ? undefined : "secondary"}
+					numberOfLines={2}
+					style={[styles.value, styles.multilineValue]}
+				>
 					{text || placeholder}
 				</Text>
 				<Icon name={icon} size={18} tone="secondary" />

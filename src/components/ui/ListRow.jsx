@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import useStyles from "../../hooks/useStyles";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
@@ -27,18 +28,20 @@ export default function ListRow({
 	...containerProps
 }) {
 	const styles = useStyles(createStyles);
+	const { isCompact } = useLayout();
+	const hasIcon = Boolean(icon) && !(isCompact && (action || trailing));
 	const Container = onPress ? Touchable : View;
 
 	return (
 		<View style={[styles.row, card && styles.card, style]}>
 			<Container onPress={onPress} style={styles.content} {...containerProps}>
-				{leading ?? (icon && <IconTile icon={icon} tone={tone} size={40} />)}
+				{leading ?? (hasIcon && <IconTile icon={icon} tone={tone} size={40} />)}
 				<View style={styles.texts}>
-					<Text weight="semibold" tone={titleTone} numberOfLines={3}>
+					<Text weight="semibold" tone={titleTone}>
 						{title}
 					</Text>
 					{subtitle ? (
-						<Text variant="caption" tone="secondary" numberOfLines={3}>
+						<Text variant="caption" tone="secondary">
 							{subtitle}
 						</Text>
 					) : null}

@@ -20,6 +20,7 @@ const HANDLE_HEIGHT = 24;
 /** Below this height, as in landscape with the keyboard open, only the body fits. */
 const MIN_FULL_CONTENT_HEIGHT = 220;
 const MAX_WIDTH = 560;
+const LONG_TITLE_LENGTH = 30;
 const ANIMATION = { duration: 240 };
 
 /**
@@ -136,7 +137,7 @@ function SheetContent({
 				<View style={styles.fill}>
 					<Text
 						variant="title"
-						size={isCompact ? 17 : undefined}
+						size={isCompact || title?.length > LONG_TITLE_LENGTH ? 17 : undefined}
 						role="heading"
 						aria-level={2}
 						numberOfLines={3}

@@ -33,7 +33,11 @@ export default function Skeleton({ count = 1, height = 68, heights, style }) {
 			{(heights ?? Array(count).fill(height)).map((blockHeight, index) => (
 				<View
 					key={index}
-					style={{ height: blockHeight, borderRadius: radius.card, backgroundColor: colors.border }}
+					style={{
+						height: blockHeight,
+						borderRadius: radius.card,
+						backgroundColor: colors.skeleton,
+					}}
 				/>
 			))}
 		</Animated.View>

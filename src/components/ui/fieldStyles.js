@@ -15,4 +15,5 @@ export const createFieldStyles = ({ colors, radius, sizes, spacing }) => ({
 	invalid: { borderColor: colors.danger },
 	disabled: { opacity: 0.6 },
 	value: { flex: 1 },
+	multilineValue: { marginVertical: spacing.sm },
 });
