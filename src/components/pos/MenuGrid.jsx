@@ -17,7 +17,7 @@ import ItemOptionsSheet from "./ItemOptionsSheet";
 import MenuTile, { TILE_GAP } from "./MenuTile";
 
 const MIN_TILE_WIDTH = { phone: 112, tablet: 136 };
-const IMAGE_SIZE_RATIO = { regular: 0.68, short: 0.36 };
+const IMAGE_SIZE_RATIO = { regular: 0.68, short: 0.54 };
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** The category strip and the items of `posMenu`. A `search` that is not null replaces the strip. */

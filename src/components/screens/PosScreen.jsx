@@ -45,7 +45,7 @@ export default function PosScreen({ navigation }) {
 	}
 
 	return (
-		<Screen header={<Header title={t("title")} />}>
+		<Screen wide header={<Header title={t("title")} />}>
 			<QueryView query={menuQuery} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />} />
 		</Screen>
 	);
