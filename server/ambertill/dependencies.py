@@ -39,6 +39,11 @@ class PublicContext:
         """End the transaction before slow work, and before the request's first lock or change."""
         await self.session.commit()
 
+    async def begin_snapshot(self) -> None:
+        """Make the remaining queries of a read-only request see one state of the database."""
+        await self.release_connection()
+        await self.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
 
 async def open_public_context(request: Request) -> AsyncIterator[PublicContext]:
     resources: Resources = request.app.state.resources

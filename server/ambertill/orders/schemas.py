@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from ambertill.idempotency import IdempotencyKey
+from ambertill.menu.schemas import OptionRead
 from ambertill.models.orders import OrderEventKind, OrderStatus, OrderType
 from ambertill.models.stores import PaymentMethod, TaxMode
 from ambertill.pagination import PageQuery
@@ -91,12 +92,6 @@ class OrderQuery(PageQuery):
     since: Annotated[int, Field(ge=0, le=MAX_AMOUNT)] | None = None
 
 
-class SelectedOptionRead(Schema):
-    group: str
-    choice: str
-    price_delta: int
-
-
 class OrderLineRead(Schema):
     id: UUID
     order_id: UUID
@@ -105,7 +100,7 @@ class OrderLineRead(Schema):
     name_snapshot: str
     unit_price: int
     qty: int
-    options: list[SelectedOptionRead]
+    options: list[OptionRead]
     note: str
     subtotal: int
     discount: int

@@ -130,12 +130,13 @@ def check_range(start_date: date, end_date: date) -> None:
 async def resolve_scope(
     context: Context, query: ReportQuery, permission: Permission = Permission.VIEW_REPORTS
 ) -> ReportScope:
-    """Authorize `query` for `permission`, check its range and load its stores."""
+    """Authorize `query` for `permission`, check its range, and begin the report's snapshot."""
     membership = context.caller.authorize_brand(query.brand_id, permission)
     if query.store_id:
         membership.require_store(query.store_id)
     check_range(query.start_date, query.end_date)
 
+    await context.begin_snapshot()
     store_ids = {query.store_id} if query.store_id else membership.store_ids
     stores = await load_stores(context, store_ids)
     return ReportScope(membership, stores, query.start_date, query.end_date, context.now)

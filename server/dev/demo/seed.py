@@ -125,6 +125,8 @@ async def seed_demo(database_url: str) -> None:
         emails = [login["email"] for login in LOGINS["users"]]
         if await session.scalar(select(User.id).where(User.email.in_(emails))) is None:
             print("Seeding the demo brand…", flush=True)
+            # On a slow computer, generating the history takes longer than the API's limit.
+            await session.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
             await create_demo_brand(PublicContext(resources, session, resources.clock()))
             await session.execute(text("ANALYZE"))
     await engine.dispose()
