@@ -9,6 +9,7 @@ import { sizes } from "../../styles/tokens";
 import Avatar from "../ui/Avatar";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
+import StoreName from "../ui/StoreName";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -31,14 +32,12 @@ export default function HomeHeader({ localDate }) {
 					{formatDate(localDate ?? getToday(), "full")}
 				</Text>
 				<Row gap="xs">
-					<Text
-						variant="display"
-						size={isCompact ? 18 : undefined}
-						numberOfLines={2}
+					<StoreName
+						name={store.name}
+						size={isCompact ? 18 : 24}
+
 						style={styles.storeName}
-					>
-						{store.name}
-					</Text>
+					/>
 					<Icon name="chevron-down" size={18} tone="secondary" />
 				</Row>
 			</Touchable>

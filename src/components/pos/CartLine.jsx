@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { sizes, spacing } from "../../styles/tokens";
 import { MAX_LINE_QTY } from "../../utils/cart";
 import { describeOptions } from "../../utils/orderRows";
@@ -15,6 +16,7 @@ import Touchable from "../ui/Touchable";
 export default function CartLine({ line, onEdit, onChangeQty }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
+	const { isCompact } = useLayout();
 	const optionsText = describeOptions(line);
 	// The minus button of a line that cannot be sold removes all of it at once.
 	const isUnsellable = line.problem === "unavailable" || line.problem === "soldOut";
@@ -26,7 +28,7 @@ export default function CartLine({ line, onEdit, onChangeQty }) {
 				onPress={isUnsellable ? undefined : onEdit}
 				style={styles.details}
 			>
-				<ItemImage item={line.item ?? line} size={40} />
+				{!isCompact && <ItemImage item={line.item ?? line} size={40} />}
 				<View style={styles.texts}>
 					<Text weight="semibold">
 						{line.name}{" "}

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { createLine, MAX_LINE_QTY } from "../../utils/cart";
 import {
 	findInvalidGroup,
@@ -29,6 +30,7 @@ const schema = z.object({ note: noteRule });
 export default function ItemOptionsSheet({ item, line, onSubmit, onClose }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
+	const { isCompact } = useLayout();
 	const [selections, setSelections] = useState(() =>
 		line ? findOptions(item, line.options) : getDefaultOptions(item),
 	);
@@ -58,7 +60,7 @@ export default function ItemOptionsSheet({ item, line, onSubmit, onClose }) {
 		<Sheet
 			title={item.name}
 			subtitle={item.options.length > 0 ? t("options.from", { price }) : price}
-			leading={<ItemImage item={item} size={64} />}
+			leading={!isCompact && <ItemImage item={item} size={64} />}
 			isDirty={form.formState.isDirty}
 			onClose={onClose}
 			footer={

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import useStyles from "../../hooks/useStyles";
 import useTheme from "../../hooks/useTheme";
+import StoreName from "../ui/StoreName";
 import Text from "../ui/Text";
 
 /** White paper with a heading. `ref` reaches the view to capture for sharing. */
@@ -13,16 +14,14 @@ export default function Ticket({ ref, title, subtitle, children }) {
 		<View ref={ref} collapsable={false} style={styles.frame}>
 			<View style={styles.paper}>
 				<View>
-					<Text
-						variant="display"
+					<StoreName
+						name={title}
 						size={22}
 						color={paper.text}
 						align="center"
 						role="heading"
 						aria-level={2}
-					>
-						{title}
-					</Text>
+					/>
 					{subtitle ? (
 						<Text variant="caption" color={paper.textSecondary} align="center">
 							{subtitle}

@@ -18,7 +18,7 @@ import Notice from "../ui/Notice";
 import QueryView from "../ui/QueryView";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
-import SplitView from "../ui/SplitView";
+import SplitColumns from "../ui/SplitColumns";
 
 const SKELETON_HEIGHTS = [206, 74];
 
@@ -69,16 +69,8 @@ export default function HomeScreen() {
 
 	return (
 		<Screen wide header={<HomeHeader localDate={query.data?.localDate} />} onRefresh={refresh}>
-			<SplitView
-				start={
-					<>
-						<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
-							{(home) => <Summary home={home} />}
-						</QueryView>
-						{hasTwoColumns && <OldestOrders />}
-					</>
-				}
-				end={
+			<SplitColumns
+				secondary={
 					<>
 						<MainAction />
 						<Shortcuts />
@@ -87,7 +79,12 @@ export default function HomeScreen() {
 						{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
 					</>
 				}
-			/>
+			>
+				<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
+					{(home) => <Summary home={home} />}
+				</QueryView>
+				{hasTwoColumns && <OldestOrders />}
+			</SplitColumns>
 		</Screen>
 	);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useFormatters from "../../hooks/useFormatters";
-import useIsSplitLayout from "../../hooks/useIsSplitLayout";
+import useLayout from "../../hooks/useLayout";
 import { useMember, useMemberAnalytics } from "../../hooks/useMembers";
 import useRefetchLoyalty from "../../hooks/useRefetchLoyalty";
 import { joinDetails } from "../../utils/text";
@@ -30,7 +30,7 @@ export default function MemberProfileScreen({ route }) {
 	const { t } = useTranslation("members");
 	const { formatDate } = useFormatters();
 	const { hasPermission } = useCurrentStore();
-	const isSplit = useIsSplitLayout();
+	const { hasTwoColumns } = useLayout();
 	const refetchLoyalty = useRefetchLoyalty();
 	const query = useMember(memberId);
 	const analyticsQuery = useMemberAnalytics(memberId);
@@ -58,7 +58,7 @@ export default function MemberProfileScreen({ route }) {
 
 	return (
 		<Screen
-			wide={isSplit}
+			wide={hasTwoColumns}
 			onRefresh={refresh}
 			header={
 				<Header

@@ -8,7 +8,7 @@ import Header from "../ui/Header";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import Screen from "../ui/Screen";
-import SplitView from "../ui/SplitView";
+import SplitColumns from "../ui/SplitColumns";
 import Text from "../ui/Text";
 
 const GROUPS = ["service", "loyalty", "store", "business", "account"];
@@ -56,11 +56,9 @@ export default function MoreScreen() {
 				subtitle={joinDetails(brand.name, t("switchStore"))}
 				onPress={() => openRoute("StorePicker")}
 			/>
-			<SplitView
-				testID="more-entries"
-				start={groups.slice(0, splitIndex).map(renderGroup)}
-				end={groups.slice(splitIndex).map(renderGroup)}
-			/>
+			<SplitColumns testID="more-entries" secondary={groups.slice(splitIndex).map(renderGroup)}>
+				{groups.slice(0, splitIndex).map(renderGroup)}
+			</SplitColumns>
 			<Text variant="caption" tone="secondary" align="center">
 				{t("more.version", { version: Constants.expoConfig?.version })}
 			</Text>

@@ -24,7 +24,7 @@ import QueryView from "../ui/QueryView";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
-import SplitView from "../ui/SplitView";
+import SplitColumns from "../ui/SplitColumns";
 
 const SKELETON_HEIGHTS = [96, 200, 72, 160];
 
@@ -33,9 +33,8 @@ function OrderSections({ order }) {
 	const { printKitchenTicket } = usePrinting(order.storeId);
 
 	return (
-		<SplitView
-			start={<OrderSummary order={order} />}
-			end={
+		<SplitColumns
+			secondary={
 				<>
 					{order.tenders.length > 0 && <OrderPayments order={order} />}
 					{order.refunds.length > 0 && <RefundList order={order} />}
@@ -52,7 +51,9 @@ function OrderSections({ order }) {
 					)}
 				</>
 			}
-		/>
+		>
+			<OrderSummary order={order} />
+		</SplitColumns>
 	);
 }
 

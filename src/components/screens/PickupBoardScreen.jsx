@@ -15,32 +15,27 @@ import StaleNotice from "../kitchen/StaleNotice";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
-import Text from "../ui/Text";
-
-const MAX_SHORT_NAME_LENGTH = 28;
+import StoreName from "../ui/StoreName";
 
 export default function PickupBoardScreen({ navigation }) {
 	const { t } = useTranslation("kitchen");
 	const { store } = useCurrentStore();
 	const feed = useActiveOrders();
 	const isFocused = useIsFocused();
-	const { isCompact, isTablet } = useLayout();
-	const isLongName = !isTablet && store.name.length > MAX_SHORT_NAME_LENGTH;
+	const { isCompact } = useLayout();
 
 	const header = (
 		<>
 			<Row>
-				<Text
-					variant="display"
-					size={isCompact || isLongName ? 18 : 28}
+				<StoreName
+					name={store.name}
+					size={isCompact ? 18 : 28}
 					align="center"
 					role="heading"
 					aria-level={1}
-					numberOfLines={3}
+
 					style={styles.storeName}
-				>
-					{store.name}
-				</Text>
+				/>
 				<IconButton
 					plain
 					tone="secondary"

@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import useStyles from "../../hooks/useStyles";
 import useTheme from "../../hooks/useTheme";
 import Icon from "./Icon";
@@ -29,6 +30,7 @@ export default function Button({
 }) {
 	const theme = useTheme();
 	const styles = useStyles(createStyles);
+	const { isCompact } = useLayout();
 	const color = getLabelColor(theme, variant);
 	const isSmall = size === "small";
 
@@ -57,7 +59,7 @@ export default function Button({
 			)}
 			<Text
 				weight={isSmall ? "semibold" : "bold"}
-				size={isSmall ? 14 : 16}
+				size={isSmall || isCompact ? 14 : 16}
 				color={color}
 				align="center"
 				style={[styles.content, styles.label]}

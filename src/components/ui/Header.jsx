@@ -16,7 +16,7 @@ export default function Header({ title, subtitle, icon, actions, onBack }) {
 	const { t } = useTranslation("ui");
 	const navigation = useNavigation();
 	const isTabScreen = useIsTabScreen();
-	const { isCompact } = useLayout();
+	const { isCompact, isShort } = useLayout();
 	const isFocused = useIsFocused();
 	// canGoBack() is still false during the first render of a screen that a link opened.
 	const isPushed = useNavigationState((state) => state.index > 0);
@@ -36,7 +36,7 @@ export default function Header({ title, subtitle, icon, actions, onBack }) {
 			<View style={styles.texts}>
 				<Text
 					variant="title"
-					size={isCompact ? 17 : undefined}
+					size={isCompact || isShort ? 17 : undefined}
 					role="heading"
 					aria-level={1}
 					numberOfLines={2}

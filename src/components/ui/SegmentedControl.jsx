@@ -9,15 +9,17 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 
 const INSET = 4;
+const DENSE_SEGMENT_WIDTH = 76;
 const SPRING = { duration: 260, dampingRatio: 0.85 };
 
 /** A single choice among two to four `options`, `[{value, label, icon?}]`. */
 export default function SegmentedControl({ options, value, onChange, label, disabled, style }) {
 	const styles = useStyles(createStyles);
-	const { isCompact } = useLayout();
+	const { isCompact, textScale } = useLayout();
 	const [width, setWidth] = useState(0);
 	const selectedIndex = options.findIndex((option) => option.value === value);
 	const segmentWidth = (width - 2 * INSET) / options.length;
+	const isDense = isCompact || (width > 0 && segmentWidth / textScale < DENSE_SEGMENT_WIDTH);
 
 	return (
 		<View
@@ -40,10 +42,10 @@ export default function SegmentedControl({ options, value, onChange, label, disa
 						onPress={() => onChange(option.value)}
 						style={styles.segment}
 					>
-						{option.icon && !isCompact && <Icon name={option.icon} size={16} tone={tone} />}
+						{option.icon && !isDense && <Icon name={option.icon} size={16} tone={tone} />}
 						<Text
 							weight="semibold"
-							size={isCompact ? 11.5 : 14}
+							size={isDense ? 11.5 : 14}
 							tone={tone}
 							align="center"
 							numberOfLines={2}

@@ -140,12 +140,12 @@ function SheetContent({
 						size={isCompact || title?.length > LONG_TITLE_LENGTH ? 17 : undefined}
 						role="heading"
 						aria-level={2}
-						numberOfLines={3}
+						numberOfLines={4}
 					>
 						{title}
 					</Text>
 					{subtitle ? (
-						<Text variant="caption" tone="secondary">
+						<Text variant="caption" tone="secondary" numberOfLines={actions ? 2 : undefined}>
 							{subtitle}
 						</Text>
 					) : null}

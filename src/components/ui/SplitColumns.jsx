@@ -1,19 +1,19 @@
 import { StyleSheet } from "react-native";
 
-import useIsSplitLayout from "../../hooks/useIsSplitLayout";
+import useLayout from "../../hooks/useLayout";
 import Column from "./Column";
 
 /**
- * Shows `children` beside `secondary` when `useIsSplitLayout()` is true, and above it otherwise.
- * Pass that value to the Screen as `wide`.
+ * Shows `children` beside `secondary` when `useLayout().hasTwoColumns` is true, and above it
+ * otherwise.
  */
-export default function SplitColumns({ secondary, children }) {
-	const isSplit = useIsSplitLayout();
+export default function SplitColumns({ secondary, children, ...viewProps }) {
+	const { hasTwoColumns } = useLayout();
 
 	return (
-		<Column style={isSplit && styles.row}>
-			<Column fill={isSplit}>{children}</Column>
-			{secondary ? <Column fill={isSplit}>{secondary}</Column> : null}
+		<Column style={hasTwoColumns && styles.row} {...viewProps}>
+			<Column fill={hasTwoColumns}>{children}</Column>
+			{secondary ? <Column fill={hasTwoColumns}>{secondary}</Column> : null}
 		</Column>
 	);
 }

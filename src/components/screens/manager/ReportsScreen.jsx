@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import useCurrentStore from "../../../hooks/useCurrentStore";
 import useFormatters from "../../../hooks/useFormatters";
-import useIsSplitLayout from "../../../hooks/useIsSplitLayout";
 import useLayout from "../../../hooks/useLayout";
 import { useRefreshReports } from "../../../hooks/useReport";
 import { resolveRange } from "../../../utils/reportRanges";
@@ -21,8 +20,7 @@ import Screen from "../../ui/Screen";
 export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	const { t } = useTranslation("reports");
 	const { brand, stores, hasPermission } = useCurrentStore();
-	const { isCompact } = useLayout();
-	const isSplit = useIsSplitLayout();
+	const { isCompact, hasTwoColumns } = useLayout();
 	const refreshReports = useRefreshReports();
 	const scrollRef = useRef(null);
 	const [interval, setTrendInterval] = useState("day");
@@ -88,7 +86,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	);
 
 	return (
-		<Screen wide={isSplit} header={header} scrollRef={scrollRef} onRefresh={refreshReports}>
+		<Screen wide={hasTwoColumns} header={header} scrollRef={scrollRef} onRefresh={refreshReports}>
 			{isCompact && rangeControl}
 			{isCompact && storeFilter}
 			<tab.Component scope={scope} interval={interval} onIntervalChange={setTrendInterval} />
