@@ -72,7 +72,7 @@ async function createShop({ currency = "USD", timezone = "America/New_York" } = 
 
 	async function addStaff(role, name = "Sam Rivera") {
 		const account = await signUp({ name });
-		runServerModule("dev.add_staff", brand.id, account.email, role);
+		await runServerModule("dev.add_staff", brand.id, account.email, role);
 		return { ...account, storeId: store.id };
 	}
 

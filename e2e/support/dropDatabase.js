@@ -1,5 +1,5 @@
 const { runServerModule } = require("./stack");
 
 module.exports = function dropDatabase() {
-	runServerModule("dev.drop_database");
+	return runServerModule("dev.drop_database");
 };

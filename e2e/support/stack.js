@@ -1,6 +1,7 @@
-const { execFileSync } = require("node:child_process");
+const { execFile } = require("node:child_process");
 const fs = require("node:fs");
 const path = require("node:path");
+const { promisify } = require("node:util");
 
 const {
 	DEV_DATABASE_URL,
@@ -37,7 +38,7 @@ const stack = isReused
 /** Runs a module of the server, such as `dev.add_staff`, against the stack's database. */
 function runServerModule(moduleName, ...args) {
 	const env = { ...process.env, ...stack.serverEnvironment };
-	return execFileSync(PYTHON, ["-m", moduleName, ...args], { cwd: SERVER_DIRECTORY, env });
+	return promisify(execFile)(PYTHON, ["-m", moduleName, ...args], { cwd: SERVER_DIRECTORY, env });
 }
 
 function describeWebServers(prepareFlags) {
