@@ -107,10 +107,8 @@ export function listDistinctOptionGroups(items) {
 	return [...new Map(groups.map((group) => [JSON.stringify(group), group])).values()];
 }
 
-/** Returns the likeliest category of a new item: an empty one, or that of the last saved item. */
+/** Returns the likeliest category of a new item: that of the last saved item, or the first. */
 export function suggestCategoryId({ categories, items }) {
-	const usedIds = new Set(items.map(({ categoryId }) => categoryId));
-	const emptyCategory = categories.findLast(({ id }) => !usedIds.has(id));
 	const [latestItem] = [...items].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-	return emptyCategory?.id ?? latestItem?.categoryId;
+	return latestItem?.categoryId ?? categories[0]?.id;
 }

@@ -4,11 +4,14 @@ import useLayout from "../../hooks/useLayout";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
+const MAX_INLINE_VALUE_LENGTH = 6;
+
 /** The text of a bar or legend entry: one line, or `label` above its figures on a compact screen. */
 export default function ItemFigures({ label, valueText, detail }) {
 	const { isCompact } = useLayout();
+	const isStacked = isCompact && (Boolean(detail) || valueText.length > MAX_INLINE_VALUE_LENGTH);
 	const labelElement = (
-		<Text weight="semibold" numberOfLines={3} style={!isCompact && styles.label}>
+		<Text weight="semibold" style={!isStacked && styles.label}>
 			{label}
 		</Text>
 	);
@@ -23,7 +26,7 @@ export default function ItemFigures({ label, valueText, detail }) {
 		</Text>
 	) : null;
 
-	if (isCompact) {
+	if (isStacked) {
 		return (
 			<View>
 				{labelElement}

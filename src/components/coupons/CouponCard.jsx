@@ -25,7 +25,7 @@ export default function CouponCard({ coupon, onPress }) {
 	});
 
 	return (
-		<Card onPress={onPress} style={styles.card}>
+		<Card onPress={onPress}>
 			<Column gap="xs">
 				<Row wrap={!isCompact} justify="space-between" style={isCompact && styles.stacked}>
 					<Text variant="title" tone={tone} tabular style={styles.shrink}>
@@ -56,7 +56,6 @@ export default function CouponCard({ coupon, onPress }) {
 }
 
 const styles = StyleSheet.create({
-	card: { overflow: "hidden" },
 	stacked: { flexDirection: "column-reverse", alignItems: "flex-start" },
 	shrink: { flexShrink: 1 },
 });

@@ -5,9 +5,10 @@ import useStyles from "../../hooks/useStyles";
 import useTheme from "../../hooks/useTheme";
 
 const NOTCH_SIZE = 18;
-const CARD_PADDING = 14;
+// The padding and border of a Card.
+const CARD_INSET = 15;
 
-/** A dashed rule that ends in a notch at each edge of a Card whose overflow is hidden. */
+/** A dashed rule that ends in a notch at each edge of its Card. */
 export default function Perforation() {
 	const { colors } = useTheme();
 	const styles = useStyles(createStyles);
@@ -28,7 +29,7 @@ export default function Perforation() {
 					/>
 				</Svg>
 			</View>
-			<View style={styles.notch} />
+			<View style={[styles.notch, styles.mirrored]} />
 		</View>
 	);
 }
@@ -37,16 +38,19 @@ const createStyles = ({ colors, spacing }) => ({
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
-		gap: CARD_PADDING - NOTCH_SIZE / 2,
-		marginHorizontal: -CARD_PADDING - NOTCH_SIZE / 2,
+		gap: CARD_INSET - NOTCH_SIZE / 2,
+		marginHorizontal: -CARD_INSET,
 		marginVertical: -spacing.sm,
 	},
+	mirrored: { transform: [{ scaleX: -1 }] },
 	rule: { flex: 1 },
 	notch: {
-		width: NOTCH_SIZE,
+		width: NOTCH_SIZE / 2,
 		height: NOTCH_SIZE,
-		borderRadius: NOTCH_SIZE / 2,
+		borderTopRightRadius: NOTCH_SIZE / 2,
+		borderBottomRightRadius: NOTCH_SIZE / 2,
 		borderWidth: 1,
+		borderLeftWidth: 0,
 		borderColor: colors.border,
 		backgroundColor: colors.background,
 	},

@@ -52,7 +52,9 @@ export default function ProblemGroup({ title, tone, problems, totalCount }) {
 			>
 				<FlashList
 					data={problems}
-					renderItem={({ item }) => <ProblemRow problem={item} tone={tone} />}
+					renderItem={({ item }) => (
+						<ProblemRow problem={item} tone={tone} style={styles.sheetRow} />
+					)}
 					ItemSeparatorComponent={Divider}
 					tabIndex={0}
 				/>
@@ -61,12 +63,12 @@ export default function ProblemGroup({ title, tone, problems, totalCount }) {
 	);
 }
 
-function ProblemRow({ problem, tone }) {
+function ProblemRow({ problem, tone, style }) {
 	const { t } = useTranslation("imports");
 	const { row, column, value, code, params } = problem;
 
 	return (
-		<Column gap="xs" accessible style={styles.row}>
+		<Column gap="xs" accessible style={[styles.row, style]}>
 			<Text variant="caption" weight="semibold" tone={tone} numberOfLines={2}>
 				{joinDetails(
 					row ? t("problems.row", { row }) : t("problems.wholeFile"),
@@ -79,4 +81,7 @@ function ProblemRow({ problem, tone }) {
 	);
 }
 
-const styles = StyleSheet.create({ row: { padding: spacing.md } });
+const styles = StyleSheet.create({
+	row: { padding: spacing.md },
+	sheetRow: { paddingHorizontal: 0 },
+});

@@ -15,6 +15,7 @@ import Row from "../ui/Row";
 import Text from "../ui/Text";
 
 const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+const LONG_NAME_LENGTH = 30;
 
 export default function MembershipCard({ member }) {
 	const { t } = useTranslation("members");
@@ -22,6 +23,7 @@ export default function MembershipCard({ member }) {
 	const styles = useStyles(createStyles);
 	const { formatMoney, formatMultiplier, formatNumber } = useLoyaltyFormatters();
 	const { level, nextLevel } = member;
+	const name = member.name ?? t("erasedName");
 	const progressText = nextLevel
 		? t("profile.toNextLevel", {
 				amount: formatMoney(nextLevel.minSpend - member.totalSpend),
@@ -33,8 +35,12 @@ export default function MembershipCard({ member }) {
 		<LinearGradient colors={gold.gradient} {...GRADIENT_DIRECTION} style={styles.card}>
 			<Row wrap justify="space-between">
 				<View style={styles.identity}>
-					<Text variant="display" color={gold.text}>
-						{member.name ?? t("erasedName")}
+					<Text
+						variant="display"
+						size={name.length > LONG_NAME_LENGTH ? 18 : undefined}
+						color={gold.text}
+					>
+						{name}
 					</Text>
 					{member.phone ? (
 						<Text selectable tabular color={gold.text}>

@@ -27,9 +27,7 @@ export default function CategoryRow({ category, itemCount, onPress, onMoveUp, on
 				<Icon name="reorder-three" size={24} tone="secondary" />
 			</Pressable>
 			<Touchable onPress={onPress} onLongPress={startDrag} style={styles.texts}>
-				<Text weight="semibold" numberOfLines={3}>
-					{category.name}
-				</Text>
+				<Text weight="semibold">{category.name}</Text>
 				<Text variant="caption" tone="secondary">
 					{t("itemCount", { count: itemCount })}
 				</Text>

@@ -25,7 +25,7 @@ export default function MenuItemRow({ item, onPress, onSoldOutPress }) {
 			<Touchable onPress={onPress} style={styles.content}>
 				<ItemImage item={item} size={52} style={!item.listed && styles.dimmed} />
 				<Column gap="xs" fill>
-					<Text weight="semibold" tone={item.listed ? undefined : "secondary"} numberOfLines={3}>
+					<Text weight="semibold" tone={item.listed ? undefined : "secondary"}>
 						{item.name}
 					</Text>
 					<Row wrap style={styles.details}>

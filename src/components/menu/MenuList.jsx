@@ -15,7 +15,7 @@ function CategoryHeading({ category, itemCount }) {
 		<SectionLabel
 			style={{ flexWrap: "nowrap", paddingTop: spacing.xs }}
 			accessory={
-				<Text variant="caption" tone="secondary">
+				<Text variant="caption" tone="secondary" style={{ flexShrink: 0 }}>
 					{t("itemCount", { count: itemCount })}
 				</Text>
 			}

@@ -26,7 +26,7 @@ function ChoiceFields({ control, index, onRemove }) {
 	const number = index + 1;
 
 	return (
-		<Row align="flex-start" wrap={isCompact}>
+		<Row align="flex-start" wrap={isCompact} style={isCompact && styles.stackedChoice}>
 			<FormField
 				hideLabel
 				control={control}
@@ -152,6 +152,7 @@ export default function OptionGroupSheet({ group, otherGroupNames, onSave, onDel
 }
 
 const styles = StyleSheet.create({
+	stackedChoice: { rowGap: 4, marginBottom: 12 },
 	fullWidth: { width: "100%" },
 	choiceName: { flex: 3 },
 	choicePrice: { flex: 2 },

@@ -54,9 +54,7 @@ function FigureRow({ label, detail, value, tone, badge, leading, onPress }) {
 			{leading}
 			<View style={isCompact ? styles.stackedCells : styles.cells}>
 				<View style={styles.texts}>
-					<Text weight="semibold" numberOfLines={3}>
-						{label}
-					</Text>
+					<Text weight="semibold">{label}</Text>
 					{detail ? (
 						<Text variant="caption" tone="secondary" tabular>
 							{detail}

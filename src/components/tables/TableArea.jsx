@@ -25,7 +25,7 @@ export default function TableArea({ area, tables, isEditing, getPressHandler }) 
 			<SectionLabel
 				style={styles.heading}
 				accessory={
-					<Text variant="caption" tone="secondary">
+					<Text variant="caption" tone="secondary" style={styles.count}>
 						{t("freeCount", { count: countFreeTables(tables), total: tables.length })}
 					</Text>
 				}
@@ -45,6 +45,7 @@ export default function TableArea({ area, tables, isEditing, getPressHandler }) 
 
 const styles = StyleSheet.create({
 	heading: { flexWrap: "nowrap" },
+	count: { flexShrink: 0 },
 	grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
 	cell: { padding: spacing.xs },
 });

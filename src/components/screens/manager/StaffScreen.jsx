@@ -65,6 +65,7 @@ export default function StaffScreen() {
 				items={rows}
 				renderItem={renderRow}
 				getItemType={(row) => (row.memberCount ? "section" : "member")}
+				ListFooterComponentStyle={styles.footer}
 				ListFooterComponent={
 					staff?.length === 1 && (
 						<EmptyState
@@ -81,4 +82,7 @@ export default function StaffScreen() {
 	);
 }
 
-const styles = StyleSheet.create({ section: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+	footer: { paddingTop: spacing.xxxl },
+	section: { marginTop: spacing.xs },
+});
