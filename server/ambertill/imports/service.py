@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from pathlib import Path
+from urllib.parse import unquote
 from uuid import UUID
 
 from anyio import TemporaryDirectory
@@ -70,7 +71,8 @@ async def create_import(
         kind=kind,
         store_id=store_id if kind is ImportKind.SALES else None,
         status=ImportStatus.PREVIEW,
-        file_name=clean_text(file.filename or "")[-MAX_FILE_NAME_LENGTH:],
+        # React Native percent-encodes the file name of a form part.
+        file_name=clean_text(unquote(file.filename or ""))[-MAX_FILE_NAME_LENGTH:],
         created_by=context.caller.user_id,
         created_at=context.now,
     )

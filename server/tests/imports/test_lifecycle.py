@@ -1,6 +1,7 @@
 from functools import partial
 from uuid import UUID
 
+import pytest
 from anyio import to_thread
 from sqlalchemy import select
 
@@ -12,6 +13,7 @@ from tests.support.imports import (
     MEMBER_FILE,
     MENU_FILE,
     SALES_FILE,
+    build_upload,
     commit_import,
     get_import,
     get_items,
@@ -229,3 +231,16 @@ def test_a_brand_keeps_a_bounded_number_of_previews(cafe):
         preview_file(cafe, "menu", MENU_FILE)
 
     assert count_stored_imports(cafe) == MAX_PREVIEW_COUNT
+
+
+@pytest.mark.parametrize(
+    ("sent_name", "expected_name"),
+    [("Men%C3%BA%20enero.csv", "Menú enero.csv"), ("100% juice.csv", "100% juice.csv")],
+)
+def test_a_file_name_from_a_phone_is_percent_decoded(cafe, sent_name, expected_name):
+    upload = build_upload(cafe, "menu", MENU_FILE, None)
+    upload["files"] = {"file": (sent_name, MENU_FILE.encode())}
+
+    response = cafe.owner.post(f"/brands/{cafe.brand_id}/imports", **upload)
+
+    assert read_json(response)["fileName"] == expected_name
