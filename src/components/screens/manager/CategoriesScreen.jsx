@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 
 import useErrorToast from "../../../hooks/useErrorToast";
@@ -15,6 +16,9 @@ import Header from "../../ui/Header";
 import QueryView from "../../ui/QueryView";
 import Screen from "../../ui/Screen";
 
+/** The list's default gesture also takes horizontal moves, which blocks iOS's back swipe. */
+const createPanGesture = () => Gesture.Pan().activeOffsetY([-8, 8]);
+
 export default function CategoriesScreen() {
 	const { t } = useTranslation("menu");
 	const isOnline = useIsOnline();
@@ -25,6 +29,7 @@ export default function CategoriesScreen() {
 	const [sheet, setSheet] = useState(null);
 	// The list shows a dropped row in its new position before the server confirms it.
 	const [unsavedOrder, setUnsavedOrder] = useState(null);
+	const [panGesture] = useState(createPanGesture);
 	const categories = unsavedOrder ?? query.data?.categories;
 	const itemsByCategoryId = groupItemsByCategory(query.data?.items ?? []);
 	const countItems = (category) => itemsByCategoryId.get(category?.id)?.length ?? 0;
@@ -64,6 +69,7 @@ export default function CategoriesScreen() {
 							data={categories}
 							keyExtractor={({ id }) => id}
 							dragEnabled={isOnline}
+							panGesture={panGesture}
 							showsVerticalScrollIndicator={false}
 							onReorder={moveCategory}
 							renderItem={({ item: category, index }) => (
