@@ -24,6 +24,7 @@ export default function MembershipCard({ member }) {
 	const { formatMoney, formatMultiplier, formatNumber } = useLoyaltyFormatters();
 	const { level, nextLevel } = member;
 	const name = member.name ?? t("erasedName");
+	const hasLevels = Boolean(nextLevel) || level.minSpend > 0;
 	const progressText = nextLevel
 		? t("profile.toNextLevel", {
 				amount: formatMoney(nextLevel.minSpend - member.totalSpend),
@@ -61,16 +62,18 @@ export default function MembershipCard({ member }) {
 					{` ${t("pointUnit", { count: member.points })}`}
 				</Text>
 			</Text>
-			<Column gap="sm">
-				<ProgressBar
-					value={calculateLevelProgress(member)}
-					color={gold.text}
-					trackColor={applyAlpha(gold.text, 0.2)}
-				/>
-				<Text variant="caption" weight="semibold" color={gold.text}>
-					{progressText}
-				</Text>
-			</Column>
+			{hasLevels && (
+				<Column gap="sm">
+					<ProgressBar
+						value={calculateLevelProgress(member)}
+						color={gold.text}
+						trackColor={applyAlpha(gold.text, 0.2)}
+					/>
+					<Text variant="caption" weight="semibold" color={gold.text}>
+						{progressText}
+					</Text>
+				</Column>
+			)}
 		</LinearGradient>
 	);
 }

@@ -1,6 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { api } from "../../../test/api";
+import { mockOrders } from "../../../test/api";
+import { buildOrder } from "../../../test/factories";
 import { renderApp } from "../../../test/renderApp";
 import {
 	buildProfit,
@@ -38,6 +40,13 @@ describe("Overview", () => {
 		expect(await screen.findByText("$0.00")).toBeOnTheScreen();
 		expect(screen.getByText("—")).toBeOnTheScreen();
 		expect(screen.getByText("No sales in these dates")).toBeOnTheScreen();
+	});
+
+	test("leads to the kitchen when the only orders are still open", async () => {
+		mockOrders([buildOrder({ status: "pending" })]);
+		await renderTab("overview", { orderCount: 0 });
+
+		expect(await screen.findByRole("button", { name: "Open the kitchen queue" })).toBeOnTheScreen();
 	});
 
 	test("subtracts refunds from net revenue", async () => {

@@ -60,6 +60,7 @@ export default function TablesScreen() {
 					<TableArea
 						key={group.area}
 						{...group}
+						showHeading={tables.some(({ area }) => area)}
 						isEditing={isEditing}
 						getPressHandler={getPressHandler}
 					/>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import useLayout from "../../hooks/useLayout";
 import { spacing } from "../../styles/tokens";
@@ -22,21 +22,23 @@ function IntervalFields({ dayName, interval, action, onChange }) {
 
 	return (
 		<Field hint={interval.end <= interval.start ? t("hours.nextDay") : undefined}>
-			<Row wrap={isCompact}>
-				<TimeField
-					hideLabel
-					label={t("hours.opens", { day: dayName })}
-					value={interval.start}
-					onChange={(start) => onChange({ ...interval, start })}
-					style={isCompact ? styles.fullWidth : styles.time}
-				/>
-				<TimeField
-					hideLabel
-					label={t("hours.closes", { day: dayName })}
-					value={interval.end}
-					onChange={(end) => onChange({ ...interval, end })}
-					style={styles.time}
-				/>
+			<Row>
+				<View style={[styles.times, !isCompact && styles.inlineTimes]}>
+					<TimeField
+						hideLabel={!isCompact}
+						label={t("hours.opens", { day: dayName })}
+						value={interval.start}
+						onChange={(start) => onChange({ ...interval, start })}
+						style={!isCompact && styles.time}
+					/>
+					<TimeField
+						hideLabel={!isCompact}
+						label={t("hours.closes", { day: dayName })}
+						value={interval.end}
+						onChange={(end) => onChange({ ...interval, end })}
+						style={!isCompact && styles.time}
+					/>
+				</View>
 				<IconButton plain tone="secondary" {...action} />
 			</Row>
 		</Field>
@@ -71,7 +73,7 @@ export default function OpeningDayCard({ dayName, intervals, onChange, onCopy })
 	return (
 		<Card style={styles.card}>
 			<SwitchRow
-				label={dayName}
+				label={dayName[0].toUpperCase() + dayName.slice(1)}
 				hint={isOpen ? undefined : t("hours.closed")}
 				value={isOpen}
 				onChange={(shouldOpen) => onChange(shouldOpen ? [DAYTIME_INTERVAL] : [])}
@@ -106,5 +108,6 @@ const styles = StyleSheet.create({
 	card: { gap: 0, padding: 0 },
 	intervals: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingBottom: spacing.md },
 	time: { flex: 1 },
-	fullWidth: { width: "100%" },
+	times: { flex: 1, gap: spacing.sm },
+	inlineTimes: { flexDirection: "row" },
 });

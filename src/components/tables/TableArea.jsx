@@ -12,7 +12,7 @@ import TableTile from "./TableTile";
 const MIN_TILE_WIDTH = 118;
 
 /** The grid of one area's `tables`. `getPressHandler(table)` returns a tile's `onPress`, if any. */
-export default function TableArea({ area, tables, isEditing, getPressHandler }) {
+export default function TableArea({ area, tables, showHeading, isEditing, getPressHandler }) {
 	const { t } = useTranslation("tables");
 	const { width, textScale } = useLayout();
 	const gridWidth = Math.min(width, sizes.contentWidth) - 2 * spacing.lg;
@@ -22,16 +22,18 @@ export default function TableArea({ area, tables, isEditing, getPressHandler }) 
 
 	return (
 		<Column gap="sm">
-			<SectionLabel
-				style={styles.heading}
-				accessory={
-					<Text variant="caption" tone="secondary" style={styles.count}>
-						{t("freeCount", { count: countFreeTables(tables), total: tables.length })}
-					</Text>
-				}
-			>
-				{area || t("noArea")}
-			</SectionLabel>
+			{showHeading && (
+				<SectionLabel
+					style={styles.heading}
+					accessory={
+						<Text variant="caption" tone="secondary" style={styles.count}>
+							{t("freeCount", { count: countFreeTables(tables), total: tables.length })}
+						</Text>
+					}
+				>
+					{area || t("noArea")}
+				</SectionLabel>
+			)}
 			<View style={styles.grid}>
 				{tables.map((table) => (
 					<View key={table.id} style={[styles.cell, { width: cellWidth }]}>

@@ -80,6 +80,11 @@ function MissingCostNotice({ items }) {
 	if (items.length === 0) {
 		return null;
 	}
+	const menuAction = { label: t("profit.openMenu"), onPress: () => openRoute("Menu") };
+	const editAction = {
+		label: t("insights:menu.addCost"),
+		onPress: () => openRoute("MenuItemEditor", { itemId: items[0].id }),
+	};
 	const names = items.slice(0, NAMED_ITEM_COUNT).map(({ name }) => name);
 	return (
 		<Notice
@@ -88,7 +93,7 @@ function MissingCostNotice({ items }) {
 			message={t("profit.missingCostDetail", {
 				names: [...names, ...(items.length > names.length ? ["…"] : [])].join(", "),
 			})}
-			action={{ label: t("profit.openMenu"), onPress: () => openRoute("Menu") }}
+			action={items.length === 1 ? editAction : menuAction}
 		/>
 	);
 }
