@@ -40,7 +40,7 @@ function OrderSections({ order }) {
 					{order.refunds.length > 0 && <RefundList order={order} />}
 					{order.memberId && <OrderLoyalty order={order} />}
 					{order.timeline.length > 0 && <OrderTimeline order={order} />}
-					{!order.imported && (
+					{!order.imported && order.status !== "cancelled" && (
 						<ListRow
 							card
 							icon="print-outline"

@@ -11,7 +11,7 @@ import Text from "./Text";
 
 const ICONS = { success: "checkmark-circle", danger: "alert-circle", primary: "warning" };
 
-/** Shows the toast of `showToast` at the top, clear of the keyboard and of the main action. */
+/** Shows the toast of `showToast` below the header, clear of Back, the keyboard and the main action. */
 export default function Toast() {
 	const styles = useStyles(createStyles);
 	const insets = useSafeAreaInsets();
@@ -62,7 +62,7 @@ const createStyles = ({ colors, radius, sizes, spacing }) => ({
 		right: 0,
 		alignItems: "center",
 		paddingHorizontal: spacing.lg,
-		paddingTop: spacing.sm,
+		paddingTop: sizes.touchTarget + 2 * spacing.md,
 		pointerEvents: "box-none",
 	},
 	passThrough: { pointerEvents: "none" },
