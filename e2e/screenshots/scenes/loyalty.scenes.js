@@ -3,6 +3,7 @@ const { addToCart } = require("../../support/counter");
 const { openFromMore, openTab, setApiReachable } = require("../../support/fixtures");
 const { loadStateScenes } = require("../loadStates");
 const { LONG_NAMES, createLongNameOwner } = require("../longNames");
+const { showCart } = require("../posSteps");
 const { scene } = require("../scene");
 
 const EMPTY_BRAND = { createAccount: async () => (await createShop()).owner };
@@ -34,7 +35,10 @@ async function openCoupon(page, t, title) {
 async function openMemberPicker(page, t) {
 	await openTab(page, t("common:tabs.Pos"));
 	await addToCart(page, "Croissant", 2);
-	await page.getByRole("button", { name: t("pos:member.add") }).click();
+	await page
+		.getByRole("button", { name: t("pos:member.add") })
+		.first()
+		.click();
 }
 
 scene("members", { role: "cashier", path: "/members" }, async ({ page }) => {
@@ -72,7 +76,7 @@ scene("member-picker", { role: "cashier" }, async ({ page, t }) => {
 scene("coupon-picker", { role: "cashier" }, async ({ page, t }) => {
 	await openMemberPicker(page, t);
 	await chooseMember(page, t);
-	await page.getByRole("button", { name: t("pos:cart.itemCount", { count: 2 }) }).click();
+	await showCart(page, t, 2);
 	await page.getByRole("button", { name: t("pos:coupon.apply") }).click();
 	await page.getByText(t("coupons:rewards.title")).hover();
 });

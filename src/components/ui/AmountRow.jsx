@@ -12,7 +12,11 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 	const textProps = { tone, color, size: emphasis ? emphasisSize : undefined };
 	return (
 		<Row accessible wrap={canWrap} gap="md" align="flex-start" style={[styles.row, style]}>
-			<Text {...textProps} weight={emphasis ? "bold" : "regular"} style={styles.label}>
+			<Text
+				{...textProps}
+				weight={emphasis ? "bold" : "regular"}
+				style={[styles.label, isCompact && !emphasis && styles.compactLabel]}
+			>
 				{label}
 			</Text>
 			<Text
@@ -31,6 +35,8 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 const styles = StyleSheet.create({
 	row: { rowGap: 0 },
 	label: { flexShrink: 1 },
+	// The value moves to a line of its own only when it leaves the label less than this basis.
+	compactLabel: { flexGrow: 1, flexBasis: 110 },
 	value: { maxWidth: "100%", marginLeft: "auto" },
 	limitedValue: { maxWidth: "70%" },
 });

@@ -16,7 +16,8 @@ export default function Row({
 		flexWrap: wrap ? "wrap" : "nowrap",
 		alignItems: align,
 		justifyContent: justify,
-		gap: spacing[gap],
+		columnGap: spacing[gap],
+		rowGap: spacing[gap],
 	};
 	return <View style={[rowStyle, style]} {...viewProps} />;
 }
