@@ -1,5 +1,6 @@
 const { createShop } = require("../../support/accounts");
 const { setApiReachable } = require("../../support/fixtures");
+const { startupStateScenes } = require("../loadStates");
 const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
@@ -78,3 +79,5 @@ scene(
 		await page.getByText(t("menu:item.edit")).waitFor();
 	},
 );
+
+startupStateScenes("menu", { path: "/menu", request: /\/menu$/ });

@@ -1,5 +1,6 @@
 const { createShop } = require("../../support/accounts");
 const { setApiReachable } = require("../../support/fixtures");
+const { startupStateScenes } = require("../loadStates");
 const { LONG_NAMES, createLongNameOwner } = require("../longNames");
 const { scene } = require("../scene");
 
@@ -76,3 +77,5 @@ scene("tables-offline", { path: "/tables" }, async ({ page, t }) => {
 	await setApiReachable(page, false);
 	await page.getByRole("alert").getByText(t("common:offline")).waitFor();
 });
+
+startupStateScenes("tables", { path: "/tables", request: /\/tables$/ });

@@ -1,7 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { api } from "../../../test/api";
-import { mockOrders } from "../../../test/api";
+import { api, mockOrders } from "../../../test/api";
 import { buildOrder } from "../../../test/factories";
 import { renderApp } from "../../../test/renderApp";
 import {
