@@ -61,6 +61,8 @@ function scene(name, options, prepare) {
 			animations: "disabled",
 		});
 		expect(await findAccessibilityViolations(page)).toEqual([]);
+		// An intercepted poll may still be in flight when the page closes.
+		await page.unrouteAll({ behavior: "ignoreErrors" });
 	});
 }
 

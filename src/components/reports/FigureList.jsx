@@ -47,12 +47,13 @@ export default function FigureList({ records, describeRow, firstRowCount = FIRST
 
 function FigureRow({ label, detail, value, tone, badge, leading, onPress }) {
 	const { isCompact } = useLayout();
+	const isStacked = isCompact && Boolean(detail || badge);
 	const Container = onPress ? Touchable : View;
 
 	return (
 		<Container accessible testID="figure-row" onPress={onPress} style={styles.row}>
 			{leading}
-			<View style={isCompact ? styles.stackedCells : styles.cells}>
+			<View style={isStacked ? styles.stackedCells : styles.cells}>
 				<View style={styles.texts}>
 					<Text weight="semibold">{label}</Text>
 					{detail ? (
@@ -61,7 +62,7 @@ function FigureRow({ label, detail, value, tone, badge, leading, onPress }) {
 						</Text>
 					) : null}
 				</View>
-				<View style={isCompact ? styles.inlineFigures : styles.figures}>
+				<View style={isStacked ? styles.inlineFigures : styles.figures}>
 					<Text weight="semibold" tone={tone} tabular>
 						{value}
 					</Text>
