@@ -59,6 +59,7 @@ export default function PagedList({ query, items, header, empty, skeleton, ...li
 	if (rows.length === 0) {
 		return (
 			<ScrollView
+				tabIndex={0}
 				refreshControl={refreshControl}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.emptyContent}
@@ -73,6 +74,7 @@ export default function PagedList({ query, items, header, empty, skeleton, ...li
 
 	return (
 		<FlashList
+			tabIndex={0}
 			data={rows}
 			keyExtractor={(row) => row.id}
 			ItemSeparatorComponent={Separator}
