@@ -22,7 +22,7 @@ test("a finished order is Ready, frees its table and counts as revenue", async (
 	await expect(kitchen.getByRole("heading", { name: "All caught up" })).toBeVisible();
 
 	const order = await shop.addOrder({ item, qty: 2, type: "dine_in", tableId: table.id });
-	await expect(kitchen.getByText("Dine-in · T1")).toBeVisible();
+	await expect(kitchen.getByText("Dine-in · T1", { exact: true })).toBeVisible();
 	await expect(getBoardNumbers(counter, "Preparing")).toHaveText(["1"]);
 
 	await getButton(kitchen, "Start order 1").click();

@@ -74,7 +74,7 @@ export default function HomeScreen() {
 					<>
 						<MainAction />
 						<Shortcuts />
-						{!hasTwoColumns && isKitchenSummary && <OldestOrders />}
+						{isKitchenSummary && <OldestOrders />}
 						{showsFindings && <Findings query={findingsQuery} />}
 						{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
 					</>
@@ -83,7 +83,7 @@ export default function HomeScreen() {
 				<QueryView compact query={query} skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
 					{(home) => <Summary home={home} />}
 				</QueryView>
-				{hasTwoColumns && <OldestOrders />}
+				{hasTwoColumns && !isKitchenSummary && <OldestOrders />}
 			</SplitColumns>
 		</Screen>
 	);
