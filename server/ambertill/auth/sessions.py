@@ -1,6 +1,7 @@
 """Sessions and their bearer tokens."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -21,6 +22,7 @@ TOKEN_ALGORITHM = "HS256"
 # The session row decides when a token stops working. The token's own expiry is only an outer
 # bound, long enough that a device in continuous use is never signed out.
 TOKEN_LIFETIME = timedelta(days=3650)
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 
@@ -55,11 +57,12 @@ def encode_token(settings: Settings, session_id: UUID, now: datetime) -> str:
     return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def decode_session_id(secret_key: str, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            secret_key,
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
@@ -90,7 +93,8 @@ def build_membership(row: Row[*tuple[Any, ...]]) -> Membership:
 
 
 async def load_caller(context: PublicContext, token: str) -> Caller:
-    session_id = decode_session_id(context.resources.settings, token)
+    secret_key = context.resources.settings.secret_key.get_secret_value()
+    session_id = decode_session_id(secret_key, token)
     connection = await context.session.connection()
     result = await connection.execute(SELECT_CALLER, {"session_id": session_id, "now": context.now})
     rows = result.all()

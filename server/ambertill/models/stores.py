@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, Index, Numeric, SmallInteger, Text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -63,6 +64,8 @@ class Store(BrandRecord):
     # The local date of the latest order, and the daily sequence that the next one on it takes.
     pickup_date: Mapped[date | None]
     next_daily_sequence: Mapped[int] = mapped_column(default=1)
+    # On this row, so that taking the store lock also reads it.
+    open_shift_id: Mapped[UUID | None]
     # Increases with every order change. Devices poll for the orders above the one they hold.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime]

@@ -22,7 +22,6 @@ from ambertill.orders.reading import present_order, read_order
 from ambertill.orders.schemas import CheckoutDiscardRequest, OrderCreate, OrderRead
 from ambertill.orders.tenders import build_tenders
 from ambertill.orders.writing import write_order
-from ambertill.shifts.lookup import get_open_shift_id
 from ambertill.stores.locking import lock_store
 
 
@@ -47,8 +46,7 @@ async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -
         multiplier = await get_points_multiplier(session, order.member)
         order.points_earned = calculate_points(order.total, multiplier)
 
-    shift_id = await get_open_shift_id(session, store.id)
-    order.tenders = build_tenders(store, order, body.tenders, shift_id)
+    order.tenders = build_tenders(store, order, body.tenders)
     order.daily_sequence = await take_daily_sequence(session, store, order.local_date)
     order.number = format_order_number(order.local_date, order.daily_sequence)
     order.pickup_number = get_pickup_number(order.daily_sequence)

@@ -12,7 +12,6 @@ from ambertill.orders.coupon_use import release_coupon_issue
 from ambertill.orders.reading import present_order
 from ambertill.orders.schemas import OrderRead, StatusChangeRequest
 from ambertill.rollups.service import add_orders_to_rollups
-from ambertill.shifts.lookup import get_open_shift_id
 
 NEXT_STATUS = {
     OrderStatus.PENDING: OrderStatus.IN_PROGRESS,
@@ -61,10 +60,9 @@ async def cancel_order(context: Context, order_id: UUID, reason: str) -> OrderRe
 
     if order.coupon_issue_id is not None:
         await release_coupon_issue(context.session, order.coupon_issue_id)
-    shift_id = await get_open_shift_id(context.session, order.store_id)
     for tender in order.tenders:
         tender.repaid_at = context.now
-        tender.repayment_shift_id = shift_id
+        tender.repayment_shift_id = locked.store.open_shift_id
     order.status = OrderStatus.CANCELLED
     order.cancel_reason = reason
     order.cancelled_at = context.now

@@ -1,7 +1,6 @@
 """Checks a checkout's tenders, and computes their change."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from ambertill.errors import InvalidFieldError
 from ambertill.models.base import generate_id
@@ -27,9 +26,7 @@ def calculate_change(payment: TenderCreate, field_path: str) -> int:
     return change
 
 
-def build_tenders(
-    store: Store, order: Order, payments: Sequence[TenderCreate], shift_id: UUID | None
-) -> list[Tender]:
+def build_tenders(store: Store, order: Order, payments: Sequence[TenderCreate]) -> list[Tender]:
     amount_paid = sum(payment.amount for payment in payments)
     if amount_paid != order.amount_due:
         message = f"Tenders sum to {amount_paid}, but amountDue is {order.amount_due}"
@@ -48,7 +45,7 @@ def build_tenders(
                 amount=payment.amount,
                 tendered=payment.amount + change,
                 change=change,
-                shift_id=shift_id,
+                shift_id=store.open_shift_id,
             )
         )
     return tenders

@@ -40,7 +40,8 @@ WRITE_ORDER = text(
 
 def serialize_records(model: type[Base], records: Sequence[Base]) -> str:
     names = COLUMN_NAMES[model]
-    return to_json([{name: getattr(record, name) for name in names} for record in records]).decode()
+    rows = [{name: values.get(name) for name in names} for values in map(vars, records)]
+    return to_json(rows).decode()
 
 
 async def write_order(session: AsyncSession, store: Store, order: Order) -> None:

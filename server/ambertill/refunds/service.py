@@ -14,7 +14,6 @@ from ambertill.orders.changes import lock_order, record_order_change
 from ambertill.orders.tenders import check_method_enabled
 from ambertill.refunds.planning import plan_refund
 from ambertill.refunds.schemas import RefundCreate
-from ambertill.shifts.lookup import get_open_shift_id
 
 
 async def debit_member(context: Context, member: Member, order: Order, refund: Refund) -> None:
@@ -48,7 +47,7 @@ async def create_refund(
         id=claim.resource_id,
         brand_id=order.brand_id,
         store_id=store.id,
-        shift_id=await get_open_shift_id(session, store.id),
+        shift_id=store.open_shift_id,
         method=body.method,
         reason=body.reason,
         local_date=get_local_date(context.now, store.timezone),

@@ -19,10 +19,9 @@ from ambertill.orders.schemas import OrderRead
 from ambertill.orders.tenders import check_method_enabled
 from ambertill.refunds.planning import check_not_imported
 from ambertill.rollups.service import add_orders_to_rollups, remove_orders_from_rollups
-from ambertill.shifts.lookup import get_open_shift_id
 
 
-async def check_correctable(context: Context, locked: LockedOrder, tender: Tender) -> None:
+def check_correctable(context: Context, locked: LockedOrder, tender: Tender) -> None:
     """A tender is final once its shift closes or, if it has no shift, once its day ends."""
     order, store = locked.order, locked.store
     check_not_imported(order)
@@ -32,7 +31,7 @@ async def check_correctable(context: Context, locked: LockedOrder, tender: Tende
         if get_local_date(context.now, store.timezone) > order.local_date:
             message = f"Tender {tender.id} is from {order.local_date}, which has ended"
             raise ConflictError("tender_day_ended", message)
-    elif tender.shift_id != await get_open_shift_id(context.session, store.id):
+    elif tender.shift_id != store.open_shift_id:
         message = f"Tender {tender.id} belongs to shift {tender.shift_id}, which is closed"
         raise ConflictError("tender_shift_closed", message)
 
@@ -60,7 +59,7 @@ async def correct_tender(
     if tender is None:
         raise NotFoundError("Tender", tender_id)
     if tender.method is not method:
-        await check_correctable(context, locked, tender)
+        check_correctable(context, locked, tender)
         check_method_enabled(locked.store, method, "method")
         await change_method(context, locked, tender, method)
     return present_order(locked.order, locked.membership)

@@ -28,7 +28,8 @@ TOP_SPENDER_COUNT = 20
 
 
 async def build_members(session: AsyncSession, scope: ReportScope) -> MembersReport:
-    # With the default of 4 MB, grouping tens of thousands of members spills to disk.
+    # The planner prefers hashing, which takes twice as long as reading `ix_orders_sales_by_member`.
+    await session.execute(text("SET LOCAL enable_hashagg = off"))
     await session.execute(text("SET LOCAL work_mem = '32MB'"))
     spenders = await load_top_spenders(session, scope)
     member_counts = (spenders[0].member_count, spenders[0].repeat_count) if spenders else (0, 0)

@@ -13,7 +13,6 @@ from ambertill.idempotency import claim_key
 from ambertill.models.shifts import CashMovement, Shift
 from ambertill.models.stores import Store
 from ambertill.pagination import PageQuery, decode_cursor, split_page
-from ambertill.shifts.lookup import get_open_shift_id
 from ambertill.shifts.report import build_shift_report, calculate_expected_cash
 from ambertill.shifts.schemas import CashMovementCreate, ShiftClose, ShiftOpen
 from ambertill.stores.locking import lock_store
@@ -29,7 +28,7 @@ async def load_shift(session: AsyncSession, shift_id: UUID) -> Shift:
 
 
 async def load_open_shift(session: AsyncSession, store_id: UUID) -> Shift | None:
-    shift_id = await get_open_shift_id(session, store_id)
+    shift_id = await session.scalar(select(Store.open_shift_id).where(Store.id == store_id))
     return await load_shift(session, shift_id) if shift_id else None
 
 
@@ -45,7 +44,7 @@ async def lock_open_shift(session: AsyncSession, shift: Shift) -> tuple[Store, S
 async def open_shift(context: Context, store_id: UUID, body: ShiftOpen) -> Shift:
     session = context.session
     store = await lock_store(session, store_id)
-    if await get_open_shift_id(session, store_id):
+    if store.open_shift_id:
         raise ConflictError("shift_already_open", f"Store {store_id} already has an open shift")
 
     last_number = await session.scalar(
@@ -64,6 +63,7 @@ async def open_shift(context: Context, store_id: UUID, body: ShiftOpen) -> Shift
     )
     session.add(shift)
     await session.flush()
+    store.open_shift_id = shift.id
     return shift
 
 
@@ -99,6 +99,7 @@ async def close_shift(context: Context, shift: Shift, body: ShiftClose) -> Shift
     shift.closed_by = context.caller.user_id
     shift.closed_by_name = context.caller.name
     shift.closed_at = context.now
+    store.open_shift_id = None
     await context.session.flush()
     return shift
 
