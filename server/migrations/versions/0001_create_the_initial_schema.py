@@ -433,6 +433,7 @@ def upgrade() -> None:
         sa.Column("tip_percentages", sa.ARRAY(sa.SmallInteger()), nullable=False),
         sa.Column("pickup_date", sa.Date(), nullable=True),
         sa.Column("next_daily_sequence", sa.Integer(), nullable=False),
+        sa.Column("open_shift_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_stores_brand_id")),
