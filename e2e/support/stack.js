@@ -14,6 +14,7 @@ const {
 } = require("../../scripts/devStack");
 
 const STARTUP_TIMEOUT_MS = 600_000;
+const API_LOG_PATH = path.join(ROOT_DIRECTORY, "e2e-api.log");
 const CHROMIUM_PATHS = [
 	"/usr/bin/chromium-headless-shell",
 	"/usr/bin/chromium",
@@ -44,7 +45,7 @@ function runServerModule(moduleName, ...args) {
 function describeWebServers(prepareFlags) {
 	const servers = [
 		{
-			command: `${PYTHON} -m dev.prepare_database ${prepareFlags} && ${stack.apiCommand}`,
+			command: `${PYTHON} -m dev.prepare_database ${prepareFlags} && ${stack.apiCommand} 2> "${API_LOG_PATH}"`,
 			cwd: SERVER_DIRECTORY,
 			env: stack.serverEnvironment,
 			port: stack.ports.api,
