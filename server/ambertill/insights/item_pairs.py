@@ -4,7 +4,7 @@ import math
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import Integer, func, select, text
+from sqlalchemy import Integer, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.insights.items import MIN_Z_SCORE
@@ -61,7 +61,6 @@ async def build_item_pairs(session: AsyncSession, scope: ReportScope) -> ItemPai
         shortfall = Shortfall(unit="orders", count=MIN_ORDER_COUNT - total_order_count)
         return ItemPairs(min_order_count=MIN_PAIR_ORDER_COUNT, shortfall=shortfall)
 
-    await session.execute(text("SET LOCAL work_mem = '32MB'"))
     rows = select_rollup_rows(scope, ItemPairRollup).subquery()
     order_count = func.sum(rows.c.order_count)
     pair_counts = await session.execute(

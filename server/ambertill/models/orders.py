@@ -123,7 +123,7 @@ class Order(StoreRecord):
             "ix_orders_member_sales",
             "store_id",
             "local_date",
-            postgresql_include=["brand_id", "member_id", "total"],
+            postgresql_include=["member_id", "total"],
             postgresql_where=IS_MEMBER_SALE,
         ),
         # Over a long range, reading the orders already grouped by member is faster.

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import CTE, func, select, text, true
+from sqlalchemy import CTE, ColumnElement, and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.members.segments import (
@@ -11,7 +11,7 @@ from ambertill.members.segments import (
     get_brand_today,
 )
 from ambertill.models.members import Member
-from ambertill.models.orders import Order
+from ambertill.models.orders import IS_MEMBER_SALE, Order
 from ambertill.models.rollups import DayRollup
 from ambertill.reports.ratios import calculate_average_order_value, calculate_ratio
 from ambertill.reports.schemas import (
@@ -25,12 +25,10 @@ from ambertill.reports.scope import ReportScope
 from ambertill.reports.sources import RowQuery, SumRow, build_sum, load_sums
 
 TOP_SPENDER_COUNT = 20
+LONG_RANGE_DAY_COUNT = 75
 
 
 async def build_members(session: AsyncSession, scope: ReportScope) -> MembersReport:
-    # The planner prefers hashing, which takes twice as long as reading `ix_orders_sales_by_member`.
-    await session.execute(text("SET LOCAL enable_hashagg = off"))
-    await session.execute(text("SET LOCAL work_mem = '32MB'"))
     spenders = await load_top_spenders(session, scope)
     member_counts = (spenders[0].member_count, spenders[0].repeat_count) if spenders else (0, 0)
     previous_scope = scope.get_previous()
@@ -48,13 +46,20 @@ async def build_members(session: AsyncSession, scope: ReportScope) -> MembersRep
     )
 
 
+def build_member_order_filter(scope: ReportScope) -> ColumnElement[bool]:
+    """Over a long range of the whole brand, select the index that is already sorted by member."""
+    if scope.covers_brand and scope.day_count >= LONG_RANGE_DAY_COUNT:
+        is_in_range = Order.local_date.between(scope.start_date, scope.end_date)
+        return and_(IS_MEMBER_SALE, Order.brand_id == scope.brand_id, is_in_range)
+    return and_(scope.build_order_filter(), Order.member_id.is_not(None))
+
+
 def build_member_sales(scope: ReportScope) -> CTE:
     return (
         select(
             Order.member_id, func.count().label("order_count"), build_sum(Order.total, "revenue")
         )
-        .where(scope.build_order_filter(), Order.member_id.is_not(None))
-        .where(Order.brand_id == scope.brand_id)
+        .where(build_member_order_filter(scope))
         .group_by(Order.member_id)
         .cte("member_sales")
     )

@@ -23,7 +23,7 @@ from dev.demo.order_rows import OrderRowBuilder, TableRow, Visit
 from dev.demo.regulars import draw_regulars, draw_visitors
 
 DAY_COUNT = 396
-DAILY_ORDER_MEANS = [58, 38, 24]
+DAILY_ORDER_MEANS = [52, 26, 14]
 
 
 def generate_visits(

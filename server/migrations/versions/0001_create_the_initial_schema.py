@@ -764,7 +764,7 @@ def upgrade() -> None:
         "orders",
         ["store_id", "local_date"],
         unique=False,
-        postgresql_include=["brand_id", "member_id", "total"],
+        postgresql_include=["member_id", "total"],
         postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.create_index(
@@ -1153,7 +1153,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_orders_member_sales",
         table_name="orders",
-        postgresql_include=["brand_id", "member_id", "total"],
+        postgresql_include=["member_id", "total"],
         postgresql_where=sa.text("status = 'completed' AND member_id IS NOT NULL"),
     )
     op.drop_index(

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from ambertill.reports.members import TOP_SPENDER_COUNT
+from tests.support.cafe import Cafe
 from tests.support.reports import get_report, select_fields
 
 
@@ -66,3 +67,16 @@ def test_an_erased_member_keeps_the_spend_and_has_no_name(cafe):
     spenders = get_report(cafe, "members")["topSpenders"]
 
     assert select_fields(spenders, "name", "revenue") == [(None, 900)]
+
+
+def test_a_long_range_counts_only_the_completed_orders_of_the_brand_in_it(server, cafe, clock):
+    other_cafe, member = Cafe(server), cafe.add_member()
+    other_cafe.sell(memberId=other_cafe.add_member().id)
+    cafe.sell(memberId=member.id)
+    cafe.cancel(cafe.check_out(memberId=member.id))
+    clock.set("2026-07-01T12:00Z")
+    cafe.sell(memberId=member.id)
+
+    report = get_report(cafe, "members", "2026-01-01", "2026-06-30")
+
+    assert select_fields(report["topSpenders"], "orderCount", "revenue") == [(1, 900)]
