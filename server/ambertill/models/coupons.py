@@ -53,6 +53,8 @@ class CouponIssue(BrandRecord):
         ),
     )
 
+    # The coupon's foreign key covers the brand; a second check would slow distribution.
+    brand_id: Mapped[UUID] = mapped_column(sort_order=-2)
     coupon_id: Mapped[UUID] = mapped_column(ForeignKey("coupons.id"))
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
     # The foreign key is on the other side: `orders.coupon_issue_id`.

@@ -449,9 +449,6 @@ def upgrade() -> None:
         sa.Column("used_order_id", sa.Uuid(), nullable=True),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["brand_id"], ["brands.id"], name=op.f("fk_coupon_issues_brand_id")
-        ),
-        sa.ForeignKeyConstraint(
             ["coupon_id"], ["coupons.id"], name=op.f("fk_coupon_issues_coupon_id")
         ),
         sa.ForeignKeyConstraint(
