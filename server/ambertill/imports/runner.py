@@ -9,12 +9,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.clock import Clock
-from ambertill.database import (
-    SessionFactory,
-    configure_for_large_queries,
-    create_database_engine,
-    create_session_factory,
-)
+from ambertill.database import SessionFactory, create_database_engine, create_session_factory
 from ambertill.dependencies import Resources
 from ambertill.errors import ConflictError
 from ambertill.imports.files import load_files
@@ -68,7 +63,6 @@ class ImportRun:
         if record.status is not ImportStatus.RUNNING or record.started_at is None:
             return
         await self.save_progress(STARTED_PERCENT)
-        await configure_for_large_queries(session)
         await check_settings(session, record)
         await load_files(session, record.id, directory, RECORD_FILE_NAMES)
 

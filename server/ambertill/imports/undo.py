@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
 from ambertill.brands.service import mark_catalog_changed
-from ambertill.database import configure_for_large_queries
 from ambertill.errors import ConflictError
 from ambertill.imports.lifecycle import require_idle_brand
 from ambertill.imports.menu import select_unpriced_item_ids
@@ -80,7 +79,6 @@ async def undo_import(context: Context, record: Import) -> None:
     if record.id not in await get_undoable_import_ids(session, record.brand_id):
         raise ConflictError("newer_import_exists", "Undo the store's newer imports first")
 
-    await configure_for_large_queries(session)
     item_ids = await find_unused_item_ids(session, record)
     await delete_orders_and_totals(session, record, context.now)
     await delete_unused_menu_records(context, record, item_ids)

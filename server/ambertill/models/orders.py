@@ -152,6 +152,9 @@ class Order(StoreRecord):
         CheckConstraint("total = subtotal - discount AND total >= 0", name="total"),
     )
 
+    # No foreign key: every sale adds a version of the store's row, and an import's checks would
+    # each read all the versions made since it began. Stores are never deleted.
+    store_id: Mapped[UUID] = mapped_column(sort_order=-1)
     # The "C" collation lets the index serve prefix searches.
     number: Mapped[str] = mapped_column(Text(collation="C"))
     # An imported order has no sequence, pickup number or revision.
