@@ -40,7 +40,9 @@ RENAME_MEMBERS = text("""
         WHERE m.brand_id = :brand_id AND s.name <> m.name
         ORDER BY m.id FOR NO KEY UPDATE OF m
     )
-    UPDATE members m SET name = locked.name FROM locked WHERE m.id = locked.id
+    UPDATE members m
+    SET name = locked.name, former_names = array_remove(m.former_names, m.name) || m.name
+    FROM locked WHERE m.id = locked.id
 """)
 
 

@@ -1,22 +1,31 @@
 """Erasing a member's personal data. The row, its figures and its orders stay."""
 
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from ambertill.auth.context import Context
-from ambertill.members.redaction import build_personal_data_pattern, redact_text
+from ambertill.members.redaction import Redactor, build_broad_redactor, build_narrow_redactor
 from ambertill.models.imports import Import, ImportKind, ImportStatus
 from ambertill.models.members import Member, PointsEntry
 from ambertill.models.orders import Order, OrderEvent, OrderLine
 from ambertill.models.refunds import Refund
+from ambertill.models.shifts import CashMovement, Shift
 from ambertill.models.stores import Store
 from ambertill.orders.listing import build_active_condition
 from ambertill.stores.locking import lock_brand_stores
 
 # The number of a store's newest orders that each device keeps for offline reading.
 CACHED_ORDER_COUNT = 200
+
+
+def build_order_filter(member: Member) -> ColumnElement[bool]:
+    # Imported orders have no typed text, and an undo may hold their rows.
+    return (Order.member_id == member.id) & Order.import_id.is_(None)
 
 
 async def delete_import_previews(session: AsyncSession, brand_id: UUID) -> None:
@@ -30,51 +39,77 @@ async def delete_import_previews(session: AsyncSession, brand_id: UUID) -> None:
     )
 
 
-async def redact_member_records(session: AsyncSession, member_id: UUID, pattern: str) -> None:
-    """Clear the customer name of the member's orders, and redact what staff typed about them."""
-    # Imported orders have no typed text, and an undo may hold their rows.
-    is_members_order = (Order.member_id == member_id) & Order.import_id.is_(None)
-    order_ids = select(Order.id).where(is_members_order)
-    event_reason = OrderEvent.details["reason"].astext
-    redacted_details = func.jsonb_build_object("reason", redact_text(event_reason, pattern))
-    statements = [
-        update(Order)
-        .where(is_members_order)
-        .values(customer_name=None, cancel_reason=redact_text(Order.cancel_reason, pattern)),
-        update(OrderLine)
-        .where(OrderLine.order_id.in_(order_ids), OrderLine.note != "")
-        .values(note=redact_text(OrderLine.note, pattern)),
-        update(OrderEvent)
-        .where(OrderEvent.order_id.in_(order_ids), event_reason.is_not(None))
-        .values(details=OrderEvent.details.concat(redacted_details)),
-        update(Refund)
-        .where(Refund.order_id.in_(order_ids))
-        .values(reason=redact_text(Refund.reason, pattern)),
-        update(PointsEntry)
-        .where(PointsEntry.member_id == member_id, PointsEntry.note != "")
-        .values(note=redact_text(PointsEntry.note, pattern)),
+async def redact_column(
+    session: AsyncSession,
+    column: InstrumentedAttribute[Any],
+    condition: ColumnElement[bool],
+    redactor: Redactor,
+) -> None:
+    model: Any = column.class_
+    rows = await session.execute(select(model.id, column).where(condition, column != ""))
+    changes = [
+        {"id": row_id, column.key: redacted_text}
+        for row_id, text in rows
+        if (redacted_text := redactor.redact_text(text)) != text
     ]
-    for statement in statements:
-        await session.execute(statement, execution_options={"synchronize_session": False})
+    if changes:
+        await session.execute(update(model), changes)
 
 
-async def republish_cached_orders(context: Context, member: Member, store: Store) -> None:
+async def clear_customer_names(session: AsyncSession, member: Member) -> set[str]:
+    """Return the names that the member gave for their orders, which notes may repeat."""
+    has_name = build_order_filter(member) & Order.customer_name.is_not(None)
+    names = await session.scalars(select(Order.customer_name).where(has_name))
+    await session.execute(update(Order).where(has_name).values(customer_name=None))
+    return {name for name in names if name}
+
+
+async def redact_member_records(session: AsyncSession, member: Member, redactor: Redactor) -> None:
+    is_member_order = build_order_filter(member)
+    order_ids = select(Order.id).where(is_member_order)
+    await redact_column(session, Order.cancel_reason, is_member_order, redactor)
+    await redact_column(session, OrderLine.note, OrderLine.order_id.in_(order_ids), redactor)
+    await redact_column(session, Refund.reason, Refund.order_id.in_(order_ids), redactor)
+    await redact_column(session, PointsEntry.note, PointsEntry.member_id == member.id, redactor)
+    events = await session.scalars(
+        select(OrderEvent).where(
+            OrderEvent.order_id.in_(order_ids), OrderEvent.details.has_key("reason")
+        )
+    )
+    for event in events:
+        event.details = {**event.details, "reason": redactor.redact_text(event.details["reason"])}
+
+
+async def redact_shift_records(session: AsyncSession, brand_id: UUID, redactor: Redactor) -> None:
+    await redact_column(session, Shift.closing_note, Shift.brand_id == brand_id, redactor)
+    await redact_column(session, CashMovement.reason, CashMovement.brand_id == brand_id, redactor)
+
+
+async def republish_cached_orders(
+    context: Context, member: Member, stores: Sequence[Store]
+) -> None:
     """Give the orders that devices hold a new revision, so that their next poll drops the name."""
-    newest_order_ids = (
+    newest_orders = (
         select(Order.id)
-        .where(Order.store_id == store.id)
+        .where(Order.store_id == Store.id)
         .order_by(Order.created_at.desc(), Order.id.desc())
         .limit(CACHED_ORDER_COUNT)
+        .lateral()
+    )
+    newest_order_ids = (
+        select(newest_orders.c.id)
+        .join_from(Store, newest_orders, true())
+        .where(Store.brand_id == member.brand_id)
     )
     orders = await context.session.scalars(
         select(Order).where(
-            Order.member_id == member.id,
-            Order.store_id == store.id,
-            Order.import_id.is_(None),
+            build_order_filter(member),
             build_active_condition(context.now) | Order.id.in_(newest_order_ids),
         )
     )
+    stores_by_id = {store.id: store for store in stores}
     for order in orders:
+        store = stores_by_id[order.store_id]
         store.revision += 1
         order.revision = store.revision
 
@@ -82,16 +117,19 @@ async def republish_cached_orders(context: Context, member: Member, store: Store
 async def erase_member(context: Context, member: Member) -> None:
     session = context.session
     await delete_import_previews(session, member.brand_id)
-    # The store locks guard the orders, and keep a checkout from attaching the member meanwhile.
+    # The store locks guard orders and shifts, and keep a checkout from attaching the member.
     stores = await lock_brand_stores(session, member.brand_id)
     await context.lock(member)
     if member.name is None or member.phone_digits is None:
         return
 
-    pattern = build_personal_data_pattern(member.name, member.phone_digits)
-    await redact_member_records(session, member.id, pattern)
-    for store in stores:
-        await republish_cached_orders(context, member, store)
+    names = {member.name, *member.former_names}
+    phones = {member.phone_digits, *member.former_phone_digits}
+    all_names = names | await clear_customer_names(session, member)
+    await redact_member_records(session, member, build_broad_redactor(all_names, phones))
+    await redact_shift_records(session, member.brand_id, build_narrow_redactor(names, phones))
+    await republish_cached_orders(context, member, stores)
     member.name = member.phone = member.phone_digits = None
+    member.former_names, member.former_phone_digits = [], []
     member.erased_at = context.now
     await session.flush()

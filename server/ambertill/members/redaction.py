@@ -1,38 +1,86 @@
-"""Removes a member's name and phone from text that staff typed."""
+"""Removes names and phones from text that staff typed."""
 
 import re
+import string
 import unicodedata
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import cache
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func
+from ambertill.members.phones import get_phone_digits
 
 REDACTION = "…"
-# A shorter word of a name, such as "de", is too likely to be an ordinary word of a note.
-MIN_NAME_WORD_LENGTH = 3
-# The Unicode blocks from Basic Latin to Latin Extended-B, and Latin Extended Additional.
-LATIN_LETTERS = [
-    chr(code) for code in [*range(0x250), *range(0x1E00, 0x1F00)] if chr(code).isalpha()
-]
+# A phone is recognised by its end, because staff type it with and without its prefixes.
+PHONE_SUFFIX_LENGTH = 7
+DIGIT_RUN = re.compile(r"[+(]*\d(?:\W{0,4}\d)*")
+WORD_SEPARATOR = re.compile(rf"[\s{re.escape(string.punctuation)}’・]+")
+# Digits, and folded Latin, Greek and Cyrillic. Other scripts attach particles to a name.
+ALPHANUMERIC = r"[0-9a-z\u00df-\u052f]"
+WORD_BOUNDARY = rf"(?!(?<={ALPHANUMERIC}){ALPHANUMERIC})"
+# Such a word of a name, like "de", is too likely to be an ordinary word of a note.
+SHORT_WORD = re.compile(rf"{ALPHANUMERIC}{{0,2}}")
 
 
-def get_base_letter(character: str) -> str:
-    return unicodedata.normalize("NFD", character)[0].lower()
+@cache
+def fold_character(character: str) -> str:
+    """Return `character` in lower case without its accents, as exactly one character."""
+    decomposed = unicodedata.normalize("NFKD", character).casefold()
+    folded = "".join(part for part in decomposed if not unicodedata.combining(part))
+    return folded if len(folded) == 1 else character.lower()[0]
 
 
-def build_character_pattern(character: str) -> str:
-    """Return a pattern for `character` with any accent or none."""
-    base_letter = get_base_letter(character)
-    variants = "".join(letter for letter in LATIN_LETTERS if get_base_letter(letter) == base_letter)
-    return f"[{variants}]" if variants else re.escape(character)
+def fold_characters(text: str) -> str:
+    return "".join(map(fold_character, text))
 
 
-def build_personal_data_pattern(name: str, phone_digits: str) -> str:
-    """Return a PostgreSQL regular expression for the name, its words and the phone."""
-    name = unicodedata.normalize("NFC", name)
-    words = [word for word in re.findall(r"\w+", name) if len(word) >= MIN_NAME_WORD_LENGTH]
-    names = "|".join("".join(map(build_character_pattern, text)) for text in [name, *words])
-    phone = r"\W{0,2}".join(phone_digits)
-    return rf"(?<!\w)(?:{names})(?!\w)|{phone}"
+def split_name(name: str) -> list[str]:
+    folded_name = fold_characters(unicodedata.normalize("NFC", name))
+    return [word for word in WORD_SEPARATOR.split(folded_name) if word]
 
 
-def redact_text(column: SQLColumnExpression[str | None], pattern: str) -> ColumnElement[str]:
-    return func.regexp_replace(column, pattern, REDACTION, "gi")
+@dataclass(frozen=True)
+class Redactor:
+    """`name_pattern` matches folded text."""
+
+    name_pattern: re.Pattern[str] | None
+    phone_suffixes: frozenset[str]
+
+    def redact_text(self, text: str) -> str:
+        normalized = unicodedata.normalize("NFC", text)
+        redacted = self._redact_names(DIGIT_RUN.sub(self._redact_digit_run, normalized))
+        return text if redacted == normalized else redacted
+
+    def _redact_digit_run(self, match: re.Match[str]) -> str:
+        digits = get_phone_digits(match[0])
+        return REDACTION if any(suffix in digits for suffix in self.phone_suffixes) else match[0]
+
+    def _redact_names(self, text: str) -> str:
+        if self.name_pattern:
+            for match in reversed(list(self.name_pattern.finditer(fold_characters(text)))):
+                text = text[: match.start()] + REDACTION + text[match.end() :]
+        return text
+
+
+def build_redactor(phrases: Iterable[list[str]], phones: Iterable[str]) -> Redactor:
+    """`phrases` are sequences of folded words, and `phones` are digits."""
+    patterns = {WORD_SEPARATOR.pattern.join(map(re.escape, words)) for words in phrases if words}
+    alternatives = "|".join(sorted(patterns, key=len, reverse=True))
+    return Redactor(
+        re.compile(f"{WORD_BOUNDARY}(?:{alternatives}){WORD_BOUNDARY}") if patterns else None,
+        frozenset(digits[-PHONE_SUFFIX_LENGTH:] for digits in phones),
+    )
+
+
+def build_broad_redactor(names: Iterable[str], phones: Iterable[str]) -> Redactor:
+    """Return the redactor for text about one person, which also removes each word of `names`."""
+    phrases = [split_name(name) for name in names]
+    words = [[word] for phrase in phrases for word in phrase if not SHORT_WORD.fullmatch(word)]
+    return build_redactor(phrases + words, phones)
+
+
+def build_narrow_redactor(names: Iterable[str], phones: Iterable[str]) -> Redactor:
+    """Return the redactor for text about anyone, where one word or a few digits identify nobody."""
+    return build_redactor(
+        [phrase for phrase in map(split_name, names) if len(phrase) > 1],
+        [digits for digits in phones if len(digits) >= PHONE_SUFFIX_LENGTH],
+    )

@@ -52,9 +52,17 @@ async def create_member(context: Context, brand_id: UUID, body: MemberCreate) ->
     return member
 
 
+def add_former_value(former_values: list[str], value: str | None) -> list[str]:
+    return former_values if value is None or value in former_values else [*former_values, value]
+
+
 async def update_member(context: Context, member: Member, body: MemberUpdate) -> None:
     await lock_unerased_member(context, member)
-    body.apply_to(member)
+    if body.name is not None:
+        member.former_names = add_former_value(member.former_names, member.name)
     if body.phone is not None:
+        former_digits = add_former_value(member.former_phone_digits, member.phone_digits)
+        member.former_phone_digits = former_digits
         member.phone_digits = get_phone_digits(body.phone)
+    body.apply_to(member)
     await flush_member(context.session)

@@ -1,3 +1,4 @@
+from typing import IO
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -32,7 +33,7 @@ async def replace_photo(context: Context, item: MenuItem, content: bytes | None)
         await session.execute(delete(MenuPhoto).where(MenuPhoto.id == previous_photo_id))
 
 
-async def set_item_photo(context: Context, item: MenuItem, upload: bytes) -> None:
+async def set_item_photo(context: Context, item: MenuItem, upload: IO[bytes]) -> None:
     await context.release_connection()
     content = await encode_photo(upload)
     await begin_menu_edit(context, item)

@@ -105,7 +105,7 @@ async def delete_menu_item(context: ContextDep, item_id: UUID) -> None:
 @router.put("/menu-items/{item_id}/photo")
 async def set_menu_item_photo(context: ContextDep, item_id: UUID, file: UploadFile) -> MenuItemRead:
     item, _ = await context.get_authorized(MenuItem, item_id, Permission.MANAGE_STORE)
-    await photos.set_item_photo(context, item, await file.read())
+    await photos.set_item_photo(context, item, file.file)
     return MenuItemRead.model_validate(item)
 
 

@@ -4,6 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     Computed,
     ForeignKey,
@@ -52,6 +53,9 @@ class Member(BrandRecord):
     )
     phone: Mapped[str | None]
     phone_digits: Mapped[str | None]
+    # The values before each edit. Only erasing reads them, to redact the notes of that time.
+    former_names: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    former_phone_digits: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     points: Mapped[int] = mapped_column(BigInteger, default=0)
     total_spend: Mapped[Money] = mapped_column(default=0)
     visits: Mapped[int] = mapped_column(default=0)

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from ambertill.auth.context import Context
 from ambertill.menu.categories import create_category
-from ambertill.menu.images import encode_photo
+from ambertill.menu.image_converter import convert_to_webp
 from ambertill.menu.items import create_item
 from ambertill.menu.photos import replace_photo
 from ambertill.menu.schemas import MenuItemCreate, OptionGroupWrite, OptionWrite
@@ -35,7 +35,7 @@ def load_photo(name: str) -> bytes:
     output = BytesIO()
     with Image.open(PHOTO_DIRECTORY / f"{name}.webp") as illustration:
         ImageOps.expand(illustration.convert("RGBA"), PHOTO_MARGIN_PIXELS).save(output, "PNG")
-    return output.getvalue()
+    return convert_to_webp(output)
 
 
 def build_item_body(item: DemoItem, category_id: UUID) -> MenuItemCreate:
@@ -63,7 +63,7 @@ async def create_menu(context: Context, brand_id: UUID) -> list[MenuItem]:
         category = await create_category(context, brand_id, category_name)
         for demo_item in demo_items:
             item = await create_item(context, brand_id, build_item_body(demo_item, category.id))
-            await replace_photo(context, item, await encode_photo(load_photo(demo_item.photo)))
+            await replace_photo(context, item, load_photo(demo_item.photo))
             items.append(item)
     return items
 

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import Text, cast, select
 
 from ambertill.models.base import Base
-from tests.support.imports import post_commit, preview_file
+from tests.support.imports import import_file, post_commit, preview_file
 from tests.support.loyalty import (
     get_member,
     list_member_names,
@@ -11,6 +11,7 @@ from tests.support.loyalty import (
     post_erasure,
 )
 from tests.support.responses import read_error, read_json
+from tests.support.shifts import close_shift, get_shift, open_shift, post_cash_movement
 
 
 def dump_brand_rows(cafe):
@@ -136,11 +137,57 @@ def test_an_earlier_import_preview_cannot_restore_the_member(cafe):
     assert read_error(post_commit(cafe, preview)) == (404, "not_found")
 
 
-@pytest.mark.parametrize(("name", "spelling"), [("José Peña", "jose pena"), ("Ines", "INÉS")])
-def test_a_name_is_redacted_whatever_its_accents(cafe, name, spelling):
-    member = cafe.add_member(name)
-    post_adjustment(cafe, member, 5, f"Café for {spelling}")
+def test_no_table_keeps_a_former_name_or_phone(cafe):
+    member = cafe.add_member("Ximena Quintero", phone="5550001234")
+    line = {"menuItemId": cafe.latte.id, "qty": 2, "note": "For Ximena, 555 000 1234"}
+    cafe.check_out(memberId=member.id, lines=[line])
+    read_json(cafe.owner.patch(f"/members/{member.id}", {"name": "Zoila", "phone": "5559876543"}))
+    post_adjustment(cafe, member, 5, "Zoila, 555-987-6543")
+    read_json(cafe.owner.patch(f"/members/{member.id}", {"name": "Mena", "phone": "5550002"}))
 
     post_erasure(cafe, member)
 
-    assert list_points_entries(cafe, member)[0]["note"] == "Café for …"
+    rows = dump_brand_rows(cafe)
+    former_values = ["ximena", "zoila", "000 1234", "5550001234", "987-6543", "5559876543"]
+    assert [text for text in former_values if text in rows] == []
+
+
+def test_a_name_that_an_import_replaced_is_redacted(cafe):
+    member = cafe.add_member("Ximena", phone="5550001234")
+    post_adjustment(cafe, member, 5, "Apology to Ximena")
+    import_file(cafe, "members", "Name,Phone\nZoila,5550001234\n")
+
+    post_erasure(cafe, member)
+
+    assert "ximena" not in dump_brand_rows(cafe)
+
+
+def test_a_name_given_for_a_pickup_is_redacted(cafe):
+    member = cafe.add_member("Ximena")
+    line = {"menuItemId": cafe.latte.id, "qty": 2, "note": "Hot for Mimi"}
+    order = cafe.check_out(memberId=member.id, type="pickup", customerName="Mimi", lines=[line])
+
+    post_erasure(cafe, member)
+
+    assert cafe.get_order(order)["lines"][0]["note"] == "Hot for …"
+
+
+def test_the_notes_of_a_shift_are_redacted(cafe):
+    member = cafe.add_member("Ximena Quintero", phone="5550001234")
+    shift = open_shift(cafe)
+    read_json(post_cash_movement(cafe, shift, "cash_in", 100, reason="From Ximena Quintero"))
+    close_shift(cafe, shift, note="Call 555-000-1234")
+
+    post_erasure(cafe, member)
+
+    shift = get_shift(cafe, shift)
+    assert (shift["cashMovements"][0]["reason"], shift["closingNote"]) == ("From …", "Call …")
+
+
+def test_the_notes_of_another_member_stay(cafe):
+    member, other_member = cafe.add_member("Ana Ruiz"), cafe.add_member("Ana Cole")
+    post_adjustment(cafe, other_member, 5, "Apology to Ana")
+
+    post_erasure(cafe, member)
+
+    assert list_points_entries(cafe, other_member)[0]["note"] == "Apology to Ana"

@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
+from ambertill.menu import images
 from tests.support.menu import encode_image, get_menu, put_photo
 from tests.support.responses import read_error, read_field_errors, read_json
 
@@ -120,3 +121,16 @@ def test_a_duplicate_keeps_its_photo_when_the_original_is_deleted(server, cafe):
     cafe.owner.delete(f"/menu-items/{cafe.latte.id}")
 
     assert server.anonymous.get(copy["photoUrl"]).status_code == 200
+
+
+def test_a_photo_is_decoded_outside_the_api_process(cafe, monkeypatch):
+    content = encode_image()
+    monkeypatch.delattr(Image, "open")
+
+    assert put_photo(cafe, cafe.latte, content).status_code == 200
+
+
+def test_a_converter_that_dies_gives_an_error_to_retry(cafe, monkeypatch):
+    monkeypatch.setattr(images, "CONVERTER_COMMAND", ["false"])
+
+    assert read_error(put_photo(cafe, cafe.latte, encode_image())) == (503, "server_busy")
