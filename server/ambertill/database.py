@@ -13,6 +13,7 @@ from typing import Any
 
 import psycopg
 from psycopg.errors import UniqueViolation
+from pydantic_core import from_json
 from sqlalchemy import URL, ColumnElement, Engine, event, func, make_url, select
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError, IntegrityError
@@ -73,6 +74,7 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_use_lifo=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"options": CONNECTION_OPTIONS, "application_name": "ambertill"},
     )
     ping_idle_connections(engine.sync_engine)

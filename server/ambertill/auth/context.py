@@ -1,12 +1,13 @@
 """The context of a signed-in request, and the lookup that scopes records to its caller."""
 
 from dataclasses import dataclass
+from functools import cache
 from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import OAuth2PasswordBearer
-from sqlalchemy import select
+from sqlalchemy import Select, any_, bindparam, select
 
 from ambertill.auth.caller import Caller, Membership
 from ambertill.auth.permissions import Permission
@@ -18,6 +19,13 @@ from ambertill.models.base import BrandRecord, StoreRecord
 RecordT = TypeVar("RecordT", bound=BrandRecord)
 
 read_bearer_token = OAuth2PasswordBearer(tokenUrl="auth/login")
+
+
+@cache
+def build_record_query(model: type[RecordT]) -> Select[RecordT]:
+    return select(model).where(
+        model.id == bindparam("record_id"), model.brand_id == any_(bindparam("brand_ids"))
+    )
 
 
 @dataclass(frozen=True)
@@ -50,8 +58,8 @@ class Context(PublicContext):
     async def _get_in_brands(
         self, model: type[RecordT], record_id: UUID, brand_ids: list[UUID]
     ) -> RecordT:
-        record = await self.session.scalar(
-            select(model).where(model.id == record_id, model.brand_id.in_(brand_ids))
+        record: RecordT | None = await self.session.scalar(
+            build_record_query(model), {"record_id": record_id, "brand_ids": brand_ids}
         )
         if record is None or getattr(record, "deleted_at", None):
             raise NotFoundError(model.__name__, record_id)

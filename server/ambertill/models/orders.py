@@ -193,13 +193,8 @@ class Order(StoreRecord):
 
     lines: Mapped[list[OrderLine]] = relationship(lazy="raise", order_by=OrderLine.position)
     tenders: Mapped[list[Tender]] = relationship(lazy="raise", order_by=Tender.id)
-    timeline: Mapped[list[OrderEvent]] = relationship(lazy="raise", order_by=OrderEvent.revision)
     refunds: Mapped[list[Refund]] = relationship(lazy="raise", order_by=Refund.id)
     member: Mapped[Member | None] = relationship(lazy="raise")
-
-    @property
-    def member_name(self) -> str | None:
-        return self.member.name if self.member else None
 
     @property
     def imported(self) -> bool:

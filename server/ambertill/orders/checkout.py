@@ -3,6 +3,8 @@
 from uuid import UUID
 
 from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
@@ -13,16 +15,37 @@ from ambertill.members.points import calculate_points, get_points_multiplier
 from ambertill.models.members import Member
 from ambertill.models.orders import IS_OPEN, Order, OrderEventKind, OrderStatus, OrderType
 from ambertill.models.stores import DiningTable, Store
-from ambertill.orders.changes import record_order_change
+from ambertill.orders.changes import build_event
 from ambertill.orders.coupon_use import use_coupon_issue
-from ambertill.orders.lines import build_lines
-from ambertill.orders.numbering import format_order_number, get_pickup_number, take_daily_sequence
+from ambertill.orders.drafts import OrderDraft
+from ambertill.orders.lines import add_lines
+from ambertill.orders.numbering import (
+    format_order_number,
+    get_next_daily_sequence,
+    get_pickup_number,
+)
 from ambertill.orders.pricing import calculate_discount, calculate_order_totals
-from ambertill.orders.reading import present_order, read_order
+from ambertill.orders.reading import hide_costs_unless_permitted, read_order
 from ambertill.orders.schemas import CheckoutDiscardRequest, OrderCreate, OrderRead
-from ambertill.orders.tenders import build_tenders
+from ambertill.orders.tenders import add_tenders
 from ambertill.orders.writing import write_order
-from ambertill.stores.locking import lock_store
+from ambertill.stores.locking import SELECT_LOCKED_STORE
+
+SELECT_CHECKOUT_STORE = SELECT_LOCKED_STORE.options(
+    load_only(
+        Store.brand_id,
+        Store.timezone,
+        Store.payment_methods,
+        Store.tax_mode,
+        Store.tax_rate,
+        Store.category_tax_rates,
+        Store.pickup_date,
+        Store.next_daily_sequence,
+        Store.open_shift_id,
+        Store.revision,
+        raiseload=True,
+    )
+)
 
 
 async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -> OrderRead:
@@ -32,27 +55,21 @@ async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -
     if claim.is_replay:
         return await read_order(session, claim.resource_id, membership)
 
-    store = await lock_store(session, body.store_id)
-    # `write_order` saves the store's counters, in the statement that inserts the order.
-    session.expunge(store)
-    order = build_order(context, store, body, claim.resource_id)
-    order.lines = await build_lines(session, store, order, body.lines)
+    store = await lock_checkout_store(session, body.store_id)
+    order = await create_draft(context, store, body, claim.resource_id)
+    await add_lines(session, store, order, body.lines)
     await assign_table(context, order, body.table_id)
-    if body.member_id is not None:
-        await attach_member(context, order, body.member_id)
+    member = await attach_member(context, order, body.member_id) if body.member_id else None
     await price_order(context, order, body.coupon_issue_id)
     check_expected_total(order, body.expected_total)
-    if order.member is not None:
-        multiplier = await get_points_multiplier(session, order.member)
+    if member is not None:
+        multiplier = await get_points_multiplier(session, member)
         order.points_earned = calculate_points(order.total, multiplier)
 
-    order.tenders = build_tenders(store, order, body.tenders)
-    order.daily_sequence = await take_daily_sequence(session, store, order.local_date)
-    order.number = format_order_number(order.local_date, order.daily_sequence)
-    order.pickup_number = get_pickup_number(order.daily_sequence)
-    record_order_change(context, store, order, OrderEventKind.CREATED)
-    await write_order(session, store, order)
-    return present_order(order, membership)
+    add_tenders(store, order, body.tenders)
+    order.timeline.append(build_event(context, order, order.revision, OrderEventKind.CREATED))
+    await write_order(session, order)
+    return hide_costs_unless_permitted(order, membership)
 
 
 async def discard_checkout(context: Context, body: CheckoutDiscardRequest) -> OrderRead | None:
@@ -62,28 +79,40 @@ async def discard_checkout(context: Context, body: CheckoutDiscardRequest) -> Or
     return await read_order(context.session, order_id, membership) if order_id else None
 
 
-def build_order(context: Context, store: Store, body: OrderCreate, order_id: UUID) -> Order:
-    return Order(
+async def lock_checkout_store(session: AsyncSession, store_id: UUID) -> Store:
+    return (await session.scalars(SELECT_CHECKOUT_STORE, {"store_id": store_id})).one()
+
+
+async def create_draft(
+    context: Context, store: Store, body: OrderCreate, order_id: UUID
+) -> OrderDraft:
+    local_date = get_local_date(context.now, store.timezone)
+    daily_sequence = await get_next_daily_sequence(context.session, store, local_date)
+    return OrderDraft(
         id=order_id,
         brand_id=store.brand_id,
         store_id=store.id,
+        revision=store.revision + 1,
+        daily_sequence=daily_sequence,
+        number=format_order_number(local_date, daily_sequence),
+        pickup_number=get_pickup_number(daily_sequence),
         type=body.type,
         status=OrderStatus.PENDING,
         customer_name=body.customer_name or None,
         tax_mode=store.tax_mode,
         tip=body.tip,
-        points_earned=0,
-        local_date=get_local_date(context.now, store.timezone),
+        local_date=local_date,
         local_minute=get_local_minute(context.now, store.timezone),
         created_by=context.caller.user_id,
         created_at=context.now,
-        member=None,
+        lines=[],
+        tenders=[],
         refunds=[],
         timeline=[],
     )
 
 
-async def assign_table(context: Context, order: Order, table_id: UUID | None) -> None:
+async def assign_table(context: Context, order: OrderDraft, table_id: UUID | None) -> None:
     table = await context.get_in_brand(DiningTable, table_id, order.brand_id) if table_id else None
     if order.type is not OrderType.DINE_IN:
         return
@@ -97,18 +126,18 @@ async def assign_table(context: Context, order: Order, table_id: UUID | None) ->
     order.table_label = table.label
 
 
-async def attach_member(context: Context, order: Order, member_id: UUID) -> None:
+async def attach_member(context: Context, order: OrderDraft, member_id: UUID) -> Member:
     member = await context.get_in_brand(Member, member_id, order.brand_id)
     if member.erased_at is not None:
         raise InvalidFieldError("memberId", "member_erased", f"Member {member_id} was erased")
     order.member_id = member.id
-    order.member = member
+    order.member_name = member.name
+    return member
 
 
-async def price_order(context: Context, order: Order, coupon_issue_id: UUID | None) -> None:
+async def price_order(context: Context, order: OrderDraft, coupon_issue_id: UUID | None) -> None:
     line_subtotals = [line.subtotal for line in order.lines]
     order.subtotal = sum(line_subtotals)
-    order.discount = 0
     if coupon_issue_id is not None:
         coupon = await use_coupon_issue(context.session, coupon_issue_id, order)
         order.discount = calculate_discount(order.subtotal, coupon.kind, coupon.value)
@@ -124,10 +153,9 @@ async def price_order(context: Context, order: Order, coupon_issue_id: UUID | No
     order.total = totals.total
     order.tax_total = totals.tax_total
     order.amount_due = totals.amount_due
-    order.cost_total = sum(line.cost for line in order.lines)
 
 
-def check_expected_total(order: Order, expected_total: int) -> None:
+def check_expected_total(order: OrderDraft, expected_total: int) -> None:
     if order.total != expected_total:
         raise ConflictError(
             "price_changed",

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
 from ambertill.models.coupons import Coupon, CouponIssue
-from ambertill.models.orders import Order
+from ambertill.orders.drafts import OrderDraft
 
 FIELD_PATH = "couponIssueId"
 
@@ -25,7 +25,7 @@ def check_coupon_terms(coupon: Coupon, subtotal: int, local_date: date) -> None:
         raise InvalidFieldError(FIELD_PATH, "coupon_below_min_spend", message)
 
 
-async def use_coupon_issue(session: AsyncSession, issue_id: UUID, order: Order) -> Coupon:
+async def use_coupon_issue(session: AsyncSession, issue_id: UUID, order: OrderDraft) -> Coupon:
     """Mark the issue as used by `order`, and return its coupon."""
     result = await session.execute(
         select(CouponIssue, Coupon)

@@ -5,14 +5,14 @@ from typing import NamedTuple
 from uuid import UUID
 
 from cachetools import FIFOCache
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
 from ambertill.models.members import Member
 from ambertill.models.orders import Order
-from ambertill.orders.reading import SELECT_ORDER_DOCUMENTS, read_orders, serialize_order
+from ambertill.orders.reading import SELECT_DOCUMENTS_BY_ID, read_orders, serialize_order
 
 MAX_CACHE_BYTES = 8 * 1024 * 1024
 
@@ -42,10 +42,10 @@ async def get_documents(
     has_costs = membership.has_permission(Permission.VIEW_PROFIT)
     documents = {version.id: cache.get((version, has_costs)) for version in versions}
     if missing_ids := [order_id for order_id, document in documents.items() if document is None]:
-        statement = SELECT_ORDER_DOCUMENTS.where(
-            Order.id == any_(literal(missing_ids, ARRAY(Uuid)))
+        orders = await read_orders(
+            session, SELECT_DOCUMENTS_BY_ID, membership, order_ids=missing_ids
         )
-        for order in await read_orders(session, statement, membership):
+        for order in orders:
             document = documents[order.id] = serialize_order(order)
             version = OrderVersion(order.id, order.revision, order.member_name)
             if len(document) <= MAX_CACHE_BYTES:

@@ -11,10 +11,11 @@ from sqlalchemy import Row, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
-from ambertill.models.base import JsonObject, generate_id
+from ambertill.menu.schemas import OptionRead
+from ambertill.models.base import generate_id
 from ambertill.models.menu import MenuItem, SoldOutMark
-from ambertill.models.orders import Order, OrderLine
 from ambertill.models.stores import Store, TaxMode
+from ambertill.orders.drafts import LineDraft, OrderDraft
 from ambertill.orders.pricing import calculate_unit_price
 from ambertill.orders.schemas import OptionSelection, OrderLineCreate
 
@@ -66,7 +67,7 @@ async def load_available_items(
 
 def select_options(
     item: ItemRow, selections: Sequence[OptionSelection], field_path: str
-) -> list[JsonObject]:
+) -> list[OptionRead]:
     """Return the options of `item` that `selections` name, in the menu's sequence."""
     keys = {(selection.group, selection.choice) for selection in selections}
     options = [option for option in item.options if (option["group"], option["choice"]) in keys]
@@ -85,7 +86,7 @@ def select_options(
                 name=item.name,
                 group=group["name"],
             )
-    return options
+    return [OptionRead(**option) for option in options]
 
 
 def get_tax_rate(store: Store, category_id: UUID) -> Decimal:
@@ -94,19 +95,20 @@ def get_tax_rate(store: Store, category_id: UUID) -> Decimal:
     return Decimal(store.category_tax_rates.get(str(category_id), store.tax_rate))
 
 
-async def build_lines(
-    session: AsyncSession, store: Store, order: Order, cart_lines: Sequence[OrderLineCreate]
-) -> list[OrderLine]:
-    """Return the order's lines, without their shares of the discount and the tax."""
+async def add_lines(
+    session: AsyncSession, store: Store, order: OrderDraft, cart_lines: Sequence[OrderLineCreate]
+) -> None:
+    """Add the lines and their cost to `order`, without their shares of the discount and the tax."""
     item_ids = {cart_line.menu_item_id for cart_line in cart_lines}
     items = await load_available_items(session, store, order.local_date, item_ids)
-    lines = []
+    order.cost_total = sum(items[line.menu_item_id].cost * line.qty for line in cart_lines)
     for position, cart_line in enumerate(cart_lines):
         item = items[cart_line.menu_item_id]
         options = select_options(item, cart_line.options, f"lines.{position}.options")
-        unit_price = calculate_unit_price(item.price, [option["price_delta"] for option in options])
-        lines.append(
-            OrderLine(
+        unit_price = calculate_unit_price(item.price, [option.price_delta for option in options])
+        subtotal = unit_price * cart_line.qty
+        order.lines.append(
+            LineDraft(
                 id=generate_id(),
                 brand_id=order.brand_id,
                 order_id=order.id,
@@ -119,9 +121,11 @@ async def build_lines(
                 qty=cart_line.qty,
                 options=options,
                 note=cart_line.note or "",
-                subtotal=unit_price * cart_line.qty,
+                subtotal=subtotal,
+                discount=0,
+                total=subtotal,
                 cost=item.cost * cart_line.qty,
                 tax_rate=get_tax_rate(store, item.category_id),
+                tax=0,
             )
         )
-    return lines

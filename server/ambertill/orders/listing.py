@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
@@ -28,6 +29,10 @@ SELECT_STORE_STATE = (
     .join(Brand)
     .where(Store.id == bindparam("store_id"))
 )
+SELECT_VERSION_PAGE = SELECT_ORDER_VERSIONS.order_by(Order.revision).limit(MAX_PAGE_SIZE + 1)
+SELECT_CHANGES = SELECT_VERSION_PAGE.where(
+    Order.store_id == bindparam("store_id"), Order.revision > bindparam("since")
+)
 
 
 @dataclass(frozen=True)
@@ -44,11 +49,15 @@ def build_active_condition(now: datetime) -> Condition:
 
 
 async def select_by_revision(
-    session: AsyncSession, conditions: list[Condition], membership: Membership, store_revision: int
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    parameters: dict[str, object],
+    membership: Membership,
+    store_revision: int,
 ) -> Selection:
-    statement = SELECT_ORDER_VERSIONS.where(*conditions).order_by(Order.revision)
+    """Run `statement`, which narrows `SELECT_VERSION_PAGE` to one store."""
     connection = await session.connection()
-    rows = (await connection.execute(statement.limit(MAX_PAGE_SIZE + 1))).all()
+    rows = (await connection.execute(statement, parameters)).all()
     versions = [OrderVersion(*row) for row in rows[:MAX_PAGE_SIZE]]
     documents = await get_documents(session, versions, membership)
     last_revision = max((version.revision or 0 for version in versions), default=0)
@@ -67,16 +76,20 @@ async def select_orders(
     if query.since == store_revision:
         return Selection([], store_revision)
 
-    conditions = [Order.store_id == query.store_id, *filters]
+    session = context.session
     if query.since is not None:
-        conditions.append(Order.revision > query.since)
-    elif query.active:
-        conditions.append(build_active_condition(context.now))
-    else:
-        page = await read_order_page(context.session, conditions, query, membership)
-        documents = [serialize_order(order) for order in page.items]
-        return Selection(documents, store_revision, page.next_cursor is not None, page.next_cursor)
-    return await select_by_revision(context.session, conditions, membership, store_revision)
+        parameters = {"store_id": query.store_id, "since": query.since}
+        return await select_by_revision(
+            session, SELECT_CHANGES, parameters, membership, store_revision
+        )
+
+    conditions = [Order.store_id == query.store_id, *filters]
+    if query.active:
+        statement = SELECT_VERSION_PAGE.where(*conditions, build_active_condition(context.now))
+        return await select_by_revision(session, statement, {}, membership, store_revision)
+    page = await read_order_page(session, conditions, query, membership)
+    documents = [serialize_order(order) for order in page.items]
+    return Selection(documents, store_revision, page.next_cursor is not None, page.next_cursor)
 
 
 async def list_orders(context: Context, query: OrderQuery) -> bytes:

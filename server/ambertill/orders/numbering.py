@@ -19,16 +19,14 @@ def get_pickup_number(daily_sequence: int) -> int:
     return (daily_sequence - 1) % MAX_PICKUP_NUMBER + 1
 
 
-async def take_daily_sequence(session: AsyncSession, store: Store, local_date: date) -> int:
-    """Return the next sequence value of `local_date`. The caller holds the store lock."""
-    if store.pickup_date != local_date:
-        # Not always 1: a time zone edit can return the store to a date that has orders.
-        last_sequence = await session.scalar(
-            select(func.max(Order.daily_sequence)).where(
-                Order.store_id == store.id, Order.local_date == local_date
-            )
+async def get_next_daily_sequence(session: AsyncSession, store: Store, local_date: date) -> int:
+    """The caller holds the store lock, and advances the sequence when it writes the order."""
+    if store.pickup_date == local_date:
+        return store.next_daily_sequence
+    # Not always 1: a time zone edit can return the store to a date that has orders.
+    last_sequence = await session.scalar(
+        select(func.max(Order.daily_sequence)).where(
+            Order.store_id == store.id, Order.local_date == local_date
         )
-        store.pickup_date = local_date
-        store.next_daily_sequence = (last_sequence or 0) + 1
-    store.next_daily_sequence += 1
-    return store.next_daily_sequence - 1
+    )
+    return (last_sequence or 0) + 1

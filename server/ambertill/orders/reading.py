@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, Text, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
@@ -42,6 +42,7 @@ ORDER_DOCUMENT = """(
     ) AS document
 )"""
 SELECT_ORDER_DOCUMENTS = select(literal_column(ORDER_DOCUMENT, Text)).select_from(Order.__table__)
+SELECT_DOCUMENTS_BY_ID = SELECT_ORDER_DOCUMENTS.where(Order.id == any_(bindparam("order_ids")))
 
 
 def hide_costs_unless_permitted(order: OrderRead, membership: Membership) -> OrderRead:
@@ -52,18 +53,12 @@ def hide_costs_unless_permitted(order: OrderRead, membership: Membership) -> Ord
     return order
 
 
-def present_order(order: Order, membership: Membership) -> OrderRead:
-    """Present an order that is already in memory, with its relationships loaded."""
-    order_read = OrderRead.model_validate(order, by_alias=False, by_name=True)
-    return hide_costs_unless_permitted(order_read, membership)
-
-
 def serialize_order(order: OrderRead) -> bytes:
     return to_json(order, by_alias=True)
 
 
 async def read_orders(
-    session: AsyncSession, statement: Select[str], membership: Membership
+    session: AsyncSession, statement: Select[str], membership: Membership, **parameters: object
 ) -> list[OrderRead]:
     """Run `statement`, which narrows `SELECT_ORDER_DOCUMENTS` to authorized orders."""
     connection = await session.connection()
@@ -71,14 +66,12 @@ async def read_orders(
         hide_costs_unless_permitted(
             OrderRead.model_validate_json(document, by_alias=False, by_name=True), membership
         )
-        for document in await connection.scalars(statement)
+        for document in await connection.scalars(statement, parameters)
     ]
 
 
 async def read_order(session: AsyncSession, order_id: UUID, membership: Membership) -> OrderRead:
-    [order] = await read_orders(
-        session, SELECT_ORDER_DOCUMENTS.where(Order.id == order_id), membership
-    )
+    [order] = await read_orders(session, SELECT_DOCUMENTS_BY_ID, membership, order_ids=[order_id])
     return order
 
 

@@ -2,14 +2,21 @@
 
 from uuid import UUID
 
+from sqlalchemy import update
+
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
 from ambertill.members.points import credit_completed_order
-from ambertill.models.orders import Order, OrderEventKind, OrderStatus
-from ambertill.models.stores import Store
-from ambertill.orders.changes import StatusConflictError, lock_order, record_order_change
+from ambertill.models.members import Member
+from ambertill.models.orders import Order, OrderEventKind, OrderStatus, Tender
+from ambertill.orders.changes import (
+    LockedOrder,
+    StatusConflictError,
+    lock_order,
+    read_locked_order,
+    record_order_change,
+)
 from ambertill.orders.coupon_use import release_coupon_issue
-from ambertill.orders.reading import present_order
 from ambertill.orders.schemas import OrderRead, StatusChangeRequest
 from ambertill.rollups.service import add_orders_to_rollups
 
@@ -21,31 +28,31 @@ NEXT_STATUS = {
 
 async def change_status(context: Context, order_id: UUID, body: StatusChangeRequest) -> OrderRead:
     locked = await lock_order(context, order_id, Permission.PREPARE_ORDERS)
-    order = locked.order
-    if order.status != body.expected_status or NEXT_STATUS.get(order.status) != body.status:
-        raise StatusConflictError(locked)
+    status = locked.order.status
+    if status != body.expected_status or NEXT_STATUS.get(status) != body.status:
+        raise StatusConflictError(await read_locked_order(context, locked))
 
     if body.status is OrderStatus.IN_PROGRESS:
-        await start_order(context, locked.store, order)
+        start_order(context, locked)
     else:
-        await complete_order(context, locked.store, order)
-    return present_order(order, locked.membership)
+        await complete_order(context, locked)
+    return await read_locked_order(context, locked)
 
 
-async def start_order(context: Context, store: Store, order: Order) -> None:
-    order.status = OrderStatus.IN_PROGRESS
-    order.started_at = context.now
-    record_order_change(context, store, order, OrderEventKind.STARTED)
-    await context.session.flush()
+def start_order(context: Context, locked: LockedOrder) -> None:
+    locked.order.status = OrderStatus.IN_PROGRESS
+    locked.order.started_at = context.now
+    record_order_change(context, locked, OrderEventKind.STARTED)
 
 
-async def complete_order(context: Context, store: Store, order: Order) -> None:
-    if order.member is not None:
-        await credit_completed_order(context, order.member, order)
+async def complete_order(context: Context, locked: LockedOrder) -> None:
+    order = locked.order
+    if order.member_id is not None:
+        member = await context.get_in_brand(Member, order.member_id, order.brand_id)
+        await credit_completed_order(context, member, order)
     order.status = OrderStatus.COMPLETED
     order.completed_at = context.now
-    record_order_change(context, store, order, OrderEventKind.COMPLETED)
-    await context.session.flush()
+    record_order_change(context, locked, OrderEventKind.COMPLETED)
     await add_orders_to_rollups(context.session, Order.id == order.id)
 
 
@@ -54,19 +61,20 @@ async def cancel_order(context: Context, order_id: UUID, reason: str) -> OrderRe
     locked = await lock_order(context, order_id, Permission.CHECK_OUT)
     order = locked.order
     if order.status not in NEXT_STATUS:
-        raise StatusConflictError(locked)
+        raise StatusConflictError(await read_locked_order(context, locked))
     if order.status is OrderStatus.IN_PROGRESS:
         locked.membership.require_permission(Permission.CORRECT_ORDERS)
 
     if order.coupon_issue_id is not None:
         await release_coupon_issue(context.session, order.coupon_issue_id)
-    for tender in order.tenders:
-        tender.repaid_at = context.now
-        tender.repayment_shift_id = locked.store.open_shift_id
+    await context.session.execute(
+        update(Tender)
+        .where(Tender.order_id == order.id)
+        .values(repaid_at=context.now, repayment_shift_id=locked.store.open_shift_id)
+    )
     order.status = OrderStatus.CANCELLED
     order.cancel_reason = reason
     order.cancelled_at = context.now
     order.points_earned = 0
-    record_order_change(context, locked.store, order, OrderEventKind.CANCELLED)
-    await context.session.flush()
-    return present_order(order, locked.membership)
+    record_order_change(context, locked, OrderEventKind.CANCELLED)
+    return await read_locked_order(context, locked)

@@ -4,8 +4,8 @@ from collections.abc import Sequence
 
 from ambertill.errors import InvalidFieldError
 from ambertill.models.base import generate_id
-from ambertill.models.orders import Order, Tender
 from ambertill.models.stores import PaymentMethod, Store
+from ambertill.orders.drafts import OrderDraft, TenderDraft
 from ambertill.orders.schemas import TenderCreate
 
 
@@ -26,18 +26,17 @@ def calculate_change(payment: TenderCreate, field_path: str) -> int:
     return change
 
 
-def build_tenders(store: Store, order: Order, payments: Sequence[TenderCreate]) -> list[Tender]:
+def add_tenders(store: Store, order: OrderDraft, payments: Sequence[TenderCreate]) -> None:
     amount_paid = sum(payment.amount for payment in payments)
     if amount_paid != order.amount_due:
         message = f"Tenders sum to {amount_paid}, but amountDue is {order.amount_due}"
         raise InvalidFieldError("tenders", "tenders_mismatch", message, amountDue=order.amount_due)
 
-    tenders = []
     for index, payment in enumerate(payments):
         check_method_enabled(store, payment.method, f"tenders.{index}.method")
         change = calculate_change(payment, f"tenders.{index}.tendered")
-        tenders.append(
-            Tender(
+        order.tenders.append(
+            TenderDraft(
                 id=generate_id(),
                 brand_id=order.brand_id,
                 order_id=order.id,
@@ -48,4 +47,3 @@ def build_tenders(store: Store, order: Order, payments: Sequence[TenderCreate]) 
                 shift_id=store.open_shift_id,
             )
         )
-    return tenders

@@ -1,65 +1,43 @@
 """Stores a new order. One statement writes all of its rows, whatever their number."""
 
-from collections.abc import Sequence
-
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.models.base import Base
 from ambertill.models.orders import Order, OrderEvent, OrderLine, Tender
-from ambertill.models.stores import Store
-
-COLUMN_NAMES: dict[type[Base], list[str]] = {
-    model: [column.name for column in model.__table__.columns if column.computed is None]
-    for model in (Order, OrderLine, Tender, OrderEvent)
-}
+from ambertill.orders.drafts import OrderDraft
 
 
-def build_insert(model: type[Base]) -> str:
-    """Return SQL that inserts the JSON array in the parameter named after the table."""
-    table, columns = model.__tablename__, ", ".join(COLUMN_NAMES[model])
+def build_insert(model: type[Base], json_array: str) -> str:
+    """Return SQL that inserts a row for each object of `json_array`. An absent column is NULL."""
+    table = model.__tablename__
+    columns = ", ".join(each.name for each in model.__table__.columns if each.computed is None)
     return f"""
         INSERT INTO {table} ({columns})
-        SELECT {columns} FROM json_populate_recordset(NULL::{table}, CAST(:{table} AS json))
+        SELECT {columns}
+        FROM jsonb_populate_recordset(NULL::{table}, (SELECT {json_array} FROM draft))
+        RETURNING *
     """
 
 
 WRITE_ORDER = text(
     f"""
-    WITH new_order AS ({build_insert(Order)}),
-        new_lines AS ({build_insert(OrderLine)}),
-        new_tenders AS ({build_insert(Tender)}),
-        new_events AS ({build_insert(OrderEvent)})
+    WITH draft AS (SELECT CAST(:document AS jsonb) AS document),
+        new_order AS ({build_insert(Order, "jsonb_build_array(document)")}),
+        new_lines AS ({build_insert(OrderLine, "document -> 'lines'")}),
+        new_tenders AS ({build_insert(Tender, "document -> 'tenders'")}),
+        new_events AS ({build_insert(OrderEvent, "document -> 'timeline'")})
     UPDATE stores
-    SET revision = :revision, pickup_date = :pickup_date, next_daily_sequence = :next_daily_sequence
-    WHERE id = :store_id
+    SET revision = new_order.revision,
+        pickup_date = new_order.local_date,
+        next_daily_sequence = new_order.daily_sequence + 1
+    FROM new_order WHERE stores.id = new_order.store_id
     """
 )
 
 
-def serialize_records(model: type[Base], records: Sequence[Base]) -> str:
-    names = COLUMN_NAMES[model]
-    rows = [{name: values.get(name) for name in names} for values in map(vars, records)]
-    return to_json(rows).decode()
-
-
-async def write_order(session: AsyncSession, store: Store, order: Order) -> None:
-    """Insert `order` and save the counters of `store`. Neither object is in `session`.
-
-    Column defaults do not apply, so every required attribute is set.
-    """
+async def write_order(session: AsyncSession, order: OrderDraft) -> None:
+    """Insert `order`, and advance its store's revision and daily sequence past it."""
+    document = order.model_dump_json(polymorphic_serialization=True, exclude_computed_fields=True)
     connection = await session.connection()
-    await connection.execute(
-        WRITE_ORDER,
-        {
-            "orders": serialize_records(Order, [order]),
-            "order_lines": serialize_records(OrderLine, order.lines),
-            "tenders": serialize_records(Tender, order.tenders),
-            "order_events": serialize_records(OrderEvent, order.timeline),
-            "store_id": store.id,
-            "revision": store.revision,
-            "pickup_date": store.pickup_date,
-            "next_daily_sequence": store.next_daily_sequence,
-        },
-    )
+    await connection.execute(WRITE_ORDER, {"document": document})

@@ -6,7 +6,6 @@ from ambertill.auth.context import ContextDep
 from ambertill.auth.permissions import Permission
 from ambertill.idempotency import IdempotencyKeyHeader
 from ambertill.models.orders import Order
-from ambertill.orders.changes import load_order
 from ambertill.orders.schemas import OrderRead
 from ambertill.refunds import service, tender_correction
 from ambertill.refunds.planning import plan_refund
@@ -35,7 +34,7 @@ async def preview_refund(
 ) -> RefundAmountsRead:
     """Return the amounts that this refund would have now. Nothing is recorded."""
     await context.get_authorized(Order, order_id, Permission.CORRECT_ORDERS)
-    return plan_refund(await load_order(context.session, order_id), body)
+    return plan_refund(await service.load_order(context.session, order_id), body)
 
 
 @router.patch("/tenders/{tender_id}")

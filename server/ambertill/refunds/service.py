@@ -1,6 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy.orm import selectinload
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
 
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
@@ -14,6 +16,20 @@ from ambertill.orders.changes import lock_order, record_order_change
 from ambertill.orders.tenders import check_method_enabled
 from ambertill.refunds.planning import plan_refund
 from ambertill.refunds.schemas import RefundCreate
+
+SELECT_WHOLE_ORDER = select(Order).options(
+    joinedload(Order.member),
+    joinedload(Order.lines),
+    selectinload(Order.tenders),
+    selectinload(Order.refunds).joinedload(Refund.lines),
+)
+
+
+async def load_order(session: AsyncSession, order_id: UUID) -> Order:
+    """Return the current state of an authorized order, with its relationships."""
+    statement = SELECT_WHOLE_ORDER.where(Order.id == order_id)
+    result = await session.scalars(statement.execution_options(populate_existing=True))
+    return result.unique().one()
 
 
 async def debit_member(context: Context, member: Member, order: Order, refund: Refund) -> None:
@@ -37,7 +53,7 @@ async def create_refund(
         )
 
     locked = await lock_order(context, order_id, Permission.CORRECT_ORDERS)
-    order, store = locked.order, locked.store
+    order, store = await load_order(session, order_id), locked.store
     amounts = plan_refund(order, body)
     # Money can go back the way it came, even if the store has since turned that method off.
     if all(tender.method is not body.method for tender in order.tenders):
@@ -66,6 +82,6 @@ async def create_refund(
         "method": refund.method,
         "reason": refund.reason,
     }
-    record_order_change(context, store, order, OrderEventKind.REFUNDED, details)
+    record_order_change(context, locked, OrderEventKind.REFUNDED, details)
     await session.flush()
     return refund

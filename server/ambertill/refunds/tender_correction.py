@@ -12,21 +12,21 @@ from ambertill.orders.changes import (
     LockedOrder,
     StatusConflictError,
     lock_order,
+    read_locked_order,
     record_order_change,
 )
-from ambertill.orders.reading import present_order
 from ambertill.orders.schemas import OrderRead
 from ambertill.orders.tenders import check_method_enabled
 from ambertill.refunds.planning import check_not_imported
 from ambertill.rollups.service import add_orders_to_rollups, remove_orders_from_rollups
 
 
-def check_correctable(context: Context, locked: LockedOrder, tender: Tender) -> None:
+async def check_correctable(context: Context, locked: LockedOrder, tender: Tender) -> None:
     """A tender is final once its shift closes or, if it has no shift, once its day ends."""
     order, store = locked.order, locked.store
     check_not_imported(order)
     if order.status is OrderStatus.CANCELLED:
-        raise StatusConflictError(locked)
+        raise StatusConflictError(await read_locked_order(context, locked))
     if tender.shift_id is None:
         if get_local_date(context.now, store.timezone) > order.local_date:
             message = f"Tender {tender.id} is from {order.local_date}, which has ended"
@@ -46,7 +46,7 @@ async def change_method(
     # Only cash gives change, and none is known for a tender that becomes cash.
     tender.tendered = tender.amount
     tender.change = 0
-    record_order_change(context, locked.store, order, OrderEventKind.TENDER_CORRECTED, details)
+    record_order_change(context, locked, OrderEventKind.TENDER_CORRECTED, details)
     await add_orders_to_rollups(context.session, Order.id == order.id)
 
 
@@ -55,11 +55,11 @@ async def correct_tender(
 ) -> OrderRead:
     """Setting the method that the tender already has changes nothing, so a retry is safe."""
     locked = await lock_order(context, order_id, Permission.CORRECT_ORDERS)
-    tender = next((tender for tender in locked.order.tenders if tender.id == tender_id), None)
-    if tender is None:
+    tender = await context.session.get(Tender, tender_id)
+    if tender is None or tender.order_id != order_id:
         raise NotFoundError("Tender", tender_id)
     if tender.method is not method:
-        check_correctable(context, locked, tender)
+        await check_correctable(context, locked, tender)
         check_method_enabled(locked.store, method, "method")
         await change_method(context, locked, tender, method)
-    return present_order(locked.order, locked.membership)
+    return await read_locked_order(context, locked)
