@@ -14,7 +14,7 @@ from ambertill.imports.menu import select_unpriced_item_ids
 from ambertill.imports.totals import delete_orders_and_totals
 from ambertill.models.imports import Import, ImportKind, ImportStatus
 from ambertill.models.menu import Category, MenuItem
-from ambertill.models.orders import Order, OrderLine
+from ambertill.models.rollups import ItemMonthRollup
 
 
 async def get_undoable_import_ids(session: AsyncSession, brand_id: UUID) -> set[UUID]:
@@ -35,27 +35,20 @@ async def get_undoable_import_ids(session: AsyncSession, brand_id: UUID) -> set[
     return set(import_ids)
 
 
-async def find_unused_item_ids(session: AsyncSession, record: Import) -> list[UUID]:
-    """Return the unedited items that `record` created and that only its own orders sell."""
-    other_lines = (
-        select(OrderLine.menu_item_id)
-        .join(Order, Order.id == OrderLine.order_id)
-        .where(OrderLine.menu_item_id == MenuItem.id, Order.import_id.is_distinct_from(record.id))
-    )
-    statement = select_unpriced_item_ids(record.brand_id).where(
-        Import.id == record.id, ~other_lines.exists()
-    )
-    return list(await session.scalars(statement))
+async def delete_unused_menu_records(context: Context, record: Import) -> None:
+    """Delete the unedited items that `record` created, unless another import's orders sell them.
 
-
-async def delete_unused_menu_records(
-    context: Context, record: Import, item_ids: list[UUID]
-) -> None:
+    Such an item has never been listed, so all of its orders are imported and in the rollups.
+    """
     session = context.session
     await mark_catalog_changed(session, record.brand_id)
+    created_item_ids = select_unpriced_item_ids(record.brand_id).where(Import.id == record.id)
+    sold_item_ids = select(ItemMonthRollup.menu_item_id).where(
+        ItemMonthRollup.scope_id == record.brand_id
+    )
     await session.execute(
         update(MenuItem)
-        .where(MenuItem.id.in_(item_ids), MenuItem.updated_at == record.started_at)
+        .where(MenuItem.id.in_(created_item_ids.correlate(None).except_(sold_item_ids)))
         .values(deleted_at=context.now)
     )
     await session.refresh(record, ["created_category_ids"])
@@ -79,9 +72,8 @@ async def undo_import(context: Context, record: Import) -> None:
     if record.id not in await get_undoable_import_ids(session, record.brand_id):
         raise ConflictError("newer_import_exists", "Undo the store's newer imports first")
 
-    item_ids = await find_unused_item_ids(session, record)
     await delete_orders_and_totals(session, record, context.now)
-    await delete_unused_menu_records(context, record, item_ids)
+    await delete_unused_menu_records(context, record)
     record.status = ImportStatus.UNDONE
     record.undone_at = context.now
     await session.flush()
