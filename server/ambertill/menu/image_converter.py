@@ -8,8 +8,12 @@ from io import BytesIO
 from typing import IO
 
 from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
+from PIL.PngImagePlugin import PngImageFile
+from PIL.WebPImagePlugin import WebPImageFile
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Importing the plugins by name spares Pillow from loading all of its others.
+ACCEPTED_FORMATS = (JpegImageFile.format, PngImageFile.format, WebPImageFile.format)
 MAX_MEGAPIXELS = 50
 MAX_SIDE_PIXELS = 640
 WEBP_QUALITY = 82

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import BindParameter, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
@@ -13,7 +13,7 @@ from ambertill.menu.schemas import MenuItemCreate, MenuItemUpdate
 from ambertill.models.menu import Category, MenuItem
 
 
-def select_items(brand_id: UUID) -> Select[MenuItem]:
+def select_items(brand_id: UUID | BindParameter[UUID]) -> Select[MenuItem]:
     return (
         select(MenuItem)
         .where(MenuItem.brand_id == brand_id, MenuItem.deleted_at.is_(None))

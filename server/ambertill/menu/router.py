@@ -28,16 +28,17 @@ class PhotoResponse(Response):
     media_type = "image/webp"
 
 
-@router.get("/brands/{brand_id}/menu")
+@router.get("/brands/{brand_id}/menu", response_model=MenuRead)
 async def get_menu(
     context: ContextDep,
     brand_id: UUID,
     store_id: Annotated[UUID | None, Query(alias="storeId")] = None,
-) -> MenuRead:
+) -> Response:
     membership = context.caller.authorize_brand(brand_id, Permission.VIEW_ORDERS)
     if store_id:
         membership.require_store(store_id)
-    return await service.build_menu(context, membership, store_id)
+    content = await service.build_menu(context, membership, store_id)
+    return Response(content, media_type="application/json")
 
 
 @router.post("/brands/{brand_id}/categories", status_code=201)

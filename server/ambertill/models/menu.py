@@ -8,9 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from ambertill.models.base import Base, BrandRecord, JsonObject, Money
 
-
-def build_photo_url(photo_id: UUID | None) -> str | None:
-    return f"/photos/{photo_id}.webp" if photo_id else None
+PHOTO_URL_FORMAT = "/photos/%s.webp"
 
 
 class Category(BrandRecord):
@@ -52,7 +50,7 @@ class MenuItem(BrandRecord):
 
     @property
     def photo_url(self) -> str | None:
-        return build_photo_url(self.photo_id)
+        return PHOTO_URL_FORMAT % self.photo_id if self.photo_id else None
 
 
 class SoldOutMark(Base):

@@ -1,7 +1,9 @@
+from types import SimpleNamespace
+
 import pytest
 
 from tests.support.cafe import Cafe
-from tests.support.menu import get_menu, post_item
+from tests.support.menu import encode_image, get_menu, post_item, put_photo
 from tests.support.responses import read_error, read_field_errors, read_json
 
 SMALL = {"group": "Size", "choice": "Small", "priceDelta": 0}
@@ -143,3 +145,16 @@ def test_a_deleted_item_cannot_be_edited(cafe):
     cafe.owner.delete(f"/menu-items/{cafe.latte.id}")
 
     assert read_error(patch_item(cafe, cafe.latte.id, price=1)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("microseconds", [0, 120_000])
+def test_the_menu_has_an_item_as_its_own_response_does(cafe, clock, microseconds):
+    clock.advance(microseconds=microseconds)
+    options = [
+        {"group": '"price_delta": \\', "choice": choice, "priceDelta": -50}
+        for choice in ["大", "Ñ"]
+    ]
+    item_id = read_json(post_item(cafe, name="Café </b>", options=options))["id"]
+    item = read_json(put_photo(cafe, SimpleNamespace(id=item_id), encode_image()))
+
+    assert get_menu(cafe)["items"] == [item]
