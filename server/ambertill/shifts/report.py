@@ -1,17 +1,16 @@
 """The closing (Z) report. The caller holds the store lock, so no figure moves meanwhile."""
 
 from collections import Counter
-from typing import Any, NamedTuple
-from uuid import UUID
+from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select, union_all
+from sqlalchemy import Executable
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.models.orders import IS_OPEN, Order, OrderEvent, OrderEventKind, OrderLine, Tender
-from ambertill.models.refunds import Refund, RefundLine
+from ambertill.models.orders import OrderEventKind
 from ambertill.models.shifts import CashMovementKind, Shift
 from ambertill.models.stores import PaymentMethod, Store, TaxMode
-from ambertill.reports.sources import build_sum
+from ambertill.reports.sources import SumRow
+from ambertill.shifts import report_queries
 from ambertill.shifts.schemas import (
     MethodTotalsRead,
     OpenOrderRead,
@@ -21,73 +20,15 @@ from ambertill.shifts.schemas import (
 )
 
 
-class OrderTotals(NamedTuple):
-    order_count: int
-    subtotal: int
-    total: int
-    tip: int
+async def load_rows(session: AsyncSession, query: Executable, shift: Shift) -> Sequence[SumRow]:
+    return (await session.execute(query, report_queries.build_parameters(shift))).all()
 
 
-def match_order_event(shift: Shift, kind: OrderEventKind) -> ColumnElement[bool]:
-    """Join the orders that had an event of `kind` during the open `shift` to that event."""
-    return and_(
-        OrderEvent.order_id == Order.id,
-        OrderEvent.kind == kind,
-        OrderEvent.revision > shift.opening_revision,
-        Order.store_id == shift.store_id,
-        Order.revision > shift.opening_revision,
-    )
-
-
-async def sum_orders(session: AsyncSession, shift: Shift, kind: OrderEventKind) -> OrderTotals:
-    result = await session.execute(
-        select(
-            func.count(),
-            build_sum(Order.subtotal, "subtotal"),
-            build_sum(Order.total, "total"),
-            build_sum(Order.tip, "tip"),
-        ).join_from(Order, OrderEvent, match_order_event(shift, kind))
-    )
-    return OrderTotals(*result.one())
-
-
-async def sum_refunds(session: AsyncSession, shift: Shift) -> tuple[int, int]:
-    """Return the refunded total and the refunded tips."""
-    result = await session.execute(
-        select(build_sum(Refund.total, "total"), build_sum(Refund.tip, "tip")).where(
-            Refund.shift_id == shift.id
-        )
-    )
-    total, tip = result.one()
-    return total, tip
+def sum_column(rows: Sequence[SumRow], name: str) -> int:
+    return sum(getattr(row, name) for row in rows)
 
 
 async def sum_taxes(session: AsyncSession, shift: Shift) -> list[TaxTotalsRead]:
-    rate_key = (Order.tax_mode, OrderLine.tax_rate)
-    sold = (
-        select(*rate_key, OrderLine.total, OrderLine.tax)
-        .join_from(Order, OrderLine)
-        .join(OrderEvent, match_order_event(shift, OrderEventKind.CREATED))
-    )
-    cancelled = (
-        select(*rate_key, -OrderLine.total, -OrderLine.tax)
-        .join_from(Order, OrderLine)
-        .join(OrderEvent, match_order_event(shift, OrderEventKind.CANCELLED))
-    )
-    refunded = (
-        select(*rate_key, -RefundLine.total, -RefundLine.tax)
-        .join_from(Refund, RefundLine)
-        .join(OrderLine, OrderLine.id == RefundLine.order_line_id)
-        .join(Order, Order.id == Refund.order_id)
-        .where(Refund.shift_id == shift.id)
-    )
-    lines = union_all(sold, cancelled, refunded).subquery().c
-    rows = await session.execute(
-        select(lines.tax_mode, lines.tax_rate, func.sum(lines.total), func.sum(lines.tax))
-        .where(lines.tax_mode != TaxMode.NONE)
-        .group_by(lines.tax_mode, lines.tax_rate)
-        .order_by(lines.tax_mode, lines.tax_rate)
-    )
     return [
         TaxTotalsRead(
             mode=mode,
@@ -95,79 +36,32 @@ async def sum_taxes(session: AsyncSession, shift: Shift) -> list[TaxTotalsRead]:
             taxable_amount=total - tax if mode is TaxMode.INCLUSIVE else total,
             tax=tax,
         )
-        for mode, rate, total, tax in rows
+        for mode, rate, total, tax in await load_rows(session, report_queries.TAXES_BY_RATE, shift)
     ]
-
-
-async def sum_by_method(
-    session: AsyncSession, model: type[Tender | Refund], condition: ColumnElement[bool]
-) -> Counter[PaymentMethod]:
-    rows = await session.execute(
-        select(model.method, func.sum(model.amount)).where(condition).group_by(model.method)
-    )
-    return Counter({method: int(amount) for method, amount in rows})
 
 
 async def sum_payment_methods(session: AsyncSession, shift: Shift) -> list[MethodTotalsRead]:
     """Return cash, and every other method by which money moved."""
-    received = await sum_by_method(session, Tender, Tender.shift_id == shift.id)
-    repaid = await sum_by_method(session, Tender, Tender.repayment_shift_id == shift.id)
-    refunded = await sum_by_method(session, Refund, Refund.shift_id == shift.id)
+    amounts_by_method = {method: Counter[str]() for method in PaymentMethod}
+    for name, method, amount in await load_rows(session, report_queries.AMOUNTS_BY_METHOD, shift):
+        amounts_by_method[method][name] = amount
     return [
         MethodTotalsRead(
             method=method,
-            received=received[method],
-            repaid=repaid[method],
-            refunded=refunded[method],
-            net=received[method] - repaid[method] - refunded[method],
+            received=amounts["received"],
+            repaid=amounts["repaid"],
+            refunded=amounts["refunded"],
+            net=amounts["received"] - amounts["repaid"] - amounts["refunded"],
         )
-        for method in PaymentMethod
-        if method is PaymentMethod.CASH or received[method] or repaid[method] or refunded[method]
+        for method, amounts in amounts_by_method.items()
+        if method is PaymentMethod.CASH or amounts.total()
     ]
 
 
-def build_staff_columns(
-    user_id: SQLColumnExpression[UUID],
-    user_name: SQLColumnExpression[str],
-    amount: SQLColumnExpression[int],
-) -> list[ColumnElement[Any]]:
-    """Return the columns of `StaffTotalsRead`, for a query grouped by `user_id`."""
-    return [
-        user_id.label("user_id"),
-        func.max(user_name).label("user_name"),
-        func.count().label("count"),
-        func.sum(amount).label("amount"),
-    ]
-
-
-async def sum_cancellations_by_staff(session: AsyncSession, shift: Shift) -> list[StaffTotalsRead]:
-    rows = await session.execute(
-        select(*build_staff_columns(OrderEvent.user_id, OrderEvent.user_name, Order.amount_due))
-        .join_from(Order, OrderEvent, match_order_event(shift, OrderEventKind.CANCELLED))
-        .group_by(OrderEvent.user_id)
-        .order_by("user_name")
+def build_staff_totals(row: SumRow) -> StaffTotalsRead:
+    return StaffTotalsRead(
+        user_id=row.user_id, user_name=row.user_name, count=row.record_count, amount=row.amount
     )
-    return [StaffTotalsRead.model_validate(row) for row in rows.mappings()]
-
-
-async def sum_refunds_by_staff(session: AsyncSession, shift: Shift) -> list[StaffTotalsRead]:
-    rows = await session.execute(
-        select(*build_staff_columns(Refund.created_by, Refund.created_by_name, Refund.amount))
-        .where(Refund.shift_id == shift.id)
-        .group_by(Refund.created_by)
-        .order_by("user_name")
-    )
-    return [StaffTotalsRead.model_validate(row) for row in rows.mappings()]
-
-
-async def list_open_orders(session: AsyncSession, shift: Shift) -> list[OpenOrderRead]:
-    orders = await session.scalars(
-        select(Order)
-        .join(OrderEvent, match_order_event(shift, OrderEventKind.CREATED))
-        .where(IS_OPEN)
-        .order_by(OrderEvent.revision)
-    )
-    return [OpenOrderRead.model_validate(order) for order in orders]
 
 
 def sum_cash_movements(shift: Shift, kind: CashMovementKind) -> int:
@@ -176,29 +70,32 @@ def sum_cash_movements(shift: Shift, kind: CashMovementKind) -> int:
 
 async def build_shift_report(session: AsyncSession, store: Store, shift: Shift) -> ShiftReportRead:
     """Total the open `shift`, whose `cash_movements` are loaded."""
-    sold = await sum_orders(session, shift, OrderEventKind.CREATED)
-    cancelled = await sum_orders(session, shift, OrderEventKind.CANCELLED)
-    refund_total, refunded_tips = await sum_refunds(session, shift)
+    orders = await load_rows(session, report_queries.ORDERS_BY_KIND_AND_STAFF, shift)
+    sales = [row for row in orders if row.kind is OrderEventKind.CREATED]
+    cancellations = [row for row in orders if row.kind is OrderEventKind.CANCELLED]
+    refunds = await load_rows(session, report_queries.REFUNDS_BY_STAFF, shift)
+    returns = [*cancellations, *refunds]
     taxes = await sum_taxes(session, shift)
     payment_methods = await sum_payment_methods(session, shift)
+    open_orders = await load_rows(session, report_queries.OPEN_ORDERS, shift)
     return ShiftReportRead(
         store_name=store.name,
-        order_count=sold.order_count,
-        gross_sales=sold.subtotal,
-        discount_total=sold.subtotal - sold.total,
-        cancellation_total=cancelled.total,
-        refund_total=refund_total,
-        net_sales=sold.total - cancelled.total - refund_total,
+        order_count=sum_column(sales, "record_count"),
+        gross_sales=sum_column(sales, "subtotal"),
+        discount_total=sum_column(sales, "subtotal") - sum_column(sales, "total"),
+        cancellation_total=sum_column(cancellations, "total"),
+        refund_total=sum_column(refunds, "total"),
+        net_sales=sum_column(sales, "total") - sum_column(returns, "total"),
         tax_total=sum(rate.tax for rate in taxes),
-        tip_total=sold.tip - cancelled.tip - refunded_tips,
+        tip_total=sum_column(sales, "tip") - sum_column(returns, "tip"),
         net_collected=sum(method.net for method in payment_methods),
         taxes=taxes,
         payment_methods=payment_methods,
-        cancellations=await sum_cancellations_by_staff(session, shift),
-        refunds=await sum_refunds_by_staff(session, shift),
+        cancellations=[build_staff_totals(row) for row in cancellations],
+        refunds=[build_staff_totals(row) for row in refunds],
         cash_in=sum_cash_movements(shift, CashMovementKind.CASH_IN),
         cash_out=sum_cash_movements(shift, CashMovementKind.CASH_OUT),
-        open_orders=await list_open_orders(session, shift),
+        open_orders=[OpenOrderRead.model_validate(row) for row in open_orders],
     )
 
 
