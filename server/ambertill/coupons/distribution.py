@@ -7,7 +7,7 @@ Distribution locks only the coupon row, which checkout never locks. Its foreign 
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, func, insert, literal, select, true
+from sqlalchemy import ColumnElement, Select, func, insert, literal, select, true
 
 from ambertill.auth.context import Context
 from ambertill.coupons.issues import add_to_issued_count, check_issuable
@@ -16,7 +16,7 @@ from ambertill.errors import InvalidFieldError, NotFoundError
 from ambertill.levels.thresholds import build_level_filter, load_levels
 from ambertill.members.segments import build_segment_filter, get_brand_today
 from ambertill.models.coupons import Coupon, CouponIssue
-from ambertill.models.members import Level, Member
+from ambertill.models.members import IS_NOT_ERASED, Level, Member
 
 
 def build_required_error(path: str, audience: Audience) -> InvalidFieldError:
@@ -52,19 +52,18 @@ async def build_audience_filter(
                 raise build_required_error("memberIds", body.audience)
             await check_member_ids(context, brand_id, body.member_ids)
             condition = Member.id.in_(body.member_ids)
-    return (Member.brand_id == brand_id) & Member.erased_at.is_(None) & condition
+    return (Member.brand_id == brand_id) & IS_NOT_ERASED & condition
 
 
-def select_recipients(coupon: Coupon, in_audience: ColumnElement[bool]) -> Subquery:
-    """Select the `id` of the audience's members who hold no unused issue of `coupon`.
+def select_holder_ids(coupon: Coupon) -> Select[UUID]:
+    """Select the members who hold an unused issue of `coupon`.
 
-    Statistics lag behind a distribution, so `NOT EXISTS` could be planned as a quadratic nested
-    loop. `EXCEPT` always hashes or sorts.
+    Statistics lag behind a distribution, so a join with them could be planned as a quadratic
+    nested loop. The callers use `EXCEPT` and a lookup by primary key, which cannot.
     """
-    holder_ids = select(CouponIssue.member_id).where(
+    return select(CouponIssue.member_id).where(
         CouponIssue.coupon_id == coupon.id, CouponIssue.used_order_id.is_(None)
     )
-    return select(Member.id).where(in_audience).except_(holder_ids).subquery()
 
 
 async def preview_distribution(
@@ -72,15 +71,19 @@ async def preview_distribution(
 ) -> DistributionPreviewRead:
     today = await get_brand_today(context.session, coupon.brand_id, context.now)
     in_audience = await build_audience_filter(context, coupon.brand_id, body, today)
+    holders = select_holder_ids(coupon).distinct().subquery()
+    is_holder_in_audience = select(in_audience).where(Member.id == holders.c.member_id)
     count_audience = select(func.count()).select_from(Member).where(in_audience)
-    count_recipients = select(func.count()).select_from(select_recipients(coupon, in_audience))
-    result = await context.session.execute(
-        select(count_audience.scalar_subquery(), count_recipients.scalar_subquery())
+    count_skipped = (
+        select(func.count()).select_from(holders).where(is_holder_in_audience.scalar_subquery())
     )
-    audience_count, recipient_count = result.one()
+    result = await context.session.execute(
+        select(count_audience.scalar_subquery(), count_skipped.scalar_subquery())
+    )
+    audience_count, skipped_count = result.one()
     return DistributionPreviewRead(
-        recipient_count=recipient_count,
-        skipped_count=audience_count - recipient_count,
+        recipient_count=audience_count - skipped_count,
+        skipped_count=skipped_count,
         remaining_count=coupon.remaining_count,
     )
 
@@ -92,7 +95,7 @@ async def distribute_coupon(context: Context, coupon: Coupon, body: Distribution
     await context.lock(coupon)
     check_issuable(coupon, today)
 
-    recipients = select_recipients(coupon, in_audience)
+    recipients = select(Member.id).where(in_audience).except_(select_holder_ids(coupon)).subquery()
     new_issues = select(
         func.gen_random_uuid(),
         literal(coupon.brand_id),

@@ -8,7 +8,7 @@ from ambertill.database import flush_unique
 from ambertill.errors import ConflictError, InvalidFieldError
 from ambertill.levels.schemas import LevelCreate, LevelUpdate, LevelWithCountRead
 from ambertill.levels.thresholds import build_level_filter, load_levels
-from ambertill.models.members import Level, Member
+from ambertill.models.members import IS_NOT_ERASED, Level, Member
 
 MAX_LEVEL_COUNT = 20
 
@@ -17,7 +17,7 @@ async def list_levels(session: AsyncSession, brand_id: UUID) -> list[LevelWithCo
     levels = await load_levels(session, brand_id)
     counts = [func.count().filter(build_level_filter(levels, level)) for level in levels]
     result = await session.execute(
-        select(*counts).where(Member.brand_id == brand_id, Member.erased_at.is_(None))
+        select(*counts).where(Member.brand_id == brand_id, IS_NOT_ERASED)
     )
     return [
         LevelWithCountRead.model_validate(level).model_copy(update={"member_count": member_count})

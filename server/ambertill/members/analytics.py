@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, Date, any_, case, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.context import Context
@@ -15,6 +15,7 @@ from ambertill.models.menu import MenuItem
 from ambertill.models.orders import Order, OrderLine, OrderStatus
 from ambertill.models.refunds import Refund
 from ambertill.reports.ratios import calculate_average_order_value
+from ambertill.reports.sources import build_sum
 
 FAVORITE_ITEM_COUNT = 3
 MONTH_COUNT = 12
@@ -32,14 +33,18 @@ async def load_segment(session: AsyncSession, member: Member, today: date) -> Se
 
 
 async def load_favorite_items(session: AsyncSession, member: Member) -> list[FavoriteItemRead]:
-    qty = func.sum(OrderLine.qty).label("qty")
+    # As an array, the orders' lines are read in one index scan, with no parallel worker to start.
+    order_ids = func.array(select(Order.id).where(build_visit_filter(member)).scalar_subquery())
+    quantities = (
+        select(OrderLine.menu_item_id, func.sum(OrderLine.qty).label("qty"))
+        .where(OrderLine.order_id == any_(order_ids))
+        .group_by(OrderLine.menu_item_id)
+        .subquery()
+    )
     rows = await session.execute(
-        select(MenuItem.id.label("menu_item_id"), MenuItem.name, qty)
-        .join(OrderLine, OrderLine.menu_item_id == MenuItem.id)
-        .join(Order, Order.id == OrderLine.order_id)
-        .where(build_visit_filter(member))
-        .group_by(MenuItem.id)
-        .order_by(qty.desc(), MenuItem.name, MenuItem.id)
+        select(quantities, MenuItem.name)
+        .join(MenuItem, MenuItem.id == quantities.c.menu_item_id)
+        .order_by(quantities.c.qty.desc(), MenuItem.name, MenuItem.id)
         .limit(FAVORITE_ITEM_COUNT)
     )
     return [FavoriteItemRead.model_validate(row) for row in rows]
@@ -51,14 +56,13 @@ async def load_monthly_spend(
     """Return the last 12 months, oldest first. A refund lowers the month of its order."""
     refunded = select(func.sum(Refund.total)).where(Refund.order_id == Order.id).scalar_subquery()
     first_month = today + relativedelta(day=1, months=1 - MONTH_COUNT)
+    order_month = cast(func.date_trunc("month", Order.local_date), Date).label("order_month")
     rows = await session.execute(
-        select(Order.local_date, Order.total - func.coalesce(refunded, 0)).where(
-            build_visit_filter(member), Order.local_date >= first_month
-        )
+        select(order_month, build_sum(Order.total - func.coalesce(refunded, 0), "spend"))
+        .where(build_visit_filter(member), Order.local_date >= first_month)
+        .group_by(order_month)
     )
-    spend_by_month: Counter[date] = Counter()
-    for local_date, spend in rows:
-        spend_by_month[local_date.replace(day=1)] += int(spend)
+    spend_by_month = Counter({row.order_month: row.spend for row in rows})
     months = [first_month + relativedelta(months=index) for index in range(MONTH_COUNT)]
     return [MonthlySpendRead(month=month, spend=spend_by_month[month]) for month in months]
 

@@ -16,8 +16,8 @@ from ambertill.members.segments import (
     build_segment_filter,
     get_brand_today,
 )
-from ambertill.members.service import build_member_read
-from ambertill.models.members import Level, Member
+from ambertill.members.service import build_member_reads
+from ambertill.models.members import IS_NOT_ERASED, Level, Member
 from ambertill.pagination import decode_cursor, split_page
 from ambertill.schemas import Page
 
@@ -27,7 +27,7 @@ SEARCH_KEY: TypeAdapter[tuple[Any, ...]] = TypeAdapter(tuple[bool, str, UUID])
 
 async def list_members(context: Context, brand_id: UUID, query: MemberQuery) -> Page[MemberRead]:
     levels = await load_levels(context.session, brand_id)
-    conditions = [Member.brand_id == brand_id, Member.erased_at.is_(None)]
+    conditions = [Member.brand_id == brand_id, IS_NOT_ERASED]
     if query.level_id:
         level = await context.get_in_brand(Level, query.level_id, brand_id)
         conditions.append(build_level_filter(levels, level))
@@ -45,12 +45,13 @@ async def list_members(context: Context, brand_id: UUID, query: MemberQuery) -> 
         last_key = decode_cursor(query.cursor, SEARCH_KEY if query.search else NAME_KEY)
         conditions.append(tuple_(*sort_key) > last_key)
 
+    # The ids are selected apart, so that a broad search does not sort whole rows.
+    page_ids = select(Member.id).where(*conditions).order_by(*sort_key).limit(query.limit + 1)
     result: Result[*tuple[Any, ...]] = await context.session.execute(
         select(Member, *[column.label(None) for column in sort_key])
-        .where(*conditions)
+        .where(Member.id.in_(page_ids))
         .order_by(*sort_key)
-        .limit(query.limit + 1)
     )
     rows, next_cursor = split_page(result.all(), query.limit, lambda row: tuple(row[1:]))
-    items = [build_member_read(row.Member, levels) for row in rows]
+    items = build_member_reads([row.Member for row in rows], levels)
     return Page(items=items, next_cursor=next_cursor)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.clock import get_local_date
-from ambertill.models.members import Member
+from ambertill.models.members import IS_NOT_ERASED, Member
 from ambertill.models.stores import Store
 
 ACTIVE_DAYS = 30
@@ -32,7 +32,7 @@ async def get_brand_today(session: AsyncSession, brand_id: UUID, now: datetime) 
 
 def build_new_member_filter(start_date: date, end_date: date) -> ColumnElement[bool]:
     """Return the condition of `NEW` for a report's range."""
-    return Member.erased_at.is_(None) & Member.first_visit_date.between(start_date, end_date)
+    return IS_NOT_ERASED & Member.first_visit_date.between(start_date, end_date)
 
 
 def build_segment_filter(segment: Segment, today: date) -> ColumnElement[bool]:
@@ -49,4 +49,4 @@ def build_segment_filter(segment: Segment, today: date) -> ColumnElement[bool]:
         & (Member.last_visit_date >= at_risk_since),
         Segment.LOST: Member.last_visit_date < at_risk_since,
     }
-    return Member.erased_at.is_(None) & conditions[segment]
+    return IS_NOT_ERASED & conditions[segment]

@@ -13,19 +13,26 @@ from ambertill.members.schemas import MemberCreate, MemberRead, MemberRecordRead
 from ambertill.models.members import Level, Member
 
 
-def build_member_read(member: Member, levels: Sequence[Level]) -> MemberRead:
-    level = find_level(levels, member.total_spend)
-    next_level = find_next_level(levels, member.total_spend)
-    return MemberRead(
-        **MemberRecordRead.model_validate(member).model_dump(),
-        level_id=level.id,
-        level=LevelRead.model_validate(level),
-        next_level=LevelRead.model_validate(next_level) if next_level else None,
-    )
+def build_member_reads(members: Sequence[Member], levels: Sequence[Level]) -> list[MemberRead]:
+    level_reads = {level: LevelRead.model_validate(level) for level in levels}
+    member_reads = []
+    for member in members:
+        level = find_level(levels, member.total_spend)
+        next_level = find_next_level(levels, member.total_spend)
+        member_reads.append(
+            MemberRead(
+                **vars(MemberRecordRead.model_validate(member, by_alias=False, by_name=True)),
+                level_id=level.id,
+                level=level_reads[level],
+                next_level=level_reads[next_level] if next_level else None,
+            )
+        )
+    return member_reads
 
 
 async def read_member(session: AsyncSession, member: Member) -> MemberRead:
-    return build_member_read(member, await load_levels(session, member.brand_id))
+    [member_read] = build_member_reads([member], await load_levels(session, member.brand_id))
+    return member_read
 
 
 async def lock_unerased_member(context: Context, member: Member) -> None:

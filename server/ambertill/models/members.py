@@ -68,6 +68,10 @@ class Member(BrandRecord):
     erased_at: Mapped[datetime | None]
 
 
+# The same as a null `erased_at`, and faster in a scan, because `name` is earlier in the row.
+IS_NOT_ERASED = Member.name.is_not(None)
+
+
 class Level(BrandRecord):
     __tablename__ = "levels"
     __table_args__ = (UniqueConstraint("brand_id", "min_spend"),)
