@@ -224,7 +224,7 @@ test("resuming a held cart holds the cart in progress", async () => {
 	const { user } = await renderPos({ cart: buildCart({ member }) });
 	await user.press(await findButton(/^Open cart/));
 	await user.press(await findButton("Hold cart"));
-	await user.press(screen.getAllByRole("button", { name: "Hold cart" })[1]);
+	await user.press(await findButton("Hold cart"));
 	await user.press(await findButton(/^Latte,/));
 
 	await user.press(await findButton("Held carts: 1"));

@@ -1,5 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { StyleSheet } from "react-native";
 
+import AccessibilityLayer from "./AccessibilityLayer";
 import ConfirmationDialog from "./ConfirmationDialog";
 import Toast from "./Toast";
 
@@ -7,9 +9,13 @@ import Toast from "./Toast";
 export default function OverlayProvider({ children }) {
 	return (
 		<>
-			<BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+			<BottomSheetModalProvider>
+				<AccessibilityLayer style={styles.screens}>{children}</AccessibilityLayer>
+			</BottomSheetModalProvider>
 			<Toast />
 			<ConfirmationDialog />
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetView } from "@gorhom/bottom-sheet";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useId, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -9,7 +9,9 @@ import useBackButton from "../../hooks/useBackButton";
 import useLayout from "../../hooks/useLayout";
 import useStyles from "../../hooks/useStyles";
 import { confirmDiscard } from "../../stores/useDialogStore";
+import { registerSheet } from "../../stores/useSheetStore";
 import { spacing } from "../../styles/tokens";
+import AccessibilityLayer from "./AccessibilityLayer";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import SheetBackdrop from "./SheetBackdrop";
@@ -39,6 +41,7 @@ function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
 	const { t } = useTranslation("ui");
 	const insets = useSafeAreaInsets();
 	const { width } = useLayout();
+	const sheetId = useId();
 	const modal = useRef(null);
 	const isMounted = useRef(false);
 	const latestRequestClose = useRef(null);
@@ -50,6 +53,7 @@ function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
 	}
 
 	useBackButton(requestClose);
+	useEffect(() => registerSheet(sheetId), [sheetId]);
 
 	useEffect(() => {
 		latestRequestClose.current = requestClose;
@@ -98,7 +102,9 @@ function PresentedSheet({ onClose, isDirty = false, ...contentProps }) {
 		>
 			{/* While it slides out, the sheet takes the touches, so a double tap acts once. */}
 			<BottomSheetView onStartShouldSetResponderCapture={() => !isMounted.current}>
-				<SheetContent {...contentProps} onClose={requestClose} />
+				<AccessibilityLayer sheetId={sheetId}>
+					<SheetContent {...contentProps} onClose={requestClose} />
+				</AccessibilityLayer>
 			</BottomSheetView>
 		</BottomSheetModal>
 	);

@@ -73,6 +73,48 @@ describe("a sheet above the keyboard", () => {
 	});
 });
 
+describe("screen readers", () => {
+	function StackedSheets() {
+		const [sheetCount, setSheetCount] = useState(0);
+		const openSheet = () => setSheetCount(sheetCount + 1);
+		const closeSheet = () => setSheetCount(sheetCount - 1);
+		return (
+			<>
+				<Button label="Open cart" onPress={openSheet} />
+				<Sheet visible={sheetCount > 0} title="Cart" onClose={closeSheet}>
+					<Button label="Edit line" onPress={openSheet} />
+					<Sheet visible={sheetCount > 1} title="Options" onClose={closeSheet} />
+				</Sheet>
+			</>
+		);
+	}
+
+	async function pressButtons(...names) {
+		const { user } = await renderInApp(<StackedSheets />);
+		for (const name of names) {
+			await user.press(screen.getByRole("button", { name }));
+		}
+	}
+
+	test("cannot reach the screen behind a sheet", async () => {
+		await pressButtons("Open cart");
+
+		expect(screen.queryByRole("button", { name: "Open cart" })).toBeNull();
+	});
+
+	test("reach only the top one of two sheets", async () => {
+		await pressButtons("Open cart", "Edit line");
+
+		expect(screen.getAllByRole("heading")).toEqual([screen.getByText("Options")]);
+	});
+
+	test("reach the screen again once its sheets are closed", async () => {
+		await pressButtons("Open cart", "Edit line", "Close", "Close");
+
+		expect(screen.getByRole("button", { name: "Open cart" })).toBeOnTheScreen();
+	});
+});
+
 test("a header's own back action takes over the back button, on Android only", async () => {
 	const addListener = jest.spyOn(BackHandler, "addEventListener");
 	const onBack = jest.fn();
