@@ -1,4 +1,5 @@
 import { onlineManager, useIsRestoring, useQueryClient } from "@tanstack/react-query";
+import { useLocales } from "expo-localization";
 import { NavigationBar } from "expo-navigation-bar";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -11,6 +12,7 @@ import StartupScreen from "../components/screens/StartupScreen";
 import { useCurrentUser } from "../hooks/useAuth";
 import { CurrentStoreContext } from "../hooks/useCurrentStore";
 import useTheme from "../hooks/useTheme";
+import useDeviceLocaleStore from "../stores/useDeviceLocaleStore";
 import useSessionStore from "../stores/useSessionStore";
 import { resolveCurrentStore } from "../utils/currentStore";
 import Navigation from "./Navigation";
@@ -26,6 +28,15 @@ function useStoreCacheCleanup(storeId) {
 		}
 		previousStoreIdRef.current = storeId;
 	}, [queryClient, storeId]);
+}
+
+/** Android changes its language without restarting the app. */
+function useDeviceLocaleSync() {
+	const locales = useLocales();
+
+	useEffect(() => {
+		useDeviceLocaleStore.setState({ locales });
+	}, [locales]);
 }
 
 function SessionContent() {
@@ -54,6 +65,7 @@ export default function Root() {
 	// After a render error, navigation must not reopen the link or pending route that caused it.
 	const completeNavigationStart = useSessionStore((state) => state.completeNavigationStart);
 	const queryClient = useQueryClient();
+	useDeviceLocaleSync();
 
 	// Cached data may have caused the error. Offline, it is all that the screens can show.
 	function recoverFromError() {

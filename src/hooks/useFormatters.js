@@ -1,18 +1,13 @@
-import { getLocales } from "expo-localization";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getServerNow } from "../services/serverClock";
+import useDeviceLocaleStore, { selectLocaleTag } from "../stores/useDeviceLocaleStore";
 import * as dates from "../utils/dates";
 import * as money from "../utils/money";
 import useCurrentStore from "./useCurrentStore";
 
 const MISSING_VALUE = "—";
-
-/** Returns the device's regional variant of `language` ("es-MX"), or `language` itself. */
-function getLocale(language) {
-	return getLocales().find((locale) => locale.languageCode === language)?.languageTag ?? language;
-}
 
 function allowMissing(format) {
 	return (value, ...options) =>
@@ -83,13 +78,13 @@ function createDateFormatters(format, t) {
 export default function useFormatters(storeId) {
 	const { t, i18n } = useTranslation("ui");
 	const { brand, store, stores } = useCurrentStore();
-	const { language } = i18n;
+	const locale = useDeviceLocaleStore((state) => selectLocaleTag(state, i18n.language));
 	const currency = brand?.currency;
 	const exponent = brand?.currencyExponent;
 	const timeZone = (stores?.find(({ id }) => id === storeId) ?? store)?.timezone;
 
 	return useMemo(() => {
-		const format = { locale: getLocale(language), currency, exponent, timeZone };
+		const format = { locale, currency, exponent, timeZone };
 		return { ...format, ...createNumberFormatters(format), ...createDateFormatters(format, t) };
-	}, [language, currency, exponent, timeZone, t]);
+	}, [locale, currency, exponent, timeZone, t]);
 }

@@ -1,9 +1,9 @@
 import "intl-pluralrules";
 
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import useDeviceLocaleStore from "../stores/useDeviceLocaleStore";
 import usePreferencesStore from "../stores/usePreferencesStore";
 import en from "./en";
 import es from "./es";
@@ -18,8 +18,11 @@ function buildNamespaces(areas) {
 	return { ...areas, errors: Object.assign({}, ...errorMaps, { fields }) };
 }
 
-function resolveLanguage({ language }) {
-	const deviceLanguages = getLocales().map(({ languageCode }) => languageCode);
+function resolveLanguage() {
+	const { language } = usePreferencesStore.getState();
+	const deviceLanguages = useDeviceLocaleStore
+		.getState()
+		.locales.map(({ languageCode }) => languageCode);
 	return language ?? deviceLanguages.find((code) => code in AREAS_BY_LANGUAGE) ?? FALLBACK_LANGUAGE;
 }
 
@@ -27,7 +30,7 @@ const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
 	resources: { en: buildNamespaces(en), es: buildNamespaces(es) },
-	lng: resolveLanguage(usePreferencesStore.getState()),
+	lng: resolveLanguage(),
 	fallbackLng: FALLBACK_LANGUAGE,
 	defaultNS: "common",
 	initAsync: false,
@@ -35,10 +38,14 @@ i18n.use(initReactI18next).init({
 	interpolation: { escapeValue: false },
 });
 
-usePreferencesStore.subscribe((preferences, previous) => {
-	if (preferences.language !== previous.language) {
-		i18n.changeLanguage(resolveLanguage(preferences));
+function updateLanguage() {
+	const language = resolveLanguage();
+	if (language !== i18n.language) {
+		i18n.changeLanguage(language);
 	}
-});
+}
+
+usePreferencesStore.subscribe(updateLanguage);
+useDeviceLocaleStore.subscribe(updateLanguage);
 
 export default i18n;

@@ -4,10 +4,14 @@ import { api, getRequestBodies } from "../../../test/api";
 import { buildUser } from "../../../test/factories";
 import { renderApp } from "../../../test/renderApp";
 
-jest.mock("expo-localization", () => ({
-	getLocales: () => [{ languageCode: "en", languageTag: "en-IE", currencyCode: "EUR" }],
-	getCalendars: () => [{ timeZone: "Europe/Dublin" }],
-}));
+jest.mock("expo-localization", () => {
+	const locales = [{ languageCode: "en", languageTag: "en-IE", currencyCode: "EUR" }];
+	return {
+		getLocales: () => locales,
+		useLocales: () => locales,
+		getCalendars: () => [{ timeZone: "Europe/Dublin" }],
+	};
+});
 
 async function fillForm() {
 	api.onGet("/currencies").reply(200, { items: [{ code: "EUR", name: "Euro", exponent: 2 }] });
