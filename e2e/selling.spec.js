@@ -77,7 +77,7 @@ test("Confirm stays disabled until the tenders reach the total", async ({ shop, 
 	await expect(page.getByRole("status", { name: "Left to collect $1.00" })).toBeVisible();
 	await expect(getConfirmButton(page)).toBeDisabled();
 
-	await pressButton(page, "Add $1.00");
+	await page.getByRole("radio", { name: "Cash" }).click();
 	await getConfirmButton(page).click();
 	await expectReceipt(page, 1);
 });
@@ -122,7 +122,7 @@ test("a stale price creates no order, and shows what is left to collect", async 
 	await pressButton(page, "Back");
 	await expect(getCartBar(page)).toHaveAccessibleName("Open cart, 1 item, $5.00");
 	await pressButton(page, "Checkout");
-	await pressButton(page, "Add $0.50");
+	await page.getByRole("radio", { name: "Cash" }).click();
 	await getConfirmButton(page).click();
 	await expectReceipt(page, 1);
 	expect(await fetchOrders(shop)).toMatchObject([

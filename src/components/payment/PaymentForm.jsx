@@ -42,7 +42,7 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 
 	const isReady = isOnline && !isRefreshing && !quote.problemLine && !isTableMissing(cart);
 	const isCollecting = entry.remaining > 0 && !quote.problemLine;
-	const isAddingTender = isCollecting && entry.isSplit;
+	const isAddingTender = isCollecting && entry.isSplit && !entry.finalTenders;
 	const canSplit = isCollecting && !entry.isSplit;
 
 	const header = (

@@ -11,8 +11,9 @@ import {
 
 /**
  * The state of the payment being entered. With one payment, the chosen method covers `amountDue`.
- * In a split, each payment is added to the cart's tenders until nothing remains. `finalTenders`
- * is what Confirm sends, or null while the tenders do not cover `amountDue`.
+ * In a split, each payment starts at zero, and one that leaves a remainder is added to the cart's
+ * tenders. `finalTenders` is what Confirm sends, the payment being entered included, or null while
+ * they do not cover `amountDue`.
  */
 export default function useTenderEntry(amountDue, store) {
 	const { editCart } = useCartActions();
@@ -27,12 +28,13 @@ export default function useTenderEntry(amountDue, store) {
 
 	const method = store.paymentMethods.includes(chosenMethod) ? chosenMethod : defaultMethod;
 	const isSplit = isSplitChosen || tenders.length > 0;
-	const entered = currentEntry?.amount ?? remaining;
+	const entered = currentEntry?.amount ?? (isSplit ? 0 : remaining);
 	const tender = createTender(method, entered, remaining);
-	const allTenders = isSplit ? tenders : [tender];
-	const isCovered = sumTenders(allTenders) >= amountDue;
-	const isOverpaid = method !== "cash" && entered > remaining;
-	const hasRoom = tenders.length < MAX_TENDER_COUNT - 1 || tender.amount === remaining;
+	const isOverpaid = remaining > 0 && method !== "cash" && entered > remaining;
+	const isCovered = entered >= remaining && !isOverpaid;
+	// One tender of the limit is reserved for the payment that Confirm adds.
+	const isBelowLimit = tenders.length < MAX_TENDER_COUNT - 1;
+	const selectAmount = (amount) => setEntry({ remaining, amount, isTyped: false });
 
 	function setTenders(nextTenders) {
 		editCart((cart) => ({ ...cart, tenders: nextTenders }));
@@ -46,19 +48,21 @@ export default function useTenderEntry(amountDue, store) {
 		remaining,
 		entered,
 		isOverpaid,
-		canAddTender: tender.amount > 0 && !isOverpaid && hasRoom,
-		finalTenders: isCovered ? fitTenders(allTenders, amountDue) : null,
+		canAddTender: tender.amount > 0 && !isOverpaid && isBelowLimit,
+		finalTenders: isCovered ? fitTenders([...tenders, tender], amountDue) : null,
 		selectMethod(nextMethod) {
 			setChosenMethod(nextMethod);
 			if (!isSplit) {
 				setEntry(null);
+			} else if (tenders.length > 0 && entered === 0) {
+				selectAmount(remaining);
 			}
 		},
 		toggleSplit() {
 			setIsSplitChosen(!isSplitChosen);
 			setEntry(null);
 		},
-		selectAmount: (amount) => setEntry({ remaining, amount, isTyped: false }),
+		selectAmount,
 		pressKey: (key) =>
 			setEntry({
 				remaining,

@@ -60,6 +60,52 @@ test("too little cash disables Confirm", async () => {
 	expect(await findButton("Confirm payment")).toBeDisabled();
 });
 
+describe("after the first payment of a split", () => {
+	async function renderSplitPayment() {
+		const payment = await renderPayment();
+		for (const name of ["Split", "5", "00", "Add $5.00"]) {
+			await payment.pressButton(name);
+		}
+		return payment;
+	}
+
+	test("Confirm is disabled until the rest is entered", async () => {
+		await renderSplitPayment();
+
+		expect(await findButton("Confirm payment")).toBeDisabled();
+	});
+
+	test("choosing a method pays the rest, and Confirm sends both tenders", async () => {
+		api.onPost("/orders").reply(201, buildOrder());
+		const { user, pressButton } = await renderSplitPayment();
+
+		await user.press(screen.getByRole("radio", { name: "Card" }));
+		await pressButton("Confirm payment");
+
+		await screen.findByText("Order placed");
+		expect(getRequestBodies("post", "/orders")[0].tenders).toEqual([
+			{ method: "cash", amount: 500, tendered: 500 },
+			{ method: "card_terminal", amount: 400, tendered: 400 },
+		]);
+	});
+
+	test("cash above the rest is sent as tendered", async () => {
+		api.onPost("/orders").reply(201, buildOrder());
+		const { pressButton } = await renderSplitPayment();
+
+		for (const name of ["1", "0", "00", "Confirm payment"]) {
+			await pressButton(name);
+		}
+
+		await screen.findByText("Order placed");
+		expect(getRequestBodies("post", "/orders")[0].tenders[1]).toEqual({
+			method: "cash",
+			amount: 400,
+			tendered: 1000,
+		});
+	});
+});
+
 test("a card cannot pay more than remains", async () => {
 	const { user, pressButton } = await renderPayment();
 	await pressButton("Split");
@@ -70,6 +116,7 @@ test("a card cannot pay more than remains", async () => {
 	await pressButton("00");
 
 	expect(await findButton("Add $10.00")).toBeDisabled();
+	expect(await findButton("Confirm payment")).toBeDisabled();
 });
 
 test("an order with nothing to pay is confirmed with no tender", async () => {
