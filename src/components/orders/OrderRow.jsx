@@ -41,10 +41,8 @@ export default function OrderRow({ order, onPress, variant = "list" }) {
 		<Card onPress={onPress} style={styles.card}>
 			<PickupNumberTile order={order} />
 			<Column fill gap="none">
-				<Text weight="semibold" numberOfLines={2}>
-					{title}
-				</Text>
-				<Text variant="caption" tone="secondary" numberOfLines={2}>
+				<Text weight="semibold">{title}</Text>
+				<Text variant="caption" tone="secondary">
 					{subtitle}
 				</Text>
 				{isCompact && (

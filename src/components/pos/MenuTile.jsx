@@ -54,7 +54,7 @@ function MenuTile({ item, priceText, imageSize, onPress, onLongPress }) {
 				</View>
 			)}
 			<View style={styles.texts}>
-				<Text variant="caption" weight="semibold" size={13} numberOfLines={2}>
+				<Text variant="caption" weight="semibold" size={13}>
 					{item.name}
 				</Text>
 				<Text variant="caption" tone={item.soldOut ? "danger" : "secondary"} numberOfLines={1}>
