@@ -1,6 +1,8 @@
+import "@testing-library/react-native/dont-cleanup-after-each";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager, timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native";
 
 import "../src/locales/i18n";
 import { recordServerTime } from "../src/services/serverClock";
@@ -11,18 +13,28 @@ jest.mock("zustand", () => require("./zustandMock"));
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// react-query's garbage collection timers must not keep the test process alive.
+// react-query's timers outlive the app. Garbage collection would keep it in memory for five
+// minutes, and the throttled persister would write its cache into the next test's storage.
+const queryTimers = new Set();
+
+function trackTimer(timer) {
+	queryTimers.add(timer);
+	return timer;
+}
+
 timeoutManager.setTimeoutProvider({
-	setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+	setTimeout: (callback, delay) => trackTimer(setTimeout(callback, delay)),
 	clearTimeout: (timer) => clearTimeout(timer),
-	setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+	setInterval: (callback, delay) => trackTimer(setInterval(callback, delay)),
 	clearInterval: (timer) => clearInterval(timer),
 });
 
-// The whole app runs on real timers, so responses, list layout and tab transitions update it
-// between the steps of a test. Only Testing Library's own scopes are act environments.
-beforeAll(() => {
-	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+// Testing Library's own cleanup first yields to the event loop, where the timers of the tab
+// navigator and the lists would update the app outside act().
+afterEach(async () => {
+	await cleanup();
+	queryTimers.forEach((timer) => clearTimeout(timer));
+	queryTimers.clear();
 });
 
 beforeEach(async () => {
