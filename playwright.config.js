@@ -2,7 +2,7 @@ const { defineConfig } = require("@playwright/test");
 
 const { createBaseConfig } = require("./e2e/support/stack");
 
-module.exports = defineConfig(createBaseConfig({ hasDemo: false }), {
+module.exports = defineConfig(createBaseConfig(), {
 	testDir: "e2e",
 	testMatch: "*.spec.js",
 });

@@ -8,7 +8,7 @@ const createVariant = (name, width, height, preferences) => ({
 	use: { viewport: { width, height }, deviceScaleFactor: 2 },
 });
 
-module.exports = defineConfig(createBaseConfig({ hasDemo: true }), {
+module.exports = defineConfig(createBaseConfig({ databaseFlags: "--demo" }), {
 	testDir: "scenes",
 	testMatch: "*.scenes.js",
 	projects: [

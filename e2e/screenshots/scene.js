@@ -2,19 +2,11 @@ const path = require("node:path");
 const { AxeBuilder } = require("@axe-core/playwright");
 const { createInstance } = require("i18next");
 
-const logins = require("../../dev/logins.json");
 const { ROOT_DIRECTORY } = require("../../scripts/devStack");
-const { signIn } = require("../support/accounts");
+const { signInToDemo } = require("../support/accounts");
 const { expect, test } = require("../support/fixtures");
 
 const BLOCKING_IMPACTS = ["serious", "critical"];
-
-async function signInToDemo(role) {
-	const { email } = logins.users.find((user) => user.role === role);
-	const account = await signIn({ email, password: logins.password });
-	const { memberships } = await account.api.get("/auth/me");
-	return { ...account, storeId: memberships[0].stores[0].id };
-}
 
 /** Returns `t("area:key", values)` for the app's strings in `language`. */
 function createTranslator(language) {
@@ -28,7 +20,11 @@ function createTranslator(language) {
 }
 
 async function findAccessibilityViolations(page) {
-	const { violations } = await new AxeBuilder({ page }).analyze();
+	const { violations } = await new AxeBuilder({ page })
+		// The app has no frames, so the scan needs no second page.
+		.setLegacyMode()
+		.options({ resultTypes: ["violations"] })
+		.analyze();
 	return violations
 		.filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
 		.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

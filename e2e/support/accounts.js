@@ -1,5 +1,6 @@
 const { randomUUID } = require("node:crypto");
 
+const logins = require("../../dev/logins.json");
 const { runServerModule, stack } = require("./stack");
 
 const PASSWORD = "correct horse battery";
@@ -42,6 +43,14 @@ function signUp({ name = "Maya Ortiz", email = createEmail() } = {}) {
 
 function signIn({ email, password }) {
 	return authenticate("/auth/login", { email, password });
+}
+
+/** Returns the demo's account of `role`, with its `brand` and its first store's `storeId`. */
+async function signInToDemo(role) {
+	const { email } = logins.users.find((user) => user.role === role);
+	const account = await signIn({ email, password: logins.password });
+	const { memberships } = await account.api.get("/auth/me");
+	return { ...account, brand: memberships[0].brand, storeId: memberships[0].stores[0].id };
 }
 
 /** Creates an owner with an empty brand, and returns functions that fill it through the API. */
@@ -100,4 +109,4 @@ async function createShop({ currency = "USD", timezone = "America/New_York" } = 
 	return { owner: shopOwner, api, brand, store, addItem, addTable, addStaff, addOrder };
 }
 
-module.exports = { createEmail, createShop, signIn, signUp };
+module.exports = { createEmail, createShop, signInToDemo, signUp };

@@ -42,10 +42,10 @@ function runServerModule(moduleName, ...args) {
 	return promisify(execFile)(PYTHON, ["-m", moduleName, ...args], { cwd: SERVER_DIRECTORY, env });
 }
 
-function describeWebServers(prepareFlags) {
+function describeWebServers(databaseFlags) {
 	const servers = [
 		{
-			command: `${PYTHON} -m dev.prepare_database ${prepareFlags} && ${stack.apiCommand} 2> "${API_LOG_PATH}"`,
+			command: `${PYTHON} -m dev.prepare_database --recreate ${databaseFlags} && ${stack.apiCommand} 2> "${API_LOG_PATH}"`,
 			cwd: SERVER_DIRECTORY,
 			env: stack.serverEnvironment,
 			port: stack.ports.api,
@@ -60,10 +60,13 @@ function describeWebServers(prepareFlags) {
 	return servers.map((server) => ({ ...server, timeout: STARTUP_TIMEOUT_MS }));
 }
 
-/** Returns the Playwright settings that the tests and the screenshot script share. */
-function createBaseConfig({ hasDemo }) {
+/**
+ * Returns the Playwright settings that the tests, the screenshots and the benchmark share.
+ * `databaseFlags` tell `dev.prepare_database` what to put in the new database.
+ */
+function createBaseConfig({ databaseFlags = "" } = {}) {
 	const ownStackConfig = {
-		webServer: describeWebServers(hasDemo ? "--recreate --demo" : "--recreate"),
+		webServer: describeWebServers(databaseFlags),
 		globalTeardown: require.resolve("./dropDatabase.js"),
 	};
 	return {

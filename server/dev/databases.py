@@ -30,12 +30,14 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
     return psycopg.connect(build_sibling_url(database_url, "postgres"), autocommit=True)
 
 
-def create_database_if_missing(database_url: str) -> None:
+def create_database_if_missing(database_url: str, template_name: str = "template0") -> None:
     name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-            connection.execute(statement.format(sql.Identifier(name)))
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE {}")
+            connection.execute(
+                statement.format(sql.Identifier(name), sql.Identifier(template_name))
+            )
 
 
 def drop_database(database_url: str) -> None:
