@@ -1,12 +1,12 @@
 import { scaleLinear } from "d3-scale";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Line, Text as SvgText } from "react-native-svg";
+import { Fragment, useState } from "react";
+import { Line } from "react-native-svg";
 
 import useTheme from "../../hooks/useTheme";
+import AxisText from "./AxisText";
 import ChartEmpty from "./ChartEmpty";
-import ChartTooltip from "./ChartTooltip";
-import { AXIS_FONT_SIZE, estimateLabelWidth, selectLabelIndexes } from "./chartLayout";
+import ChartFrame from "./ChartFrame";
+import { estimateLabelWidth, selectLabelIndexes } from "./chartLayout";
 import useChartSelection from "./useChartSelection";
 
 const PADDING = { top: 10, bottom: 24, side: 7, axisGap: 8, labelEdge: 3 };
@@ -29,7 +29,7 @@ export default function CartesianChart({
 	emptyMessage,
 	children,
 }) {
-	const { colors, fonts } = useTheme();
+	const { colors } = useTheme();
 	const [width, setWidth] = useState(0);
 
 	const values = data
@@ -56,41 +56,40 @@ export default function CartesianChart({
 	}
 
 	const labelWidth = estimateLabelWidth(data.map((point) => point.label));
-	const axisText = {
-		fill: colors.textSecondary,
-		fontFamily: fonts.regular,
-		fontSize: AXIS_FONT_SIZE,
-	};
-	const selectedPoint = data[selectedIndex];
 
 	function getLabelX(index) {
 		const halfWidth = estimateLabelWidth([data[index].label]) / 2 + PADDING.labelEdge;
 		return Math.min(Math.max(getX(index), halfWidth), width - halfWidth);
 	}
 
-	function describePoint({ comparison, low, high }) {
-		return [
-			Number.isFinite(low) && `${formatValue(low)} – ${formatValue(high)}`,
-			Number.isFinite(comparison) &&
-				[comparisonLabel, formatValue(comparison)].filter(Boolean).join(": "),
-		].filter(Boolean);
+	function describeTooltip(index) {
+		const { title, value, comparison, low, high } = data[index];
+		return {
+			x: getX(index),
+			title: title ?? data[index].label,
+			value: Number.isFinite(value) ? formatValue(value) : null,
+			details: [
+				Number.isFinite(low) && `${formatValue(low)} – ${formatValue(high)}`,
+				Number.isFinite(comparison) &&
+					[comparisonLabel, formatValue(comparison)].filter(Boolean).join(": "),
+			].filter(Boolean),
+		};
 	}
 
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={label}
-			style={{ height }}
-			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-			{...selectionProps}
+		<ChartFrame
+			label={label}
+			width={width}
+			height={height}
+			onWidthChange={setWidth}
+			selectionProps={selectionProps}
+			tooltip={selectedIndex !== null && describeTooltip(selectedIndex)}
 		>
-			{width > 0 && (
-				<View style={styles.canvas}>
-					<Svg width={width} height={height}>
-						{ticks.map((tick) => (
+			{() => (
+				<>
+					{ticks.map((tick) => (
+						<Fragment key={tick}>
 							<Line
-								key={tick}
 								x1={left}
 								x2={width}
 								y1={getY(tick)}
@@ -98,39 +97,19 @@ export default function CartesianChart({
 								stroke={colors.border}
 								strokeDasharray="3 4"
 							/>
-						))}
-						{ticks.map((tick) => (
-							<SvgText key={tick} x={0} y={getY(tick) + 4} {...axisText}>
+							<AxisText x={0} y={getY(tick) + 4}>
 								{formatAxisValue(tick)}
-							</SvgText>
-						))}
-						{selectLabelIndexes(data.length, step, labelWidth).map((index) => (
-							<SvgText
-								key={index}
-								x={getLabelX(index)}
-								y={height - 4}
-								textAnchor="middle"
-								{...axisText}
-							>
-								{data[index].label}
-							</SvgText>
-						))}
-						{children({ getX, getY, step, selectedIndex })}
-					</Svg>
-					{selectedPoint && (
-						<ChartTooltip
-							x={getX(selectedIndex)}
-							chartWidth={width}
-							title={selectedPoint.title ?? selectedPoint.label}
-							value={Number.isFinite(selectedPoint.value) ? formatValue(selectedPoint.value) : null}
-							details={describePoint(selectedPoint)}
-						/>
-					)}
-				</View>
+							</AxisText>
+						</Fragment>
+					))}
+					{selectLabelIndexes(data.length, step, labelWidth).map((index) => (
+						<AxisText key={index} x={getLabelX(index)} y={height - 4} textAnchor="middle">
+							{data[index].label}
+						</AxisText>
+					))}
+					{children({ getX, getY, step, selectedIndex })}
+				</>
 			)}
-		</View>
+		</ChartFrame>
 	);
 }
-
-// Touches must land on the container, so that their location is relative to it.
-const styles = StyleSheet.create({ canvas: { pointerEvents: "none" } });

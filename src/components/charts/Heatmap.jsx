@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Rect, Text as SvgText } from "react-native-svg";
+import { Rect } from "react-native-svg";
 
 import useTheme from "../../hooks/useTheme";
 import { joinDetails } from "../../utils/text";
+import AxisText from "./AxisText";
 import ChartEmpty from "./ChartEmpty";
-import { AXIS_FONT_SIZE, estimateLabelWidth, selectLabelIndexes } from "./chartLayout";
-import ChartTooltip from "./ChartTooltip";
+import ChartFrame from "./ChartFrame";
+import { estimateLabelWidth, selectLabelIndexes } from "./chartLayout";
 import useChartSelection from "./useChartSelection";
 
 const ROW_HEIGHT = 22;
@@ -23,7 +23,7 @@ export default function Heatmap({
 	formatValue = String,
 	emptyMessage,
 }) {
-	const { colors, fonts } = useTheme();
+	const { colors } = useTheme();
 	const [width, setWidth] = useState(0);
 	const cells = values.flat();
 	const maxValue = Math.max(0, ...cells);
@@ -47,72 +47,62 @@ export default function Heatmap({
 		return <ChartEmpty message={emptyMessage} />;
 	}
 
-	const axisText = {
-		fill: colors.textSecondary,
-		fontFamily: fonts.regular,
-		fontSize: AXIS_FONT_SIZE,
-	};
 	const labelWidth = estimateLabelWidth(columnLabels);
 	const getCenterX = (index) => left + ((index % columnCount) + 0.5) * step;
 
+	function describeTooltip(index) {
+		return {
+			x: getCenterX(index),
+			title: joinDetails(
+				rowLabels[Math.floor(index / columnCount)],
+				columnLabels[index % columnCount],
+			),
+			value: formatValue(cells[index]),
+		};
+	}
+
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={label}
-			style={{ height }}
-			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-			{...selectionProps}
+		<ChartFrame
+			label={label}
+			width={width}
+			height={height}
+			onWidthChange={setWidth}
+			selectionProps={selectionProps}
+			tooltip={selectedIndex !== null && describeTooltip(selectedIndex)}
 		>
-			{width > 0 && (
-				<View style={styles.canvas}>
-					<Svg width={width} height={height}>
-						{rowLabels.map((rowLabel, index) => (
-							<SvgText key={index} x={0} y={index * ROW_HEIGHT + 14} {...axisText}>
-								{rowLabel}
-							</SvgText>
-						))}
-						{selectLabelIndexes(columnCount, step, labelWidth).map((index) => (
-							<SvgText
-								key={index}
-								x={Math.min(getCenterX(index), width - labelWidth / 2)}
-								y={height - 3}
-								textAnchor="middle"
-								{...axisText}
-							>
-								{columnLabels[index]}
-							</SvgText>
-						))}
-						{cells.map((value, index) => (
-							<Rect
-								key={index}
-								x={getCenterX(index) - (step - CELL_GAP) / 2}
-								y={Math.floor(index / columnCount) * ROW_HEIGHT + 1}
-								width={step - CELL_GAP}
-								height={ROW_HEIGHT - CELL_GAP}
-								rx={4}
-								fill={colors.primaryFill}
-								fillOpacity={MIN_OPACITY + ((1 - MIN_OPACITY) * value) / maxValue}
-								stroke={colors.text}
-								strokeWidth={index === selectedIndex ? 1.5 : 0}
-							/>
-						))}
-					</Svg>
-					{selectedIndex !== null && (
-						<ChartTooltip
-							x={getCenterX(selectedIndex)}
-							chartWidth={width}
-							title={joinDetails(
-								rowLabels[Math.floor(selectedIndex / columnCount)],
-								columnLabels[selectedIndex % columnCount],
-							)}
-							value={formatValue(cells[selectedIndex])}
+			{() => (
+				<>
+					{rowLabels.map((rowLabel, index) => (
+						<AxisText key={index} x={0} y={index * ROW_HEIGHT + 14}>
+							{rowLabel}
+						</AxisText>
+					))}
+					{selectLabelIndexes(columnCount, step, labelWidth).map((index) => (
+						<AxisText
+							key={index}
+							x={Math.min(getCenterX(index), width - labelWidth / 2)}
+							y={height - 3}
+							textAnchor="middle"
+						>
+							{columnLabels[index]}
+						</AxisText>
+					))}
+					{cells.map((value, index) => (
+						<Rect
+							key={index}
+							x={getCenterX(index) - (step - CELL_GAP) / 2}
+							y={Math.floor(index / columnCount) * ROW_HEIGHT + 1}
+							width={step - CELL_GAP}
+							height={ROW_HEIGHT - CELL_GAP}
+							rx={4}
+							fill={colors.primaryFill}
+							fillOpacity={MIN_OPACITY + ((1 - MIN_OPACITY) * value) / maxValue}
+							stroke={colors.text}
+							strokeWidth={index === selectedIndex ? 1.5 : 0}
 						/>
-					)}
-				</View>
+					))}
+				</>
 			)}
-		</View>
+		</ChartFrame>
 	);
 }
-
-const styles = StyleSheet.create({ canvas: { pointerEvents: "none" } });

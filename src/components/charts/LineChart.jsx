@@ -16,18 +16,18 @@ export default function LineChart({ data, tone = "primary", filled = true, ...ch
 	const color = tones[tone].fill;
 	const lastIndex = data.findLastIndex((point) => Number.isFinite(point.value));
 	const hasPartialEnd = lastIndex > 1 && Boolean(data[lastIndex].isPartial);
-	const wholePoints = hasPartialEnd ? data.slice(0, lastIndex) : data;
+	const completePoints = hasPartialEnd ? data.slice(0, lastIndex) : data;
 
 	function renderPlot({ getX, getY, selectedIndex }) {
-		const configure = (generator, key) =>
+		const configureShape = (generator, key) =>
 			generator
 				.defined((point) => Number.isFinite(point[key]))
 				.x((_, index) => getX(index))
 				.curve(curveMonotoneX);
 		const createLine = (key, points) =>
-			configure(line(), key).y((point) => getY(point[key]))(points) ?? "";
+			configureShape(line(), key).y((point) => getY(point[key]))(points) ?? "";
 		const createArea = (key, getBase, points) =>
-			configure(area(), key)
+			configureShape(area(), key)
 				.y0((point) => getY(getBase(point)))
 				.y1((point) => getY(point[key]))(points) ?? "";
 		const markerIndex = selectedIndex ?? lastIndex;
@@ -44,7 +44,7 @@ export default function LineChart({ data, tone = "primary", filled = true, ...ch
 				</Defs>
 				<Path d={createArea("high", (point) => point.low, data)} fill={color} fillOpacity={0.18} />
 				{filled && (
-					<Path d={createArea("value", () => 0, wholePoints)} fill={`url(#${gradientId})`} />
+					<Path d={createArea("value", () => 0, completePoints)} fill={`url(#${gradientId})`} />
 				)}
 				<Path
 					d={createLine("comparison", data)}
@@ -55,7 +55,7 @@ export default function LineChart({ data, tone = "primary", filled = true, ...ch
 					strokeDasharray="4 4"
 				/>
 				<Path
-					d={createLine("value", wholePoints)}
+					d={createLine("value", completePoints)}
 					fill="none"
 					stroke={color}
 					strokeWidth={2.5}
