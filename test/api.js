@@ -43,6 +43,7 @@ export function resetApi() {
 	api.reset();
 	mockOrders([]);
 	api.onGet(`/brands/${BRAND_ID}/menu`).reply(200, { categories: [], items: [] });
+	api.onGet(`/brands/${BRAND_ID}/featured-suggestions`).reply(200, { items: [] });
 	api.onGet(`/stores/${STORE_ID}/tables`).reply(200, { items: [] });
 	api.onGet(`/stores/${STORE_ID}/home`).reply(200, buildHome());
 	api.onGet(`/stores/${STORE_ID}/findings`).reply(200, { items: [] });

@@ -6,7 +6,7 @@ import useCurrentStore from "./useCurrentStore";
 
 const FINDINGS_REFETCH_INTERVAL_MS = 10 * 60_000;
 
-/** Fetched once per mount, so that no suggestion moves while the user features the others. */
+/** Fetched once per mount of Menu, so that no suggestion moves while the user features the others. */
 export function useFeaturedSuggestions() {
 	const { brand } = useCurrentStore();
 	return useQuery({

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { joinDetails } from "../utils/text";
+import useCountFormatter from "./useCountFormatter";
 import useFormatters from "./useFormatters";
 
 /** `useFormatters`, plus the texts that describe points, levels and coupons. */
@@ -8,10 +9,8 @@ export default function useLoyaltyFormatters() {
 	const { t } = useTranslation("coupons");
 	const formatters = useFormatters();
 	const { formatDay, formatMoney, formatNumber, formatPercent } = formatters;
+	const formatCount = useCountFormatter("coupons");
 
-	/** Translates the plural `key`, whose text shows the formatted `count` as `{{number}}`. */
-	const formatCount = (key, count, values) =>
-		t(key, { count, number: formatNumber(count), ...values });
 	const formatCouponValue = ({ kind, value }) =>
 		kind === "percent" ? formatPercent(value / 100) : formatMoney(value);
 	const describeOffer = (coupon) =>

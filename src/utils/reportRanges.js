@@ -8,9 +8,11 @@ const DEFAULT_PRESET = "month";
 const rangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
 
 const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
+const getYearStart = (date) => `${date.slice(0, 4)}-01-01`;
 
 const PRESETS = {
 	today: (today) => ({ from: today, to: today }),
+	yesterday: (today) => ({ from: addDays(today, -1), to: addDays(today, -1) }),
 	week: (today) => ({ from: addDays(today, -6), to: today }),
 	month: (today) => ({ from: addDays(today, -29), to: today }),
 	thisMonth: (today) => ({ from: getMonthStart(today), to: today }),
@@ -18,7 +20,11 @@ const PRESETS = {
 		const to = addDays(getMonthStart(today), -1);
 		return { from: getMonthStart(to), to };
 	},
-	thisYear: (today) => ({ from: `${today.slice(0, 4)}-01-01`, to: today }),
+	thisYear: (today) => ({ from: getYearStart(today), to: today }),
+	lastYear: (today) => {
+		const to = addDays(getYearStart(today), -1);
+		return { from: getYearStart(to), to };
+	},
 };
 
 /** Returns `{ from, to }`, both included, for the key `preset` of PRESETS. */

@@ -2,11 +2,13 @@ import { getPresetRange, isRangeTooLong, resolveRange } from "./reportRanges";
 
 test.each([
 	["today", "2028-03-01", "2028-03-01"],
+	["yesterday", "2028-02-29", "2028-02-29"],
 	["week", "2028-02-24", "2028-03-01"],
 	["month", "2028-02-01", "2028-03-01"],
 	["thisMonth", "2028-03-01", "2028-03-01"],
 	["lastMonth", "2028-02-01", "2028-02-29"],
 	["thisYear", "2028-01-01", "2028-03-01"],
+	["lastYear", "2027-01-01", "2027-12-31"],
 ])("on 1 March of a leap year, %s runs from %s to %s", (preset, from, to) => {
 	expect(getPresetRange(preset, "2028-03-01")).toEqual({ from, to });
 });

@@ -18,7 +18,7 @@ export default function ImportHistoryRow({ record, onPress }) {
 	return (
 		<ListRow
 			card
-			icon={IMPORT_KINDS[kind].icon}
+			icon={isCompact ? undefined : IMPORT_KINDS[kind].icon}
 			tone={IMPORT_KINDS[kind].tone}
 			title={record.fileName || t(`kinds.${kind}`)}
 			subtitle={joinDetails(

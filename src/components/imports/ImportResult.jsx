@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import useErrorToast from "../../hooks/useErrorToast";
+import useDestructiveAction from "../../hooks/useDestructiveAction";
 import { useUndoImport } from "../../hooks/useImports";
 import useIsOnline from "../../hooks/useIsOnline";
 import useRoutes from "../../hooks/useRoutes";
-import { confirmAction } from "../../stores/useDialogStore";
 import { buildReportParams, IMPORT_KINDS } from "../../utils/importRules";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
@@ -65,20 +64,12 @@ export default function ImportResult({ record }) {
 function UndoControl({ record }) {
 	const { t } = useTranslation("imports");
 	const isOnline = useIsOnline();
-	const showErrorToast = useErrorToast();
 	const undo = useUndoImport(record.id);
-
-	async function confirmUndo() {
-		const isConfirmed = await confirmAction({
-			title: t("undo.title"),
-			message: t("undo.message", { count: record.summary.addedCount }),
-			confirmLabel: t("undo.confirm"),
-			destructive: true,
-		});
-		if (isConfirmed) {
-			undo.mutate(undefined, { onError: showErrorToast });
-		}
-	}
+	const confirmUndo = useDestructiveAction(undo, {
+		title: t("undo.title"),
+		message: t("undo.message", { count: record.summary.addedCount }),
+		confirmLabel: t("undo.confirm"),
+	});
 
 	if (!record.canUndo) {
 		return (

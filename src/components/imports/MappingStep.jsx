@@ -42,7 +42,7 @@ export default function MappingStep({ record, isSaving, errorMessage, onSave, on
 		missingFields.length > 0 &&
 		t("mapping.missing", { fields: missingFields.map(getLabel).join(", ") });
 
-	function submit() {
+	function submitMapping() {
 		setWasSubmitted(true);
 		if (missingFields.length === 0) {
 			onSave(mapping);
@@ -78,7 +78,7 @@ export default function MappingStep({ record, isSaving, errorMessage, onSave, on
 						label={t("common:actions.continue")}
 						loading={isSaving}
 						disabled={!isOnline}
-						onPress={submit}
+						onPress={submitMapping}
 					/>
 				</>
 			}

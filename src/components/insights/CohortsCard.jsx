@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import useCountFormatter from "../../hooks/useCountFormatter";
 import useFormatters from "../../hooks/useFormatters";
 import useLayout from "../../hooks/useLayout";
 import useReport from "../../hooks/useReport";
@@ -48,13 +49,13 @@ function CohortGrid({ cohorts }) {
 	const { t } = useTranslation("insights");
 	const { tones } = useTheme();
 	const { textScale } = useLayout();
-	const { formatDate, formatNumber, formatPercent } = useFormatters();
+	const { formatDate, formatPercent } = useFormatters();
+	const formatCount = useCountFormatter("insights");
 	const styles = useStyles(createStyles);
 	const offsets = cohorts[0].returns.map((_, index) => index + 1);
 	const labelStyle = { width: LABEL_WIDTH * textScale };
 	const cellStyle = [styles.cell, { width: CELL_WIDTH * textScale }];
-	const formatSize = ({ memberCount }) =>
-		t("cohorts.size", { count: memberCount, number: formatNumber(memberCount) });
+	const formatSize = ({ memberCount }) => formatCount("cohorts.size", memberCount);
 
 	function describeCohort(cohort) {
 		const rates = cohort.returns.map(({ rate, isPartial }, index) =>

@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import useCountFormatter from "../../hooks/useCountFormatter";
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
+import useLayout from "../../hooks/useLayout";
 import useRoutes from "../../hooks/useRoutes";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
@@ -19,6 +21,7 @@ function useFindingDescription() {
 	const { t } = useTranslation("insights");
 	const { store } = useCurrentStore();
 	const { formatDate, formatHour, formatNumber, formatWholeMoney } = useFormatters();
+	const formatCount = useCountFormatter("insights");
 
 	const describers = {
 		slow_day: ({ date, endHour, revenue, usualRevenue }) => {
@@ -49,7 +52,7 @@ function useFindingDescription() {
 		at_risk_members: ({ memberCount: count, totalSpend }) => ({
 			icon: "people-outline",
 			tone: "accent",
-			title: t("findings.atRisk.title", { count, number: formatNumber(count) }),
+			title: formatCount("findings.atRisk.title", count),
 			detail: t("findings.atRisk.detail", { count, amount: formatWholeMoney(totalSpend) }),
 			route: ["Coupons", { distributeToSegment: "at_risk" }],
 		}),
@@ -104,9 +107,11 @@ function FindingLink({ route, ...rowProps }) {
 }
 
 function FindingRow({ icon, tone, title, detail, children }) {
+	const { isCompact } = useLayout();
+
 	return (
 		<Row gap="md">
-			<IconTile icon={icon} tone={tone} />
+			{!isCompact && <IconTile icon={icon} tone={tone} />}
 			<Column fill gap="none">
 				<Text weight="semibold">{title}</Text>
 				<Text variant="caption" tone="secondary">

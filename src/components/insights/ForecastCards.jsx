@@ -1,16 +1,17 @@
 import { useTranslation } from "react-i18next";
 
+import useCountFormatter from "../../hooks/useCountFormatter";
 import useFormatters from "../../hooks/useFormatters";
 import useReport from "../../hooks/useReport";
 import { findLargest, sumField } from "../../utils/reportFigures";
 import LineChart from "../charts/LineChart";
+import MenuItemImage from "../menu/MenuItemImage";
 import FigureList from "../reports/FigureList";
 import Card from "../ui/Card";
 import Notice from "../ui/Notice";
 import Text from "../ui/Text";
 import InsightCard from "./InsightCard";
 import InsightSummary from "./InsightSummary";
-import MenuItemImage from "./MenuItemImage";
 
 const PREP_ROW_COUNT = 5;
 
@@ -40,6 +41,7 @@ function ForecastChart({ forecast: { items }, showOrders }) {
 	const { t } = useTranslation("insights");
 	const { formatCompactMoney, formatCompactNumber, formatDate, formatNumber, formatWholeMoney } =
 		useFormatters();
+	const formatCount = useCountFormatter("insights");
 	const orderCount = sumField(items, "orderCount");
 
 	function describePoint(day) {
@@ -53,9 +55,7 @@ function ForecastChart({ forecast: { items }, showOrders }) {
 	return (
 		<>
 			<InsightSummary
-				finding={t("forecast.finding", {
-					count: orderCount,
-					number: formatNumber(orderCount),
+				finding={formatCount("forecast.finding", orderCount, {
 					amount: formatWholeMoney(sumField(items, "revenue")),
 				})}
 				detail={t("forecast.busiest", {
@@ -77,6 +77,7 @@ function ForecastChart({ forecast: { items }, showOrders }) {
 function ForecastDays({ days }) {
 	const { t } = useTranslation("insights");
 	const { formatDate, formatNumber, formatWholeMoney } = useFormatters();
+	const formatCount = useCountFormatter("insights");
 
 	function describeDay(day) {
 		const row = { key: day.date, label: formatDate(day.date, "weekdayDate") };
@@ -85,9 +86,7 @@ function ForecastDays({ days }) {
 		}
 		return {
 			...row,
-			detail: t("forecast.orders", {
-				count: day.orderCount,
-				number: formatNumber(day.orderCount),
+			detail: formatCount("forecast.orders", day.orderCount, {
 				low: formatNumber(day.orderLowerBound),
 				high: formatNumber(day.orderUpperBound),
 			}),

@@ -4,12 +4,12 @@ import useFormatters from "../../hooks/useFormatters";
 import useLayout from "../../hooks/useLayout";
 import useReport from "../../hooks/useReport";
 import ChartEmpty from "../charts/ChartEmpty";
+import MenuItemImage from "../menu/MenuItemImage";
 import FigureList from "../reports/FigureList";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import InsightCard from "./InsightCard";
 import InsightSummary from "./InsightSummary";
-import MenuItemImage from "./MenuItemImage";
 
 const FIRST_ROW_COUNT = 4;
 const IMAGE_SIZE = 30;

@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import useFormatters from "../../hooks/useFormatters";
+import useCountFormatter from "../../hooks/useCountFormatter";
 import useReport from "../../hooks/useReport";
 import useTheme from "../../hooks/useTheme";
 import Column from "../ui/Column";
@@ -69,7 +69,7 @@ function PeriodSpeeds({ insight: { items, wait, preparation } }) {
 
 function PeriodSpeed({ period, maxSeconds }) {
 	const { t } = useTranslation("insights");
-	const { formatNumber } = useFormatters();
+	const formatCount = useCountFormatter("insights");
 	const { name, orderCount, shortfall } = period;
 
 	return (
@@ -77,7 +77,7 @@ function PeriodSpeed({ period, maxSeconds }) {
 			<Row wrap justify="space-between">
 				<Text weight="semibold">{t(`common:period.${name}`)}</Text>
 				<Text variant="caption" tone="secondary" tabular>
-					{t("reports:orderCount", { count: orderCount, number: formatNumber(orderCount) })}
+					{formatCount("reports:orderCount", orderCount)}
 				</Text>
 			</Row>
 			{shortfall ? (

@@ -2,9 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useCountFormatter from "../../hooks/useCountFormatter";
 import useFormatters from "../../hooks/useFormatters";
 import useReport from "../../hooks/useReport";
 import useRoutes from "../../hooks/useRoutes";
+import MenuItemImage from "../menu/MenuItemImage";
 import FigureList from "../reports/FigureList";
 import FigureTable from "../reports/FigureTable";
 import ChoiceTile from "../ui/ChoiceTile";
@@ -14,21 +16,19 @@ import Text from "../ui/Text";
 import InsightCard from "./InsightCard";
 import InsightSummary from "./InsightSummary";
 import MENU_CLASS_TONES from "./menuClassTones";
-import MenuItemImage from "./MenuItemImage";
 import MenuMatrix from "./MenuMatrix";
 
 const FIRST_ROW_COUNT = 4;
 
 /** Returns a function that gives the FigureList row of an item, which opens its editor. */
 function useItemRow() {
-	const { t } = useTranslation("reports");
-	const { formatNumber } = useFormatters();
+	const formatCount = useCountFormatter("reports");
 	const { openRoute } = useRoutes();
 
 	return ({ id, name, qty }) => ({
 		key: id,
 		label: name,
-		detail: t("soldCount", { count: qty, number: formatNumber(qty) }),
+		detail: formatCount("soldCount", qty),
 		leading: <MenuItemImage id={id} name={name} />,
 		onPress: () => openRoute("MenuItemEditor", { itemId: id }),
 	});

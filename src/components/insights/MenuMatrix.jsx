@@ -1,13 +1,14 @@
 import { scaleLinear, scaleSqrt } from "d3-scale";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Rect, Text as SvgText } from "react-native-svg";
+import { Circle, G, Rect } from "react-native-svg";
 
+import useCountFormatter from "../../hooks/useCountFormatter";
 import useFormatters from "../../hooks/useFormatters";
 import useTheme from "../../hooks/useTheme";
+import AxisText from "../charts/AxisText";
+import ChartFrame from "../charts/ChartFrame";
 import { AXIS_FONT_SIZE } from "../charts/chartLayout";
-import ChartTooltip from "../charts/ChartTooltip";
 import useChartSelection from "../charts/useChartSelection";
 import MENU_CLASS_TONES from "./menuClassTones";
 
@@ -30,8 +31,9 @@ function calculateDomain(values, threshold) {
 /** Plots each item's share of the units against its unit margin, over the four classes. */
 export default function MenuMatrix({ insight, selectedClass }) {
 	const { t } = useTranslation("insights");
-	const { colors, fonts, tones } = useTheme();
-	const { formatMoney, formatNumber } = useFormatters();
+	const { colors, tones } = useTheme();
+	const { formatMoney } = useFormatters();
+	const formatCount = useCountFormatter("insights");
 	const [width, setWidth] = useState(0);
 	const { items, popularityThreshold, averageUnitMargin } = insight;
 
@@ -52,15 +54,8 @@ export default function MenuMatrix({ insight, selectedClass }) {
 		);
 		return distances.indexOf(Math.min(...distances));
 	});
-	const selectedPoint = points[selectedIndex];
 	const columnEdges = [AXIS_SIZE, getX(popularityThreshold), width];
 	const rowEdges = [0, getY(averageUnitMargin), PLOT_BOTTOM];
-	const axisText = {
-		fill: colors.textSecondary,
-		fontFamily: fonts.regular,
-		fontSize: AXIS_FONT_SIZE,
-		textAnchor: "middle",
-	};
 
 	function renderQuadrant([name, tone], index) {
 		const [left, right] = columnEdges.slice(index % 2);
@@ -78,72 +73,63 @@ export default function MenuMatrix({ insight, selectedClass }) {
 					fillOpacity={name === selectedClass ? 0.18 : 0.07}
 					stroke={name === selectedClass ? tones[tone].border : "none"}
 				/>
-				<SvgText
+				<AxisText
 					x={isLeft ? left + LABEL_INSET : right - LABEL_INSET}
 					y={index < 2 ? top + LABEL_INSET + AXIS_FONT_SIZE - 2 : bottom - LABEL_INSET}
-					{...axisText}
 					fill={tones[tone].color}
 					textAnchor={isLeft ? "start" : "end"}
 				>
 					{t(`menu.classes.${name}.name`)}
-				</SvgText>
+				</AxisText>
 			</G>
 		);
 	}
 
+	function describeTooltip({ x, name, unitMargin, qty, menuClass }) {
+		return {
+			x,
+			title: name,
+			value: t("menu.unitMargin", { amount: formatMoney(unitMargin) }),
+			details: [formatCount("reports:soldCount", qty), t(`menu.classes.${menuClass}.name`)],
+		};
+	}
+
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={t("menu.chart")}
-			style={styles.container}
-			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-			{...selectionProps}
+		<ChartFrame
+			label={t("menu.chart")}
+			width={width}
+			height={HEIGHT}
+			onWidthChange={setWidth}
+			selectionProps={selectionProps}
+			tooltip={selectedIndex !== null && describeTooltip(points[selectedIndex])}
 		>
-			{width > 0 && (
-				<View style={styles.canvas}>
-					<Svg width={width} height={HEIGHT}>
-						{Object.entries(MENU_CLASS_TONES).map(renderQuadrant)}
-						<SvgText x={(AXIS_SIZE + width) / 2} y={HEIGHT - 3} {...axisText}>
-							{t("menu.popularityAxis")}
-						</SvgText>
-						<SvgText x={-PLOT_BOTTOM / 2} y={AXIS_FONT_SIZE} transform="rotate(-90)" {...axisText}>
-							{t("menu.marginAxis")}
-						</SvgText>
-						{points.map(({ id, x, y, menuClass }, index) => (
-							<Circle
-								key={id}
-								cx={x}
-								cy={y}
-								r={index === selectedIndex ? 7 : 5}
-								fill={tones[MENU_CLASS_TONES[menuClass]].fill}
-								stroke={index === selectedIndex ? colors.text : colors.card}
-								strokeWidth={1.5}
-							/>
-						))}
-					</Svg>
-					{selectedPoint && (
-						<ChartTooltip
-							x={selectedPoint.x}
-							chartWidth={width}
-							title={selectedPoint.name}
-							value={t("menu.unitMargin", { amount: formatMoney(selectedPoint.unitMargin) })}
-							details={[
-								t("reports:soldCount", {
-									count: selectedPoint.qty,
-									number: formatNumber(selectedPoint.qty),
-								}),
-								t(`menu.classes.${selectedPoint.menuClass}.name`),
-							]}
+			{() => (
+				<>
+					{Object.entries(MENU_CLASS_TONES).map(renderQuadrant)}
+					<AxisText x={(AXIS_SIZE + width) / 2} y={HEIGHT - 3} textAnchor="middle">
+						{t("menu.popularityAxis")}
+					</AxisText>
+					<AxisText
+						x={-PLOT_BOTTOM / 2}
+						y={AXIS_FONT_SIZE}
+						transform="rotate(-90)"
+						textAnchor="middle"
+					>
+						{t("menu.marginAxis")}
+					</AxisText>
+					{points.map(({ id, x, y, menuClass }, index) => (
+						<Circle
+							key={id}
+							cx={x}
+							cy={y}
+							r={index === selectedIndex ? 7 : 5}
+							fill={tones[MENU_CLASS_TONES[menuClass]].fill}
+							stroke={index === selectedIndex ? colors.text : colors.card}
+							strokeWidth={1.5}
 						/>
-					)}
-				</View>
+					))}
+				</>
 			)}
-		</View>
+		</ChartFrame>
 	);
 }
-
-const styles = StyleSheet.create({
-	container: { height: HEIGHT },
-	canvas: { pointerEvents: "none" },
-});

@@ -2,23 +2,18 @@ import { useTranslation } from "react-i18next";
 
 import useErrorToast from "../../hooks/useErrorToast";
 import useFormatters from "../../hooks/useFormatters";
-import { useFeaturedSuggestions } from "../../hooks/useInsights";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLayout from "../../hooks/useLayout";
 import useMenu from "../../hooks/useMenu";
 import { useSaveMenuItem } from "../../hooks/useMenuMutations";
 import { showToast } from "../../stores/useToastStore";
+import MenuItemImage from "../menu/MenuItemImage";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
-import EmptyState from "../ui/EmptyState";
-import QueryView from "../ui/QueryView";
 import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
-import Skeleton from "../ui/Skeleton";
 import Text from "../ui/Text";
-import MenuItemImage from "./MenuItemImage";
-import ShortfallMessage from "./ShortfallMessage";
 
 const REASON_TONES = {
 	high_margin: "info",
@@ -27,33 +22,15 @@ const REASON_TONES = {
 	best_seller: "primary",
 };
 
-export default function SuggestionsSheet({ onClose }) {
+export default function SuggestionsSheet({ suggestions, onClose }) {
 	const { t } = useTranslation("insights");
-	const query = useFeaturedSuggestions();
-
-	function renderSuggestions({ items, shortfall }) {
-		if (shortfall) {
-			return <ShortfallMessage shortfall={shortfall} />;
-		}
-		if (items.length === 0) {
-			return (
-				<EmptyState
-					compact
-					icon="star-outline"
-					title={t("suggestions.emptyTitle")}
-					message={t("suggestions.emptyMessage")}
-				/>
-			);
-		}
-		return items.map((item) => <SuggestionCard key={item.id} suggestion={item} />);
-	}
 
 	return (
 		<Sheet title={t("suggestions.title")} subtitle={t("suggestions.subtitle")} onClose={onClose}>
 			<Column>
-				<QueryView compact query={query} skeleton={<Skeleton count={4} height={96} />}>
-					{renderSuggestions}
-				</QueryView>
+				{suggestions.map((suggestion) => (
+					<SuggestionCard key={suggestion.id} suggestion={suggestion} />
+				))}
 			</Column>
 		</Sheet>
 	);

@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
-import useConfirmedDelete from "../../hooks/useConfirmedDelete";
 import useFormatters from "../../hooks/useFormatters";
-import useIsOnline from "../../hooks/useIsOnline";
 import { useDeleteLevel, useSaveLevel } from "../../hooks/useLevels";
 import { showToast } from "../../stores/useToastStore";
 import { createLevelSchema } from "../../utils/memberRules";
+import DeleteButton from "../ui/DeleteButton";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
-import IconButton from "../ui/IconButton";
 import MoneyField from "../ui/MoneyField";
 import Notice from "../ui/Notice";
 
@@ -80,27 +78,16 @@ export default function LevelFormSheet({ level, onClose }) {
 
 function DeleteLevelButton({ level, onDeleted }) {
 	const { t } = useTranslation("members");
-	const isOnline = useIsOnline();
-	const deletion = useDeleteLevel();
-	const confirmDelete = useConfirmedDelete(deletion);
-
-	const deleteLevel = () =>
-		confirmDelete({
-			id: level.id,
-			title: t("levels.deleteTitle", { name: level.name }),
-			message: t("levels.deleteMessage"),
-			successMessage: t("levels.deleted"),
-			onDeleted,
-		});
 
 	return (
-		<IconButton
-			tone="danger"
-			icon="trash-outline"
+		<DeleteButton
 			label={t("levels.delete")}
-			loading={deletion.isPending}
-			disabled={!isOnline}
-			onPress={deleteLevel}
+			mutation={useDeleteLevel()}
+			variables={level.id}
+			title={t("levels.deleteTitle", { name: level.name })}
+			message={t("levels.deleteMessage")}
+			successMessage={t("levels.deleted")}
+			onSuccess={onDeleted}
 		/>
 	);
 }

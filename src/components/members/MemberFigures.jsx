@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../hooks/useFormatters";
-import useMenu from "../../hooks/useMenu";
 import BarChart from "../charts/BarChart";
 import RankedBars from "../charts/RankedBars";
-import ItemImage from "../menu/ItemImage";
+import MenuItemImage from "../menu/MenuItemImage";
 import AmountRow from "../ui/AmountRow";
 import Card from "../ui/Card";
 import QueryView from "../ui/QueryView";
@@ -47,8 +46,6 @@ export default function MemberFigures({ member, analyticsQuery }) {
 function FavoritesCard({ favorites }) {
 	const { t } = useTranslation("members");
 	const { formatNumber } = useFormatters();
-	const { data: menu } = useMenu();
-	const findMenuItem = (id) => menu?.items.find((item) => item.id === id);
 
 	return (
 		<Card title={t("profile.favorites")}>
@@ -58,7 +55,7 @@ function FavoritesCard({ favorites }) {
 					label: name,
 					value: qty,
 					valueText: `${formatNumber(qty)}×`,
-					leading: <ItemImage item={findMenuItem(menuItemId) ?? { name }} size={32} />,
+					leading: <MenuItemImage id={menuItemId} name={name} size={32} />,
 				}))}
 			/>
 		</Card>

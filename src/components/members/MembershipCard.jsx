@@ -17,7 +17,7 @@ import Text from "../ui/Text";
 const GRADIENT_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 const LONG_NAME_LENGTH = 30;
 
-export default function MembershipCard({ member }) {
+export default function MembershipCard({ member, segment }) {
 	const { t } = useTranslation("members");
 	const { gold } = useTheme();
 	const styles = useStyles(createStyles);
@@ -35,7 +35,7 @@ export default function MembershipCard({ member }) {
 	return (
 		<LinearGradient colors={gold.gradient} {...GRADIENT_DIRECTION} style={styles.card}>
 			<Row wrap justify="space-between">
-				<View style={styles.identity}>
+				<View style={styles.shrink}>
 					<Text
 						variant="display"
 						size={name.length > LONG_NAME_LENGTH ? 18 : undefined}
@@ -51,17 +51,24 @@ export default function MembershipCard({ member }) {
 				</View>
 				<Row gap="xs" style={styles.badge}>
 					<Icon name="ribbon-outline" size={14} color={gold.badgeText} />
-					<Text weight="semibold" size={12} color={gold.badgeText} style={styles.badgeLabel}>
+					<Text weight="semibold" size={12} color={gold.badgeText} style={styles.shrink}>
 						{joinDetails(level.name, formatMultiplier(level))}
 					</Text>
 				</Row>
 			</Row>
-			<Text variant="headline" tabular color={gold.text}>
-				{formatNumber(member.points)}
-				<Text weight="semibold" color={gold.text} style={styles.unit}>
-					{` ${t("pointUnit", { count: member.points })}`}
+			<Row wrap align="baseline" justify="space-between">
+				<Text variant="headline" tabular color={gold.text} style={styles.shrink}>
+					{formatNumber(member.points)}
+					<Text weight="semibold" color={gold.text} style={styles.unit}>
+						{` ${t("pointUnit", { count: member.points })}`}
+					</Text>
 				</Text>
-			</Text>
+				{segment && (
+					<Text variant="label" color={gold.text}>
+						{t(`profile.segments.${segment}`)}
+					</Text>
+				)}
+			</Row>
 			{hasLevels && (
 				<Column gap="sm">
 					<ProgressBar
@@ -80,7 +87,7 @@ export default function MembershipCard({ member }) {
 
 const createStyles = ({ gold, radius, spacing }) => ({
 	card: { gap: spacing.md, padding: 18, borderRadius: radius.card },
-	identity: { flexShrink: 1 },
+	shrink: { flexShrink: 1 },
 	badge: {
 		maxWidth: "100%",
 		paddingHorizontal: 10,
@@ -88,6 +95,5 @@ const createStyles = ({ gold, radius, spacing }) => ({
 		borderRadius: radius.control,
 		backgroundColor: gold.text,
 	},
-	badgeLabel: { flexShrink: 1 },
 	unit: { letterSpacing: 0 },
 });

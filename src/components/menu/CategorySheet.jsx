@@ -2,24 +2,20 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import useApiForm from "../../hooks/useApiForm";
-import useConfirmedDelete from "../../hooks/useConfirmedDelete";
-import useIsOnline from "../../hooks/useIsOnline";
 import { useDeleteCategory, useSaveCategory } from "../../hooks/useMenuMutations";
 import { showToast } from "../../stores/useToastStore";
 import { nameRule } from "../../utils/validation";
+import DeleteButton from "../ui/DeleteButton";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
-import IconButton from "../ui/IconButton";
 
 const schema = z.object({ name: nameRule });
 
 /** Adds a category, or renames or deletes `category`, which holds `itemCount` items. */
 export default function CategorySheet({ category, itemCount = 0, onSaved, onClose }) {
 	const { t } = useTranslation("menu");
-	const isOnline = useIsOnline();
 	const saveCategory = useSaveCategory();
 	const deleteCategory = useDeleteCategory();
-	const confirmDelete = useConfirmedDelete(deleteCategory);
 	const apiForm = useApiForm({
 		schema,
 		defaultValues: { name: category?.name ?? "" },
@@ -31,21 +27,15 @@ export default function CategorySheet({ category, itemCount = 0, onSaved, onClos
 		},
 	});
 
-	const deleteButton = (
-		<IconButton
-			icon="trash-outline"
-			tone="danger"
+	const deleteButton = category && (
+		<DeleteButton
 			label={t("category.delete")}
-			disabled={itemCount > 0 || !isOnline}
-			loading={deleteCategory.isPending}
-			onPress={() =>
-				confirmDelete({
-					id: category.id,
-					title: t("deleteTitle", { name: category.name }),
-					successMessage: t("category.deleted"),
-					onDeleted: onClose,
-				})
-			}
+			disabled={itemCount > 0}
+			mutation={deleteCategory}
+			variables={category.id}
+			title={t("deleteTitle", { name: category.name })}
+			successMessage={t("category.deleted")}
+			onSuccess={onClose}
 		/>
 	);
 
@@ -53,7 +43,7 @@ export default function CategorySheet({ category, itemCount = 0, onSaved, onClos
 		<FormSheet
 			title={t(category ? "category.edit" : "category.new")}
 			apiForm={apiForm}
-			actions={category && deleteButton}
+			actions={deleteButton}
 			onClose={onClose}
 		>
 			<FormField

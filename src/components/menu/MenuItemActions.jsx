@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import useConfirmedDelete from "../../hooks/useConfirmedDelete";
+import useDestructiveAction from "../../hooks/useDestructiveAction";
 import useErrorToast from "../../hooks/useErrorToast";
 import useIsOnline from "../../hooks/useIsOnline";
 import { useDeleteMenuItem, useDuplicateMenuItem } from "../../hooks/useMenuMutations";
@@ -18,7 +18,13 @@ export default function MenuItemActions({ item, hasUnsavedChanges, onDuplicated,
 	const showErrorToast = useErrorToast();
 	const duplicateItem = useDuplicateMenuItem();
 	const deleteItem = useDeleteMenuItem();
-	const confirmDelete = useConfirmedDelete(deleteItem);
+	const confirmDelete = useDestructiveAction(deleteItem, {
+		variables: item.id,
+		title: t("deleteTitle", { name: item.name }),
+		message: t("item.deleteMessage"),
+		successMessage: t("item.deleted"),
+		onSuccess: onDeleted,
+	});
 
 	function duplicateThisItem() {
 		const name = t("item.copyName", { name: [...item.name].slice(0, COPIED_NAME_LENGTH).join("") });
@@ -32,16 +38,6 @@ export default function MenuItemActions({ item, hasUnsavedChanges, onDuplicated,
 				onError: showErrorToast,
 			},
 		);
-	}
-
-	function deleteThisItem() {
-		return confirmDelete({
-			id: item.id,
-			title: t("deleteTitle", { name: item.name }),
-			message: t("item.deleteMessage"),
-			successMessage: t("item.deleted"),
-			onDeleted,
-		});
 	}
 
 	return (
@@ -64,7 +60,7 @@ export default function MenuItemActions({ item, hasUnsavedChanges, onDuplicated,
 				chevron={false}
 				busy={deleteItem.isPending}
 				disabled={!isOnline}
-				onPress={deleteThisItem}
+				onPress={confirmDelete}
 			/>
 		</RowGroup>
 	);

@@ -43,7 +43,7 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 	const apiForm = useMenuItemForm({
 		initialItem: item,
 		categoryId: categoryId ?? suggestCategoryId(menu),
-		onSaved: leave,
+		onSaved: closeEditor,
 	});
 	const { form, control, savedItem } = apiForm;
 	const { errors, isDirty } = form.formState;
@@ -55,7 +55,7 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 		}
 	}, [errors.photo]);
 
-	function leave() {
+	function closeEditor() {
 		allowLeave();
 		navigation.goBack();
 	}
@@ -109,7 +109,7 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 					item={savedItem}
 					hasUnsavedChanges={isDirty}
 					onDuplicated={(copy) => navigation.setParams({ itemId: copy.id })}
-					onDeleted={leave}
+					onDeleted={closeEditor}
 				/>
 			)}
 		</Screen>

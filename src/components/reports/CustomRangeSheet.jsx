@@ -13,7 +13,7 @@ import FormField from "../ui/FormField";
 import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
 
-const PRESETS = ["thisMonth", "lastMonth", "thisYear"];
+const PRESETS = ["yesterday", "thisMonth", "lastMonth", "thisYear", "lastYear"];
 
 const schema = z
 	.object({ from: z.string(), to: z.string() })

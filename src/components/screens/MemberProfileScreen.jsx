@@ -6,7 +6,6 @@ import useFormatters from "../../hooks/useFormatters";
 import useLayout from "../../hooks/useLayout";
 import { useMember, useMemberAnalytics } from "../../hooks/useMembers";
 import useRefetchLoyalty from "../../hooks/useRefetchLoyalty";
-import { joinDetails } from "../../utils/text";
 import EraseMemberButton from "../members/EraseMemberButton";
 import MemberCouponsTab from "../members/MemberCouponsTab";
 import MemberFigures from "../members/MemberFigures";
@@ -37,7 +36,6 @@ export default function MemberProfileScreen({ route }) {
 	const [tabName, setTabName] = useState("orders");
 	const [isEditing, setIsEditing] = useState(false);
 	const member = query.data;
-	const segment = analyticsQuery.data?.segment;
 	const canEdit = hasPermission("manage_members") && member && !member.erasedAt;
 	const Tab = TABS[tabName];
 	const closeEditor = () => setIsEditing(false);
@@ -45,13 +43,10 @@ export default function MemberProfileScreen({ route }) {
 	function describeMembership() {
 		// Imported orders may be older than the member's record.
 		const [startTime] = [member.createdAt, member.firstVisitAt].filter(Boolean).sort();
-		return joinDetails(
-			t("profile.since", { date: formatDate(startTime, "monthYear") }),
-			segment && t(`profile.segments.${segment}`),
-		);
+		return t("profile.since", { date: formatDate(startTime, "monthYear") });
 	}
 
-	function refresh() {
+	function refreshProfile() {
 		refetchLoyalty();
 		return query.refetch({ cancelRefetch: false });
 	}
@@ -59,7 +54,7 @@ export default function MemberProfileScreen({ route }) {
 	return (
 		<Screen
 			wide={hasTwoColumns}
-			onRefresh={refresh}
+			onRefresh={refreshProfile}
 			header={
 				<Header
 					title={t("profile.title")}
@@ -95,7 +90,7 @@ export default function MemberProfileScreen({ route }) {
 						}
 					>
 						{member.erasedAt && <Notice message={t("erase.notice")} />}
-						<MembershipCard member={member} />
+						<MembershipCard member={member} segment={analyticsQuery.data?.segment} />
 						<MemberFigures member={member} analyticsQuery={analyticsQuery} />
 					</SplitColumns>
 				)}

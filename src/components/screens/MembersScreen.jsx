@@ -8,6 +8,7 @@ import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { useMembers } from "../../hooks/useMembers";
 import useRoutes from "../../hooks/useRoutes";
 import { buildMemberDraft, hasFirstVisitRange } from "../../utils/memberRules";
+import { sumField } from "../../utils/reportFigures";
 import MemberFilters from "../members/MemberFilters";
 import MemberFormSheet from "../members/MemberFormSheet";
 import MemberRow from "../members/MemberRow";
@@ -31,7 +32,7 @@ export default function MembersScreen({ route }) {
 	const debouncedSearch = useDebouncedValue(search.trim());
 	const query = useMembers({ ...filters, search: debouncedSearch });
 	const { data: levels } = useLevels();
-	const memberCount = levels?.reduce((sum, level) => sum + level.memberCount, 0);
+	const memberCount = levels && sumField(levels, "memberCount");
 	const hasFilters = Boolean(filters.levelId || filters.segment);
 	const isWholeSegment =
 		Boolean(filters.segment) && !filters.levelId && !hasFirstVisitRange(filters);

@@ -11,9 +11,7 @@ import RowGroup from "../ui/RowGroup";
 import SelectField from "../ui/SelectField";
 import SwitchRow from "../ui/SwitchRow";
 
-function StoresField({ label, value, onChange, error }) {
-	const { stores } = useCurrentStore();
-
+function StoresField({ label, stores, value, onChange, error }) {
 	function toggleStore(storeId) {
 		onChange(value.includes(storeId) ? value.filter((id) => id !== storeId) : [...value, storeId]);
 	}
@@ -39,6 +37,7 @@ function StoresField({ label, value, onChange, error }) {
 /** The `role`, `storeIds` and `canSeeProfit` values of a form. */
 export default function AccessFields({ control }) {
 	const { t } = useTranslation("staff");
+	const { stores } = useCurrentStore();
 	const role = useWatch({ control, name: "role" });
 
 	return (
@@ -62,7 +61,15 @@ export default function AccessFields({ control }) {
 					/>
 				</RowGroup>
 			)}
-			<FormField as={StoresField} control={control} name="storeIds" label={t("stores")} />
+			{stores.length > 1 && (
+				<FormField
+					as={StoresField}
+					control={control}
+					name="storeIds"
+					label={t("stores")}
+					stores={stores}
+				/>
+			)}
 		</>
 	);
 }

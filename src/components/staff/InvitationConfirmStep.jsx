@@ -12,15 +12,18 @@ import InvitationScreenFrame from "./InvitationScreenFrame";
 /** For the signed-in `user`: accepts, or offers to switch to the invited address. */
 export default function InvitationConfirmStep({ token, invitation, user }) {
 	const { t } = useTranslation("staff");
-	const showError = useErrorToast();
+	const showErrorToast = useErrorToast();
 	const accept = useAcceptInvitation(token);
 	const signOut = useSignOut();
 	const setPendingRoute = useSessionStore((state) => state.setPendingRoute);
 
-	function handleAccept() {
+	function acceptInvitation() {
 		return accept
 			.mutateAsync()
-			.then(() => showToast(t("accept.joined", { brandName: invitation.brandName })), showError);
+			.then(
+				() => showToast(t("accept.joined", { brandName: invitation.brandName })),
+				showErrorToast,
+			);
 	}
 
 	function switchAccount() {
@@ -45,7 +48,7 @@ export default function InvitationConfirmStep({ token, invitation, user }) {
 		<InvitationScreenFrame
 			invitation={invitation}
 			footer={
-				<Button label={t("accept.submit")} loading={accept.isPending} onPress={handleAccept} />
+				<Button label={t("accept.submit")} loading={accept.isPending} onPress={acceptInvitation} />
 			}
 		/>
 	);

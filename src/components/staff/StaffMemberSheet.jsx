@@ -1,16 +1,17 @@
 import { useTranslation } from "react-i18next";
 
 import useApiForm from "../../hooks/useApiForm";
+import useDestructiveAction from "../../hooks/useDestructiveAction";
 import useErrorToast from "../../hooks/useErrorToast";
 import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
+import useLayout from "../../hooks/useLayout";
 import {
 	useResendInvitation,
 	useRevokeStaffMember,
 	useUpdateStaffMember,
 } from "../../hooks/useStaff";
 import useServerTime from "../../hooks/useServerTime";
-import { confirmAction } from "../../stores/useDialogStore";
 import { showToast } from "../../stores/useToastStore";
 import { getStaffName, isInvitationExpired, staffAccessSchema } from "../../utils/staff";
 import Avatar from "../ui/Avatar";
@@ -38,9 +39,9 @@ function InvitationNotice({ staffMember }) {
 export default function StaffMemberSheet({ staffMember, onClose }) {
 	const { t } = useTranslation("staff");
 	const isOnline = useIsOnline();
-	const showError = useErrorToast();
+	const { isCompact } = useLayout();
+	const showErrorToast = useErrorToast();
 	const { id, email, status, role, storeIds, canSeeProfit } = staffMember;
-	const name = getStaffName(staffMember);
 	const update = useUpdateStaffMember(id);
 	const resend = useResendInvitation(id);
 	const revoke = useRevokeStaffMember(id);
@@ -53,31 +54,26 @@ export default function StaffMemberSheet({ staffMember, onClose }) {
 			onClose();
 		},
 	});
+	const confirmRevoke = useDestructiveAction(revoke, {
+		title: t(`revoke.${status}.title`, { name: getStaffName(staffMember) }),
+		message: t(`revoke.${status}.message`),
+		confirmLabel: t(`revoke.${status}.action`),
+		successMessage: t(`revoke.${status}.done`),
+		onSuccess: onClose,
+	});
 
-	function handleResend() {
-		return resend.mutateAsync().then(() => showToast(t("invite.sent", { email })), showError);
-	}
-
-	async function handleRevoke() {
-		const isConfirmed = await confirmAction({
-			title: t(`revoke.${status}.title`, { name }),
-			message: t(`revoke.${status}.message`),
-			confirmLabel: t(`revoke.${status}.action`),
-			destructive: true,
+	function resendInvitation() {
+		resend.mutate(undefined, {
+			onSuccess: () => showToast(t("invite.sent", { email })),
+			onError: showErrorToast,
 		});
-		if (isConfirmed) {
-			await revoke.mutateAsync().then(() => {
-				showToast(t(`revoke.${status}.done`));
-				onClose();
-			}, showError);
-		}
 	}
 
 	return (
 		<FormSheet
 			title={staffMember.name ?? t("accept.title")}
 			subtitle={email}
-			leading={<Avatar name={staffMember.name} />}
+			leading={!isCompact && <Avatar name={staffMember.name} />}
 			apiForm={apiForm}
 			onClose={onClose}
 		>
@@ -90,7 +86,7 @@ export default function StaffMemberSheet({ staffMember, onClose }) {
 						label={t("member.resend")}
 						loading={resend.isPending}
 						disabled={!isOnline}
-						onPress={handleResend}
+						onPress={resendInvitation}
 					/>
 				</>
 			)}
@@ -101,7 +97,7 @@ export default function StaffMemberSheet({ staffMember, onClose }) {
 				label={t(`revoke.${status}.action`)}
 				loading={revoke.isPending}
 				disabled={!isOnline}
-				onPress={handleRevoke}
+				onPress={confirmRevoke}
 			/>
 		</FormSheet>
 	);

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import useCurrentStore from "../../hooks/useCurrentStore";
+import useLayout from "../../hooks/useLayout";
 import useServerTime from "../../hooks/useServerTime";
 import { getStaffName, isInvitationExpired } from "../../utils/staff";
 import { joinDetails } from "../../utils/text";
@@ -13,33 +14,37 @@ const ROLE_TONES = { owner: "primary", manager: "accent", cashier: "info", kitch
 export default function StaffRow({ staffMember, onPress }) {
 	const { t } = useTranslation("staff");
 	const { stores } = useCurrentStore();
+	const { isCompact } = useLayout();
 	const isExpired = useServerTime((now) => isInvitationExpired(staffMember, now));
 	const { role, status, storeIds, canSeeProfit } = staffMember;
-	const storeNames = stores.filter(({ id }) => storeIds.includes(id)).map(({ name }) => name);
-	const hasAllStores =
-		role === "owner" || (stores.length > 1 && storeNames.length === stores.length);
 	const isRevoked = status === "revoked";
+
+	function describeStores() {
+		const names = stores.filter(({ id }) => storeIds.includes(id)).map(({ name }) => name);
+		return role === "owner" || names.length === stores.length ? t("allStores") : names.join(", ");
+	}
+
+	const picture =
+		status === "invited" ? (
+			<IconTile
+				round
+				icon={isExpired ? "time-outline" : "mail-outline"}
+				tone={isExpired ? "danger" : ROLE_TONES[role]}
+			/>
+		) : (
+			<Avatar name={staffMember.name} tone={isRevoked ? "neutral" : ROLE_TONES[role]} />
+		);
 
 	return (
 		<ListRow
 			card
-			leading={
-				status === "invited" ? (
-					<IconTile
-						round
-						icon={isExpired ? "time-outline" : "mail-outline"}
-						tone={isExpired ? "danger" : ROLE_TONES[role]}
-					/>
-				) : (
-					<Avatar name={staffMember.name} tone={isRevoked ? "neutral" : ROLE_TONES[role]} />
-				)
-			}
+			leading={!isCompact && picture}
 			title={getStaffName(staffMember)}
 			titleTone={isRevoked ? "secondary" : undefined}
 			subtitle={joinDetails(
 				isExpired && t("expired"),
 				t(`common:role.${role}`),
-				hasAllStores ? t("allStores") : storeNames.join(", "),
+				stores.length > 1 && describeStores(),
 				role === "manager" && canSeeProfit && t("seesProfit"),
 			)}
 			onPress={role === "owner" ? undefined : onPress}

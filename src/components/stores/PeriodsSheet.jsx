@@ -24,11 +24,11 @@ function PeriodsField({ value: periods, onChange }) {
 	const { chartColors } = useTheme();
 	const { isCompact } = useLayout();
 	const { formatClockTime } = useFormatters();
-	const [refusedName, setRefusedName] = useState(null);
+	const [rejectedName, setRejectedName] = useState(null);
 
 	function changeStart(period, start) {
 		const movedPeriods = movePeriodStart(periods, period, start);
-		setRefusedName(movedPeriods ? null : period.name);
+		setRejectedName(movedPeriods ? null : period.name);
 		if (movedPeriods) {
 			onChange(movedPeriods);
 		}
@@ -54,7 +54,7 @@ function PeriodsField({ value: periods, onChange }) {
 			{periods.map((period, index) => (
 				<Field
 					key={period.name}
-					error={refusedName === period.name && describeAllowedStarts(period)}
+					error={rejectedName === period.name && describeAllowedStarts(period)}
 				>
 					<Row wrap={isCompact}>
 						<View style={[styles.dot, { backgroundColor: chartColors[index] }]} />

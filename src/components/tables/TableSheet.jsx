@@ -2,15 +2,13 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import useApiForm from "../../hooks/useApiForm";
-import useConfirmedDelete from "../../hooks/useConfirmedDelete";
-import useIsOnline from "../../hooks/useIsOnline";
 import { useDeleteTable, useSaveTable } from "../../hooks/useTableMutations";
 import { showToast } from "../../stores/useToastStore";
 import { suggestNextTable } from "../../utils/tables";
 import { createTextRule, nameRule } from "../../utils/validation";
+import DeleteButton from "../ui/DeleteButton";
 import FormField from "../ui/FormField";
 import FormSheet from "../ui/FormSheet";
-import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import Stepper from "../ui/Stepper";
@@ -29,10 +27,8 @@ const schema = z.object({
 /** Edits or deletes `table`, or adds one to the store's `tables`. */
 export default function TableSheet({ table, tables, onClose }) {
 	const { t } = useTranslation("tables");
-	const isOnline = useIsOnline();
 	const saveTable = useSaveTable();
 	const deleteTable = useDeleteTable();
-	const confirmDelete = useConfirmedDelete(deleteTable);
 	const { label, seats, area } = table ?? suggestNextTable(tables);
 	const apiForm = useApiForm({
 		schema,
@@ -47,22 +43,16 @@ export default function TableSheet({ table, tables, onClose }) {
 	const isOccupied = Boolean(table?.occupiedOrderId);
 	const areas = [...new Set(tables.map((other) => other.area).filter(Boolean))];
 
-	const deleteButton = (
-		<IconButton
-			icon="trash-outline"
-			tone="danger"
+	const deleteButton = table && (
+		<DeleteButton
 			label={t("delete")}
-			disabled={isOccupied || !isOnline}
-			loading={deleteTable.isPending}
-			onPress={() =>
-				confirmDelete({
-					id: table.id,
-					title: t("deleteTitle", { label }),
-					message: t("deleteMessage"),
-					successMessage: t("deleted", { label }),
-					onDeleted: onClose,
-				})
-			}
+			disabled={isOccupied}
+			mutation={deleteTable}
+			variables={table.id}
+			title={t("deleteTitle", { label })}
+			message={t("deleteMessage")}
+			successMessage={t("deleted", { label })}
+			onSuccess={onClose}
 		/>
 	);
 
@@ -70,7 +60,7 @@ export default function TableSheet({ table, tables, onClose }) {
 		<FormSheet
 			title={t(table ? "edit" : "new")}
 			apiForm={apiForm}
-			actions={table && deleteButton}
+			actions={deleteButton}
 			onClose={onClose}
 		>
 			{isOccupied && <Notice message={t("errors:table_has_open_order")} />}

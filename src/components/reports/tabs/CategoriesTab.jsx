@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import useCountFormatter from "../../../hooks/useCountFormatter";
 import useFormatters from "../../../hooks/useFormatters";
 import useTheme from "../../../hooks/useTheme";
 import { calculateShare, sumField } from "../../../utils/reportFigures";
@@ -28,7 +29,8 @@ export default function CategoriesTab({ scope }) {
 function Categories({ report }) {
 	const { t } = useTranslation("reports");
 	const { chartColors } = useTheme();
-	const { formatMoney, formatNumber, formatPercent } = useFormatters();
+	const { formatMoney, formatPercent } = useFormatters();
+	const formatCount = useCountFormatter("reports");
 	const { items } = report;
 	const total = sumField(items, "revenue");
 	const formatShare = ({ revenue }) => formatPercent(calculateShare(revenue, total));
@@ -47,10 +49,7 @@ function Categories({ report }) {
 		return {
 			key: category.id,
 			label: category.name,
-			detail: joinDetails(
-				t("soldCount", { count: category.qty, number: formatNumber(category.qty) }),
-				formatShare(category),
-			),
+			detail: joinDetails(formatCount("soldCount", category.qty), formatShare(category)),
 			value: formatMoney(category.revenue),
 			current: category.revenue,
 			previous: category.previousRevenue,

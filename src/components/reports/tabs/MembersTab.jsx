@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import useCountFormatter from "../../../hooks/useCountFormatter";
 import CohortsCard from "../../insights/CohortsCard";
 import useFormatters from "../../../hooks/useFormatters";
 import useRoutes from "../../../hooks/useRoutes";
@@ -150,7 +151,8 @@ function SegmentsCard({ segments }) {
 
 function TopSpenders({ spenders }) {
 	const { t } = useTranslation("reports");
-	const { formatMoney, formatNumber } = useFormatters();
+	const { formatMoney } = useFormatters();
+	const formatCount = useCountFormatter("reports");
 	const { openRoute } = useRoutes();
 
 	function describeSpender({ id, name, orderCount, revenue }) {
@@ -158,7 +160,7 @@ function TopSpenders({ spenders }) {
 		return {
 			key: id,
 			label,
-			detail: t("orderCount", { count: orderCount, number: formatNumber(orderCount) }),
+			detail: formatCount("orderCount", orderCount),
 			value: formatMoney(revenue),
 			leading: <Avatar name={label} size={36} />,
 			onPress: name === null ? undefined : () => openRoute("MemberProfile", { memberId: id }),

@@ -1,13 +1,13 @@
 import { useState } from "react";
+import useCountFormatter from "../../../hooks/useCountFormatter";
 import ItemPairsCard from "../../insights/ItemPairsCard";
 import { useTranslation } from "react-i18next";
 
 import useFormatters from "../../../hooks/useFormatters";
-import useMenu from "../../../hooks/useMenu";
 import { calculateShare, rankRows, sumField } from "../../../utils/reportFigures";
 import { joinDetails } from "../../../utils/text";
 import RankedBars from "../../charts/RankedBars";
-import ItemImage from "../../menu/ItemImage";
+import MenuItemImage from "../../menu/MenuItemImage";
 import SegmentedControl from "../../ui/SegmentedControl";
 import SplitColumns from "../../ui/SplitColumns";
 import ComparisonTable from "../ComparisonTable";
@@ -43,8 +43,8 @@ export default function MenuRankingTab({ scope }) {
 
 function Ranking({ report, scope, view }) {
 	const { t } = useTranslation("reports");
-	const { formatMoney, formatNumber, formatPercent } = useFormatters();
-	const { data: menu } = useMenu();
+	const { formatMoney, formatPercent } = useFormatters();
+	const formatCount = useCountFormatter("reports");
 	const { field, previousField } = VIEWS[view];
 	const items = view === "slow" ? report.slowMovers : rankRows(report.bestSellers, field);
 
@@ -52,7 +52,7 @@ function Ranking({ report, scope, view }) {
 		return <NoSalesCard />;
 	}
 
-	const formatQty = (count) => t("soldCount", { count, number: formatNumber(count) });
+	const formatQty = (count) => formatCount("soldCount", count);
 
 	function describeFinding() {
 		const [{ name, qty, revenue }] = items;
@@ -73,13 +73,12 @@ function Ranking({ report, scope, view }) {
 	}
 
 	function describeBar(item) {
-		const photoUrl = menu?.items.find(({ id }) => id === item.id)?.photoUrl;
 		return {
 			key: item.id,
 			label: item.name,
 			value: item[field],
 			valueText: formatFigures(item)[0],
-			leading: <ItemImage item={{ ...item, photoUrl }} size={36} />,
+			leading: <MenuItemImage id={item.id} name={item.name} />,
 		};
 	}
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import useCountFormatter from "../../../hooks/useCountFormatter";
 import KitchenSpeedCard from "../../insights/KitchenSpeedCard";
 import useFormatters from "../../../hooks/useFormatters";
 import { buildHeatmap, calculateShare, findLargest, sumField } from "../../../utils/reportFigures";
@@ -24,7 +25,8 @@ export default function TimePeriodsTab({ scope }) {
 
 function Periods({ report: { items, heatmap, previousRange }, scope }) {
 	const { t } = useTranslation("reports");
-	const { formatMoney, formatNumber, formatPercent } = useFormatters();
+	const { formatMoney, formatPercent } = useFormatters();
+	const formatCount = useCountFormatter("reports");
 	const getLabel = ({ name }) => t(`common:period.${name}`);
 	const best = findLargest(items, "revenue");
 	const share = formatPercent(calculateShare(best.revenue, sumField(items, "revenue")));
@@ -35,7 +37,7 @@ function Periods({ report: { items, heatmap, previousRange }, scope }) {
 			key: period.name,
 			label: getLabel(period),
 			detail: joinDetails(
-				t("orderCount", { count: orderCount, number: formatNumber(orderCount) }),
+				formatCount("orderCount", orderCount),
 				orderCount > 0 && t("average", { amount: formatMoney(averageOrderValue) }),
 			),
 			value: formatMoney(period.revenue),
@@ -60,7 +62,7 @@ function Periods({ report: { items, heatmap, previousRange }, scope }) {
 		>
 			{heatmap.length > 0 ? (
 				<>
-					<FindingCard finding={t("revenueShare", { name: getLabel(best), share })}>
+					<FindingCard finding={t("periods.finding", { name: getLabel(best), share })}>
 						<ShareBars
 							items={items.map((item) => ({ label: getLabel(item), value: item.revenue }))}
 						/>
@@ -76,7 +78,8 @@ function Periods({ report: { items, heatmap, previousRange }, scope }) {
 
 function BusiestHours({ cells }) {
 	const { t } = useTranslation("reports");
-	const { formatClockTime, formatHour, formatNumber, formatWeekday } = useFormatters();
+	const { formatClockTime, formatHour, formatWeekday } = useFormatters();
+	const formatCount = useCountFormatter("reports");
 	const { hours, values } = buildHeatmap(cells, "orderCount");
 	const peak = findLargest(cells, "orderCount");
 
@@ -87,7 +90,7 @@ function BusiestHours({ cells }) {
 				values={values}
 				rowLabels={values.map((_, weekday) => formatWeekday(weekday))}
 				columnLabels={hours.map((hour) => formatHour(hour))}
-				formatValue={(count) => t("orderCount", { count, number: formatNumber(count) })}
+				formatValue={(count) => formatCount("orderCount", count)}
 			/>
 			<Text variant="caption" tone="secondary">
 				{t("periods.peak", {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import useFormatters from "../../../hooks/useFormatters";
 import useIsOnline from "../../../hooks/useIsOnline";
 import { useLevels } from "../../../hooks/useLevels";
+import { calculateShare, sumField } from "../../../utils/reportFigures";
 import LevelCard from "../../levels/LevelCard";
 import LevelFormSheet from "../../levels/LevelFormSheet";
 import { getLevelTone } from "../../levels/levelTones";
@@ -25,17 +26,25 @@ export default function LevelsScreen({ navigation }) {
 	const [editor, setEditor] = useState(null);
 
 	function renderLevels(levels) {
-		const memberCount = levels.reduce((sum, level) => sum + level.memberCount, 0);
-		return levels.map((level) => (
-			<LevelCard
-				key={level.id}
-				level={level}
-				share={memberCount > 0 ? level.memberCount / memberCount : null}
-				tone={getLevelTone(level, levels)}
-				onEdit={() => setEditor({ level })}
-				onShowMembers={() => navigation.navigate("MemberList", { levelId: level.id })}
-			/>
-		));
+		const memberCount = sumField(levels, "memberCount");
+		return (
+			<>
+				<Notice
+					icon="sparkles-outline"
+					message={t("levels.rule", { amount: formatMoney(MINOR_UNITS_PER_POINT) })}
+				/>
+				{levels.map((level) => (
+					<LevelCard
+						key={level.id}
+						level={level}
+						share={calculateShare(level.memberCount, memberCount)}
+						tone={getLevelTone(level, levels)}
+						onEdit={() => setEditor({ level })}
+						onShowMembers={() => navigation.navigate("MemberList", { levelId: level.id })}
+					/>
+				))}
+			</>
+		);
 	}
 
 	return (
@@ -51,10 +60,6 @@ export default function LevelsScreen({ navigation }) {
 			}
 			onRefresh={query.refetch}
 		>
-			<Notice
-				icon="sparkles-outline"
-				message={t("levels.rule", { amount: formatMoney(MINOR_UNITS_PER_POINT) })}
-			/>
 			<QueryView query={query} skeleton={<Skeleton count={3} height={140} />}>
 				{renderLevels}
 			</QueryView>

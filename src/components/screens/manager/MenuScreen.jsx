@@ -1,7 +1,9 @@
 import { useMemo, useState } from "react";
+import useLayout from "../../../hooks/useLayout";
 import SuggestionsSheet from "../../insights/SuggestionsSheet";
 import { useTranslation } from "react-i18next";
 
+import { useFeaturedSuggestions } from "../../../hooks/useInsights";
 import useIsOnline from "../../../hooks/useIsOnline";
 import useMenu from "../../../hooks/useMenu";
 import useRoutes from "../../../hooks/useRoutes";
@@ -28,7 +30,9 @@ export default function MenuScreen({ route }) {
 	const { t } = useTranslation("menu");
 	const { canOpen, openRoute } = useRoutes();
 	const isOnline = useIsOnline();
+	const { isCompact } = useLayout();
 	const query = useMenu();
+	const suggestions = useFeaturedSuggestions().data?.items ?? [];
 	const [search, setSearch] = useState("");
 	const [categoryId, setCategoryId] = useState(ALL_CATEGORIES);
 	const [soldOutItem, setSoldOutItem] = useState(null);
@@ -88,7 +92,7 @@ export default function MenuScreen({ route }) {
 				title={t("title")}
 				subtitle={joinDetails(
 					t("itemCount", { count: items.length }),
-					t("categoryCount", { count: categories.length }),
+					!isCompact && t("categoryCount", { count: categories.length }),
 				)}
 				actions={
 					<IconButton
@@ -133,14 +137,14 @@ export default function MenuScreen({ route }) {
 				query={query}
 				rows={rows}
 				header={
-					items.length > 0 &&
+					suggestions.length > 0 &&
 					!search &&
 					!category && (
 						<ListRow
 							card
 							icon="sparkles-outline"
 							title={t("insights:suggestions.title")}
-							subtitle={t("insights:suggestions.entry")}
+							subtitle={t("insights:suggestions.entry", { count: suggestions.length })}
 							onPress={() => setIsSuggesting(true)}
 						/>
 					)
@@ -155,7 +159,9 @@ export default function MenuScreen({ route }) {
 				)}
 			/>
 			{isAddingCategory && <CategorySheet onClose={() => setIsAddingCategory(false)} />}
-			{isSuggesting && <SuggestionsSheet onClose={() => setIsSuggesting(false)} />}
+			{isSuggesting && (
+				<SuggestionsSheet suggestions={suggestions} onClose={() => setIsSuggesting(false)} />
+			)}
 			{soldOutItem && <SoldOutSheet item={soldOutItem} onClose={() => setSoldOutItem(null)} />}
 		</Screen>
 	);

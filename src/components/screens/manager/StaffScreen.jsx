@@ -69,6 +69,7 @@ export default function StaffScreen() {
 				ListFooterComponent={
 					staff?.length === 1 && (
 						<EmptyState
+							compact
 							icon="people-outline"
 							title={t("empty.title")}
 							message={t("empty.message")}
@@ -83,6 +84,6 @@ export default function StaffScreen() {
 }
 
 const styles = StyleSheet.create({
-	footer: { paddingTop: spacing.xxxl },
+	footer: { paddingTop: spacing.xl },
 	section: { marginTop: spacing.xs },
 });

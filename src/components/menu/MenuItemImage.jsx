@@ -1,5 +1,5 @@
 import useMenu from "../../hooks/useMenu";
-import ItemImage from "../menu/ItemImage";
+import ItemImage from "./ItemImage";
 
 /** The picture of the menu item `id`, or the initials of `name` when the menu lacks it. */
 export default function MenuItemImage({ id, name, size = 36 }) {
