@@ -3,7 +3,6 @@
 import codecs
 import csv
 import io
-import re
 from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -16,11 +15,10 @@ from uuid import UUID
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
+from ambertill.exports.escaping import escape_text
+
 Cell = str | int | Decimal | date | UUID | None
 Rows = Iterable[Sequence[Cell]]
-
-# Leading apostrophes match too, so that `unescape_text` restores every text exactly.
-FORMULA_PREFIX = re.compile(r"'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])")
 
 
 class DecimalMark(StrEnum):
@@ -32,16 +30,6 @@ class DecimalMark(StrEnum):
 
 class CsvResponse(StreamingResponse):
     media_type = "text/csv"
-
-
-def escape_text(text: str) -> str:
-    """Put an apostrophe before `text` if a spreadsheet could read it as a formula."""
-    return f"'{text}" if FORMULA_PREFIX.match(text) else text
-
-
-def unescape_text(text: str) -> str:
-    """Invert `escape_text`."""
-    return text[1:] if text.startswith("'") and FORMULA_PREFIX.match(text) else text
 
 
 def convert_to_major_units(amount: int, currency_exponent: int) -> Decimal:
@@ -56,10 +44,16 @@ class CsvEncoder:
     def encode_rows(self, rows: Rows) -> bytes:
         return self._write_csv(map(self._format_cell, row) for row in rows)
 
-    def encode_text_rows(self, rows: Iterable[Sequence[str]]) -> bytes:
-        """Encode cells that are all text. They repeat, so each distinct one is escaped once."""
+    def encode_formatted_rows(
+        self, rows: Sequence[Sequence[str]], text_indexes: Iterable[int]
+    ) -> bytes:
+        """Encode cells that are already strings, and escape the columns at `text_indexes`."""
+        columns: list[Iterable[str]] = list(zip(*rows, strict=True))
+        # Names repeat, so each distinct one is escaped once.
         escape_cached = cache(escape_text)
-        return self._write_csv(map(escape_cached, row) for row in rows)
+        for index in text_indexes:
+            columns[index] = map(escape_cached, columns[index])
+        return self._write_csv(zip(*columns, strict=True))
 
     def _write_csv(self, rows: Iterable[Iterable[Any]]) -> bytes:
         buffer = io.StringIO()

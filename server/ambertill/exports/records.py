@@ -10,6 +10,7 @@ from sqlalchemy import (
     Numeric,
     SQLColumnExpression,
     Text,
+    Time,
     cast,
     func,
     literal_column,
@@ -27,11 +28,12 @@ from ambertill.reports.refunds import build_refund_filter
 from ambertill.reports.scope import ReportScope
 from ambertill.reports.sources import RowQuery
 
+TIME_OF_DAY = func.make_interval(0, 0, 0, 0, 0, Order.local_minute)
 ORDER_COLUMNS: list[Label[Any]] = [
     Store.name.label("Store"),
     Order.number.label("Order number"),
     Order.local_date.label("Date"),
-    func.to_char(func.make_interval(0, 0, 0, 0, 0, Order.local_minute), "HH24:MI").label("Time"),
+    func.to_char(TIME_OF_DAY, "HH24:MI", type_=Time).label("Time"),
 ]
 CUSTOMER_COLUMNS: list[Label[Any]] = [
     Order.type.label("Order type"),
@@ -74,9 +76,11 @@ class RecordQueries:
         return filter_orders(query, scope)
 
     def select_lines(self, scope: ReportScope) -> RowQuery:
+        # As a sorted subquery, an order's columns are computed once and not for each line.
+        order_columns = [*ORDER_COLUMNS, *CUSTOMER_COLUMNS]
+        orders = filter_orders(select(*order_columns, *ORDER_SORT_KEYS), scope).subquery().c
         query = select(
-            *ORDER_COLUMNS,
-            *CUSTOMER_COLUMNS,
+            *[orders[column.name] for column in order_columns],
             Category.name.label("Category"),
             OrderLine.name_snapshot.label("Item"),
             OPTION_CHOICES.label("Options"),
@@ -91,10 +95,10 @@ class RecordQueries:
         if scope.can_view_profit:
             query = query.add_columns(self._label_money(OrderLine.cost, "Line cost"))
         return (
-            filter_orders(query, scope)
-            .join(OrderLine, OrderLine.order_id == Order.id)
+            query.select_from(OrderLine)
             .join(Category, Category.id == OrderLine.category_id_snapshot)
-            .order_by(OrderLine.position)
+            .where(OrderLine.order_id == orders.id)
+            .order_by(*[orders[key.key] for key in ORDER_SORT_KEYS], OrderLine.position)
         )
 
     def select_tenders(self, scope: ReportScope) -> RowQuery:

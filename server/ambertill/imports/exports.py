@@ -82,7 +82,7 @@ async def stream_member_rows(
         if not members:
             return
         yield [
-            [m.name, m.phone, m.points, m.visits, convert_to_major_units(m.total_spend, exponent)]
-            for m in members
+            [name, phone, points, visits, convert_to_major_units(total_spend, exponent)]
+            for name, phone, points, visits, total_spend, _ in members
         ]
         last_digits = members[-1].phone_digits

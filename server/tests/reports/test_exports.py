@@ -4,7 +4,7 @@ from decimal import Decimal
 import pytest
 
 from ambertill.exports import streaming
-from ambertill.exports.csv_writer import escape_text, unescape_text
+from ambertill.exports.escaping import escape_text, unescape_text
 from ambertill.exports.schemas import ExportName
 from tests.support.cafe import Cafe
 from tests.support.refunds import refund_order
@@ -17,6 +17,7 @@ from tests.support.reports import (
 from tests.support.responses import read_error
 
 FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "\t=1+1", "\r=1+1", " =1+1", "＝1+1"]
+VALUES = ["007", "07700900125", "3.10", "1,5", "1e5", "50%", "5 €", "(12)", "1/2", "7 PM", "Mar 1"]
 
 
 def test_an_export_is_a_utf8_attachment_with_a_byte_order_mark(cafe):
@@ -36,7 +37,7 @@ def test_a_line_has_its_order_in_store_local_time(server):
     cafe.sell(memberId=cafe.add_member(phone="5550001").id, tenders=tenders)
 
     assert get_export_text(cafe, "lines").split("\r\n")[1:] == [
-        "Harbor Street,260310-0001,2026-03-10,06:00,takeout,Ana Ruiz,5550001,cash + qr_wallet,"
+        "Harbor Street,260310-0001,2026-03-10,06:00,takeout,Ana Ruiz,'5550001,cash + qr_wallet,"
         "Drinks,Latte,,2,4.50,9.00,0.00,9.00,0.000,0.00,2.40",
         "",
     ]
@@ -73,7 +74,19 @@ def test_text_that_starts_like_a_formula_gets_an_apostrophe(text):
     assert escape_text(text) == f"'{text}"
 
 
-@pytest.mark.parametrize("text", [*FORMULAS, "'=1+1", "'Tis the season", "Latte", ""])
+@pytest.mark.parametrize("text", [*VALUES, "TRUE"])
+def test_text_that_looks_like_a_value_gets_an_apostrophe(text):
+    assert escape_text(text) == f"'{text}"
+
+
+@pytest.mark.parametrize("text", ["260310-0001", "555-0001", "7 Up", "Decaf 12", "May", "E1", "2E"])
+def test_other_text_is_unchanged(text):
+    assert escape_text(text) == text
+
+
+@pytest.mark.parametrize(
+    "text", [*FORMULAS, *VALUES, "'007", "'=1+1", "'Tis the season", "Latte", ""]
+)
 def test_escaped_text_can_be_restored(text):
     assert unescape_text(escape_text(text)) == text
 

@@ -4,7 +4,7 @@ import hashlib
 import re
 import unicodedata
 
-from ambertill.exports.csv_writer import unescape_text
+from ambertill.exports.escaping import unescape_text
 from ambertill.schemas import MAX_NAME_LENGTH
 
 WHITESPACE_AND_CONTROLS = re.compile("[\\s\x00-\x1f\x7f-\x9f\ud800-\udfff\u200b\ufeff]+")
