@@ -9,12 +9,13 @@ A currency change locks coupons after the brand, which no transaction that holds
 """
 
 import time
+from collections.abc import Mapping, Sequence
 from typing import Any
 
 import psycopg
 from psycopg.errors import UniqueViolation
 from pydantic_core import from_json
-from sqlalchemy import URL, ColumnElement, Engine, event, func, make_url, select
+from sqlalchemy import URL, ColumnElement, Engine, Executable, Row, event, func, make_url, select
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError, IntegrityError
 from sqlalchemy.ext.asyncio import (
@@ -29,6 +30,7 @@ from ambertill.config import Settings
 from ambertill.errors import ApiError
 
 SessionFactory = async_sessionmaker[AsyncSession]
+AnyRow = Row[*tuple[Any, ...]]
 
 # Both timeouts are below the app's request timeout of 15 s, so that it receives the 503.
 POOL_TIMEOUT_SECONDS = 10
@@ -83,6 +85,14 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def fetch_rows(
+    session: AsyncSession, query: Executable, parameters: Mapping[str, Any] | None = None
+) -> Sequence[AnyRow]:
+    """Run `query` without the ORM layer, which is faster and does not flush."""
+    connection = await session.connection()
+    return (await connection.execute(query, parameters)).all()
 
 
 def build_advisory_key(lock_name: str) -> ColumnElement[int]:

@@ -10,6 +10,7 @@ from pydantic import BaseModel, Field
 from sqlalchemy.dialects.postgresql import insert
 
 from ambertill.auth.context import Context
+from ambertill.database import fetch_rows
 from ambertill.errors import ConflictError
 from ambertill.models.base import generate_id
 from ambertill.models.idempotency import IdempotencyRecord
@@ -42,8 +43,7 @@ async def insert_record(
         "resource_id": resource_id,
         "created_at": context.now,
     }
-    connection = await context.session.connection()
-    if await connection.scalar(INSERT_RECORD, values) is not None:
+    if await fetch_rows(context.session, INSERT_RECORD, values):
         return None
     return await context.session.get_one(IdempotencyRecord, (scope_id, key))
 

@@ -26,6 +26,8 @@ MAX_LINE_QTY = 999
 MAX_PRICE = 9_999_999
 # Above the largest possible order, and below JavaScript's largest safe integer.
 MAX_AMOUNT = 10**15
+MIN_DATE = date(1970, 1, 1)
+MAX_DATE = date(2199, 12, 31)
 
 # PostgreSQL stores neither NUL nor lone surrogates.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -77,7 +79,7 @@ CurrentPassword = Annotated[str, Field(min_length=1, max_length=128)]
 Price = Annotated[int, Field(strict=True, ge=0, le=MAX_PRICE)]
 Amount = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT)]
 PositiveAmount = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]
-LocalDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2199, 12, 31))]
+LocalDate = Annotated[date, Field(ge=MIN_DATE, le=MAX_DATE)]
 DecimalText = Annotated[Decimal, PlainSerializer(format_decimal, return_type=str, when_used="json")]
 # A response field that only some roles see. Leave it None and the JSON omits it.
 Restricted = Annotated[T | None, Field(exclude_if=is_none)]

@@ -5,17 +5,10 @@ import secrets
 import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import create_engine
-from sqlalchemy.orm import sessionmaker
-from starlette.testclient import TestClient
 
-from ambertill.config import Settings
-from ambertill.database import build_driver_url
-from ambertill.main import create_app
 from dev.databases import build_sibling_url, drop_database, get_database_url, recreate_database
 from tests.support.cafe import Cafe
-from tests.support.clock import FakeClock
-from tests.support.server import Server
+from tests.support.server import open_server
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -36,19 +29,8 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def shared_server(database_url):
-    clock = FakeClock()
-    settings = Settings(
-        database_url=database_url,
-        secret_key=secrets.token_hex(),
-        smtp_host=None,
-        database_pool_size=8,
-    )
-    engine = create_engine(build_driver_url(database_url))
-    with TestClient(create_app(settings, clock)) as http:
-        # Tests run the jobs themselves.
-        http.app.state.scheduler.pause()
-        yield Server(http, clock, sessionmaker(engine, expire_on_commit=False))
-    engine.dispose()
+    with open_server(database_url) as server:
+        yield server
 
 
 @pytest.fixture

@@ -2,15 +2,15 @@
 
 from datetime import datetime, timedelta
 from functools import lru_cache
-from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Row, and_, bindparam, delete, func, select, update
+from sqlalchemy import and_, bindparam, delete, func, select, update
 
 from ambertill.auth.caller import Caller, Membership
 from ambertill.auth.permissions import get_permissions
 from ambertill.config import Settings
+from ambertill.database import AnyRow, fetch_rows
 from ambertill.dependencies import PublicContext, Resources
 from ambertill.errors import UnauthorizedError
 from ambertill.models.accounts import User, UserSession
@@ -80,7 +80,7 @@ def start_session(context: PublicContext, user_id: UUID) -> str:
     return encode_token(context.resources.settings, user_session.id, context.now)
 
 
-def build_membership(row: Row[*tuple[Any, ...]]) -> Membership:
+def build_membership(row: AnyRow) -> Membership:
     brand_store_ids = frozenset(row.brand_store_ids)
     return Membership(
         staff_id=row.staff_id,
@@ -95,9 +95,8 @@ def build_membership(row: Row[*tuple[Any, ...]]) -> Membership:
 async def load_caller(context: PublicContext, token: str) -> Caller:
     secret_key = context.resources.settings.secret_key.get_secret_value()
     session_id = decode_session_id(secret_key, token)
-    connection = await context.session.connection()
-    result = await connection.execute(SELECT_CALLER, {"session_id": session_id, "now": context.now})
-    rows = result.all()
+    parameters = {"session_id": session_id, "now": context.now}
+    rows = await fetch_rows(context.session, SELECT_CALLER, parameters)
     if not rows:
         raise UnauthorizedError("unauthorized", "The session has ended")
 

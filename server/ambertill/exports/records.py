@@ -24,7 +24,7 @@ from ambertill.models.menu import Category
 from ambertill.models.orders import Order, OrderLine, Tender
 from ambertill.models.refunds import Refund
 from ambertill.models.stores import Store
-from ambertill.reports.refunds import build_refund_filter
+from ambertill.reports.refunds import REFUND_FILTER, build_refund_parameters
 from ambertill.reports.scope import ReportScope
 from ambertill.reports.sources import RowQuery
 
@@ -133,7 +133,8 @@ class RecordQueries:
             .select_from(Refund)
             .join(Store, Store.id == Refund.store_id)
             .join(Order, Order.id == Refund.order_id)
-            .where(build_refund_filter(scope))
+            .where(REFUND_FILTER)
+            .params(build_refund_parameters(scope))
             .order_by(Refund.local_date, Refund.created_at, Refund.id)
         )
 

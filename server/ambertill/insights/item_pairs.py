@@ -2,18 +2,20 @@
 
 import math
 from collections.abc import Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Integer, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.insights.items import MIN_Z_SCORE
 from ambertill.insights.schemas import ItemPair, ItemPairs, Shortfall
 from ambertill.models.menu import MenuItem
 from ambertill.models.rollups import DayRollup, ItemPairRollup
 from ambertill.reports.names import load_names
 from ambertill.reports.scope import ReportScope
-from ambertill.reports.sources import load_sums, select_rollup_rows
+from ambertill.reports.sources import build_parameters, load_sums, select_day_rows
 
 MIN_ORDER_COUNT = 50
 MIN_PAIR_ORDER_COUNT = 10
@@ -22,11 +24,12 @@ MAX_PAIR_COUNT = 20
 
 
 def rank_pairs(
-    pair_counts: Sequence[tuple[UUID, UUID, int]], total_order_count: int, names: Mapping[UUID, str]
+    pair_counts: Sequence[Sequence[Any]], total_order_count: int, names: Mapping[UUID, str]
 ) -> list[ItemPair]:
-    """Rank by the orders above chance. In `pair_counts`, an item paired with itself is its total.
+    """Rank by the orders above chance. A row of `pair_counts` has two item ids and their orders.
 
-    Each pair leads with its rarer item, which gives the higher of its two confidences.
+    An item paired with itself is its total. Each pair leads with its rarer item, which gives the
+    higher of its two confidences.
     """
     item_counts = {first: count for first, second, count in pair_counts if first == second}
     pairs = []
@@ -61,15 +64,17 @@ async def build_item_pairs(session: AsyncSession, scope: ReportScope) -> ItemPai
         shortfall = Shortfall(unit="orders", count=MIN_ORDER_COUNT - total_order_count)
         return ItemPairs(min_order_count=MIN_PAIR_ORDER_COUNT, shortfall=shortfall)
 
-    rows = select_rollup_rows(scope, ItemPairRollup).subquery()
+    rows = select_day_rows(scope, ItemPairRollup).subquery()
     order_count = func.sum(rows.c.order_count)
-    pair_counts = await session.execute(
+    pair_counts = await fetch_rows(
+        session,
         select(rows.c.first_item_id, rows.c.second_item_id, order_count.cast(Integer))
         .group_by(rows.c.first_item_id, rows.c.second_item_id)
-        .having(order_count >= MIN_PAIR_ORDER_COUNT)
+        .having(order_count >= MIN_PAIR_ORDER_COUNT),
+        build_parameters(scope, ItemPairRollup),
     )
     names = await load_names(session, MenuItem, scope.brand_id)
     return ItemPairs(
         min_order_count=MIN_PAIR_ORDER_COUNT,
-        items=rank_pairs(pair_counts.all(), total_order_count, names),
+        items=rank_pairs(pair_counts, total_order_count, names),
     )

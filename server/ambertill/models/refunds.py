@@ -1,11 +1,12 @@
 from datetime import date, datetime
+from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ambertill.models.base import BrandRecord, Money, StoreRecord
-from ambertill.models.stores import PaymentMethod
+from ambertill.models.stores import PaymentMethod, TaxMode
 
 
 class RefundLine(BrandRecord):
@@ -17,6 +18,9 @@ class RefundLine(BrandRecord):
     # The discounted price of the units, and their inclusive or exclusive tax.
     total: Mapped[Money]
     tax: Mapped[Money]
+    # Copied from the order and its line, so that the tax report reads neither.
+    tax_mode: Mapped[TaxMode]
+    tax_rate: Mapped[Decimal] = mapped_column(Numeric(6, 3))
 
 
 class Refund(StoreRecord):

@@ -127,9 +127,22 @@ class ItemPairRollup(Rollup):
     order_count: Mapped[int]
 
 
-class ItemMonthRollup(LineRollup):
-    """The item rows of a whole month. `local_date` is the month's first day."""
+# The rows of a whole month, whose first day is `local_date`.
 
+
+class PeriodMonthRollup(OrderRollup):
+    __tablename__ = "period_month_rollups"
+
+    period: Mapped[PeriodName] = mapped_column(primary_key=True)
+
+
+class CategoryMonthRollup(LineRollup):
+    __tablename__ = "category_month_rollups"
+
+    category_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class ItemMonthRollup(LineRollup):
     __tablename__ = "item_month_rollups"
 
     menu_item_id: Mapped[UUID] = mapped_column(primary_key=True)

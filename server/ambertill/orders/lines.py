@@ -4,12 +4,12 @@ from collections import Counter
 from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam, exists, select
+from sqlalchemy import any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import AnyRow, fetch_rows
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
 from ambertill.menu.schemas import OptionRead
 from ambertill.models.base import generate_id
@@ -18,8 +18,6 @@ from ambertill.models.stores import Store, TaxMode
 from ambertill.orders.drafts import LineDraft, OrderDraft
 from ambertill.orders.pricing import calculate_unit_price
 from ambertill.orders.schemas import OptionSelection, OrderLineCreate
-
-ItemRow = Row[*tuple[Any, ...]]
 
 IS_SOLD_OUT = exists().where(
     SoldOutMark.menu_item_id == MenuItem.id,
@@ -40,9 +38,9 @@ SELECT_ITEMS = select(
 
 async def load_available_items(
     session: AsyncSession, store: Store, local_date: date, item_ids: set[UUID]
-) -> dict[UUID, ItemRow]:
-    connection = await session.connection()
-    rows = await connection.execute(
+) -> dict[UUID, AnyRow]:
+    rows = await fetch_rows(
+        session,
         SELECT_ITEMS,
         {
             "brand_id": store.brand_id,
@@ -66,7 +64,7 @@ async def load_available_items(
 
 
 def select_options(
-    item: ItemRow, selections: Sequence[OptionSelection], field_path: str
+    item: AnyRow, selections: Sequence[OptionSelection], field_path: str
 ) -> list[OptionRead]:
     """Return the options of `item` that `selections` name, in the menu's sequence."""
     keys = {(selection.group, selection.choice) for selection in selections}

@@ -2,16 +2,16 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import Select, and_, bindparam, or_, select
+from sqlalchemy import Executable, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
 from ambertill.clock import get_local_date
+from ambertill.database import fetch_rows
 from ambertill.errors import InvalidFieldError
 from ambertill.models.brands import Brand
 from ambertill.models.orders import IS_OPEN, Order
@@ -50,14 +50,13 @@ def build_active_condition(now: datetime) -> Condition:
 
 async def select_by_revision(
     session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: Executable,
     parameters: dict[str, object],
     membership: Membership,
     store_revision: int,
 ) -> Selection:
     """Run `statement`, which narrows `SELECT_VERSION_PAGE` to one store."""
-    connection = await session.connection()
-    rows = (await connection.execute(statement, parameters)).all()
+    rows = await fetch_rows(session, statement, parameters)
     versions = [OrderVersion(*row) for row in rows[:MAX_PAGE_SIZE]]
     documents = await get_documents(session, versions, membership)
     last_revision = max((version.revision or 0 for version in versions), default=0)
@@ -99,8 +98,7 @@ async def list_orders(context: Context, query: OrderQuery) -> bytes:
         await context.get_in_brand(DiningTable, query.table_id, membership.brand_id)
 
     # The revision is read before the rows, so a change between the two reads is not lost.
-    connection = await context.session.connection()
-    store = (await connection.execute(SELECT_STORE_STATE, {"store_id": query.store_id})).one()
+    [store] = await fetch_rows(context.session, SELECT_STORE_STATE, {"store_id": query.store_id})
     selection = await select_orders(context, query, membership, store.revision)
     page = OrderPage(
         items=[],

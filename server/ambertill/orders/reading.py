@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
+from ambertill.database import fetch_rows
 from ambertill.models.orders import Order
 from ambertill.orders.schemas import OrderRead
 from ambertill.pagination import PageQuery, decode_cursor, split_page
@@ -61,12 +62,11 @@ async def read_orders(
     session: AsyncSession, statement: Select[str], membership: Membership, **parameters: object
 ) -> list[OrderRead]:
     """Run `statement`, which narrows `SELECT_ORDER_DOCUMENTS` to authorized orders."""
-    connection = await session.connection()
     return [
         hide_costs_unless_permitted(
             OrderRead.model_validate_json(document, by_alias=False, by_name=True), membership
         )
-        for document in await connection.scalars(statement, parameters)
+        for (document,) in await fetch_rows(session, statement, parameters)
     ]
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,7 +16,7 @@ from ambertill.models.refunds import Refund, RefundLine
 from ambertill.orders.changes import lock_order, record_order_change
 from ambertill.orders.tenders import check_method_enabled
 from ambertill.refunds.planning import plan_refund
-from ambertill.refunds.schemas import RefundCreate
+from ambertill.refunds.schemas import RefundCreate, RefundLineRead
 
 SELECT_WHOLE_ORDER = select(Order).options(
     joinedload(Order.member),
@@ -30,6 +31,19 @@ async def load_order(session: AsyncSession, order_id: UUID) -> Order:
     statement = SELECT_WHOLE_ORDER.where(Order.id == order_id)
     result = await session.scalars(statement.execution_options(populate_existing=True))
     return result.unique().one()
+
+
+def build_refund_lines(order: Order, amounts: Sequence[RefundLineRead]) -> list[RefundLine]:
+    tax_rates = {line.id: line.tax_rate for line in order.lines}
+    return [
+        RefundLine(
+            brand_id=order.brand_id,
+            tax_mode=order.tax_mode,
+            tax_rate=tax_rates[line.order_line_id],
+            **line.model_dump(),
+        )
+        for line in amounts
+    ]
 
 
 async def debit_member(context: Context, member: Member, order: Order, refund: Refund) -> None:
@@ -70,7 +84,7 @@ async def create_refund(
         created_by=context.caller.user_id,
         created_by_name=context.caller.name,
         created_at=context.now,
-        lines=[RefundLine(brand_id=order.brand_id, **line.model_dump()) for line in amounts.lines],
+        lines=build_refund_lines(order, amounts.lines),
         **amounts.model_dump(exclude={"lines"}),
     )
     order.refunds.append(refund)

@@ -2,16 +2,29 @@ from collections import Counter, defaultdict
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, func, select
+from sqlalchemy import Date, DateTime, bindparam, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.models.menu import Category
 from ambertill.models.rollups import CategoryRollup
 from ambertill.reports.intervals import Interval, choose_chart_interval, group_dates
 from ambertill.reports.names import load_names
 from ambertill.reports.schemas import CategoriesReport, CategorySales, DateRange, PreviousRange
 from ambertill.reports.scope import ReportScope
-from ambertill.reports.sources import build_sum, load_sums, select_rollup_rows
+from ambertill.reports.sources import build_parameters, build_sum, load_sums, select_range
+
+INTERVAL_START = func.date_trunc(bindparam("interval"), CategoryRollup.local_date.cast(DateTime))
+SELECT_TRENDS = (
+    select_range(CategoryRollup.__table__)
+    .with_only_columns(
+        CategoryRollup.category_id,
+        INTERVAL_START.cast(Date).label("start_date"),
+        build_sum(CategoryRollup.qty, "qty"),
+        build_sum(CategoryRollup.revenue, "revenue"),
+    )
+    .group_by("category_id", "start_date")
+)
 
 
 async def build_categories(session: AsyncSession, scope: ReportScope) -> CategoriesReport:
@@ -50,17 +63,12 @@ async def load_category_trends(
     session: AsyncSession, scope: ReportScope, interval: Interval
 ) -> tuple[Counter[UUID], dict[UUID, Counter[date]]]:
     """Return each category's quantity, and its revenue by the first day of each `interval`."""
-    rows = select_rollup_rows(scope, CategoryRollup).subquery()
-    query = select(
-        rows.c.category_id,
-        func.date_trunc(interval.value, rows.c.local_date.cast(DateTime)).cast(Date).label("start"),
-        build_sum(rows.c.qty, "qty"),
-        build_sum(rows.c.revenue, "revenue"),
-    ).group_by("category_id", "start")
-
+    parameters = {**build_parameters(scope, CategoryRollup), "interval": interval.value}
     quantities: Counter[UUID] = Counter()
     revenues: dict[UUID, Counter[date]] = defaultdict(Counter)
-    for category_id, start_date, qty, revenue in await session.execute(query):
+    for category_id, start_date, qty, revenue in await fetch_rows(
+        session, SELECT_TRENDS, parameters
+    ):
         quantities[category_id] += qty
         revenues[category_id][start_date] = revenue
     return quantities, revenues

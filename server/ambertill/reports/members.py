@@ -1,9 +1,10 @@
-from collections.abc import Sequence
+from datetime import date
 from typing import Any
 
-from sqlalchemy import CTE, ColumnElement, and_, func, select, true
+from sqlalchemy import BigInteger, ColumnElement, and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.members.segments import (
     Segment,
     build_new_member_filter,
@@ -22,82 +23,100 @@ from ambertill.reports.schemas import (
     TopSpender,
 )
 from ambertill.reports.scope import ReportScope
-from ambertill.reports.sources import RowQuery, SumRow, build_sum, load_sums
+from ambertill.reports.sources import RowQuery, SumRow, load_sums
+from ambertill.schemas import MAX_DATE, MIN_DATE
 
 TOP_SPENDER_COUNT = 20
-LONG_RANGE_DAY_COUNT = 75
+# From this share of a brand's member orders on, scanning all of them, already sorted by member,
+# is faster than grouping those of the range.
+MIN_SORTED_SCAN_SHARE = 0.25
 
 
 async def build_members(session: AsyncSession, scope: ReportScope) -> MembersReport:
-    spenders = await load_top_spenders(session, scope)
-    member_counts = (spenders[0].member_count, spenders[0].repeat_count) if spenders else (0, 0)
-    previous_scope = scope.get_previous()
-    [previous_counts] = await session.execute(
-        select_member_counts(build_member_sales(previous_scope))
-    )
+    [sales] = await load_sums(session, scope, DayRollup)
+    [previous_sales] = await load_sums(session, scope.get_previous(), DayRollup)
+    order_count = sales.member_order_count + previous_sales.member_order_count
+    order_filter = await build_member_order_filter(session, scope, order_count)
+    rows = await fetch_rows(session, select_counts_and_spenders(order_filter, scope.start_date))
+    counts = rows[0]
     return MembersReport(
-        **await load_activity_fields(session, scope, *member_counts),
+        **build_activity_fields(sales, counts.member_count, counts.repeat_count),
         previous_range=PreviousRange.from_scope(scope),
         previous=MemberActivity(
-            **await load_activity_fields(session, previous_scope, *previous_counts)
+            **build_activity_fields(
+                previous_sales, counts.previous_member_count, counts.previous_repeat_count
+            )
         ),
         segments=await count_segments(session, scope),
-        top_spenders=[TopSpender.model_validate(spender) for spender in spenders],
+        top_spenders=[TopSpender.model_validate(row) for row in rows if row.id],
     )
 
 
-def build_member_order_filter(scope: ReportScope) -> ColumnElement[bool]:
-    """Over a long range of the whole brand, select the index that is already sorted by member."""
-    if scope.covers_brand and scope.day_count >= LONG_RANGE_DAY_COUNT:
-        is_in_range = Order.local_date.between(scope.start_date, scope.end_date)
-        return and_(IS_MEMBER_SALE, Order.brand_id == scope.brand_id, is_in_range)
-    return and_(scope.build_order_filter(), Order.member_id.is_not(None))
+async def build_member_order_filter(
+    session: AsyncSession, scope: ReportScope, order_count: int
+) -> ColumnElement[bool]:
+    """Select the `order_count` member orders of the range and the previous one."""
+    previous = scope.get_previous()
+    if scope.is_today:
+        return and_(IS_MEMBER_SALE, scope.build_order_filter() | previous.build_order_filter())
 
-
-def build_member_sales(scope: ReportScope) -> CTE:
-    return (
-        select(
-            Order.member_id, func.count().label("order_count"), build_sum(Order.total, "revenue")
+    if scope.covers_brand:
+        all_time = scope.replace_range(MIN_DATE, MAX_DATE)
+        [(total_count,)] = await load_sums(
+            session, all_time, DayRollup, sums=["member_order_count"]
         )
-        .where(build_member_order_filter(scope))
+        if order_count >= MIN_SORTED_SCAN_SHARE * total_count:
+            is_in_ranges = Order.local_date.between(previous.start_date, scope.end_date)
+            return and_(IS_MEMBER_SALE, Order.brand_id == scope.brand_id, is_in_ranges)
+    both_ranges = scope.replace_range(previous.start_date, scope.end_date)
+    return and_(both_ranges.build_order_filter(), Order.member_id.is_not(None))
+
+
+def select_counts_and_spenders(order_filter: ColumnElement[bool], start_date: date) -> RowQuery:
+    """Read the orders once. Those before `start_date` are the previous range's.
+
+    Each top spender's row also has the member counts. With no spender, one row has only those.
+    """
+    is_current = Order.local_date >= start_date
+    sales = (
+        select(
+            Order.member_id,
+            func.count().filter(is_current).label("order_count"),
+            func.count().filter(~is_current).label("previous_order_count"),
+            func.sum(Order.total).filter(is_current).cast(BigInteger).label("revenue"),
+        )
+        .where(order_filter)
         .group_by(Order.member_id)
         .cte("member_sales")
     )
-
-
-def select_member_counts(sales: CTE) -> RowQuery:
-    """Count the members with at least one order, and those with at least two."""
-    return select(
-        func.count().label("member_count"),
-        func.count().filter(sales.c.order_count > 1).label("repeat_count"),
-    ).select_from(sales)
-
-
-async def load_top_spenders(session: AsyncSession, scope: ReportScope) -> Sequence[SumRow]:
-    """Each row also has the member counts, so that the orders are read once."""
-    sales = build_member_sales(scope)
-    counts = select_member_counts(sales).subquery()
-    ranked = (
-        select(sales)
-        .order_by(sales.c.revenue.desc())
-        .fetch(TOP_SPENDER_COUNT, with_ties=True)
+    top_revenues = (
+        select(sales.c.revenue)
+        .order_by(sales.c.revenue.desc().nulls_last())
+        .limit(TOP_SPENDER_COUNT)
         .subquery()
     )
-    rows = await session.execute(
-        select(Member.id, Member.name, ranked, counts)
-        .join_from(ranked, Member, Member.id == ranked.c.member_id)
-        .join(counts, true())
-        .order_by(ranked.c.revenue.desc(), Member.folded_name, Member.id)
+    counts = select(
+        func.count().filter(sales.c.order_count > 0).label("member_count"),
+        func.count().filter(sales.c.order_count > 1).label("repeat_count"),
+        func.count().filter(sales.c.previous_order_count > 0).label("previous_member_count"),
+        func.count().filter(sales.c.previous_order_count > 1).label("previous_repeat_count"),
+    ).subquery()
+    spenders = (
+        select(Member.id, Member.name, Member.folded_name, sales.c.order_count, sales.c.revenue)
+        .join_from(sales, Member, Member.id == sales.c.member_id)
+        .where(sales.c.revenue >= select(func.min(top_revenues.c.revenue)).scalar_subquery())
+        .subquery()
+    )
+    return (
+        select(counts, spenders)
+        .outerjoin_from(counts, spenders, true())
+        .order_by(spenders.c.revenue.desc(), spenders.c.folded_name, spenders.c.id)
         .limit(TOP_SPENDER_COUNT)
     )
-    return rows.all()
 
 
-async def load_activity_fields(
-    session: AsyncSession, scope: ReportScope, member_count: int, repeat_count: int
-) -> dict[str, Any]:
+def build_activity_fields(sales: SumRow, member_count: int, repeat_count: int) -> dict[str, Any]:
     """Return the fields of `MemberActivity`."""
-    [sales] = await load_sums(session, scope, DayRollup)
     return {
         "purchasing_member_count": member_count,
         "repeat_member_count": repeat_count,
@@ -120,5 +139,5 @@ async def count_segments(session: AsyncSession, scope: ReportScope) -> SegmentCo
     conditions = {segment: build_segment_filter(segment, today) for segment in Segment}
     conditions[Segment.NEW] = build_new_member_filter(scope.start_date, scope.end_date)
     counts = [func.count().filter(value).label(name.value) for name, value in conditions.items()]
-    result = await session.execute(select(*counts).where(Member.brand_id == scope.brand_id))
-    return SegmentCounts.model_validate(result.one())
+    [row] = await fetch_rows(session, select(*counts).where(Member.brand_id == scope.brand_id))
+    return SegmentCounts.model_validate(row)

@@ -1,27 +1,30 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.models.menu import Category, MenuItem
 from ambertill.reports.schemas import ItemSales, MenuRankingReport, PreviousRange
 from ambertill.reports.scope import ReportScope
 from ambertill.reports.sources import load_item_sums
+
+SELECT_MENU = (
+    select(
+        MenuItem.id,
+        MenuItem.name,
+        MenuItem.category_id,
+        Category.name,
+        MenuItem.listed & MenuItem.deleted_at.is_(None),
+    )
+    .join(Category, Category.id == MenuItem.category_id)
+    .where(MenuItem.brand_id == bindparam("brand_id"))
+)
 
 
 async def build_menu_ranking(session: AsyncSession, scope: ReportScope) -> MenuRankingReport:
     """Rank every item that sold from the most units down, and every listed one from the fewest."""
     current = await load_item_sums(session, scope, ["qty", "revenue"])
     previous = await load_item_sums(session, scope.get_previous(), ["qty", "revenue"])
-    menu = await session.execute(
-        select(
-            MenuItem.id,
-            MenuItem.name,
-            MenuItem.category_id,
-            Category.name,
-            MenuItem.listed & MenuItem.deleted_at.is_(None),
-        )
-        .join(Category, Category.id == MenuItem.category_id)
-        .where(MenuItem.brand_id == scope.brand_id)
-    )
+    menu = await fetch_rows(session, SELECT_MENU, {"brand_id": scope.brand_id})
 
     sold_items, listed_items = [], []
     for item_id, name, category_id, category_name, is_listed in menu:

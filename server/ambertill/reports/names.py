@@ -2,14 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.models.menu import Category, MenuItem
+
+SELECT_NAMES = {
+    model: select(model.id, model.name).where(model.brand_id == bindparam("brand_id"))
+    for model in (Category, MenuItem)
+}
 
 
 async def load_names(
     session: AsyncSession, model: type[Category] | type[MenuItem], brand_id: UUID
 ) -> dict[UUID, str]:
-    rows = await session.execute(select(model.id, model.name).where(model.brand_id == brand_id))
+    rows = await fetch_rows(session, SELECT_NAMES[model], {"brand_id": brand_id})
     return {row.id: row.name for row in rows}

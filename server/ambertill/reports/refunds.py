@@ -2,22 +2,21 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import and_, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.models.refunds import Refund
 from ambertill.reports.scope import ReportScope
 from ambertill.reports.sources import SumRow, build_sum
 
-
-def build_refund_filter(scope: ReportScope) -> ColumnElement[bool]:
-    return Refund.store_id.in_(scope.store_ids) & Refund.local_date.between(
-        scope.start_date, scope.end_date
-    )
-
-
-async def load_refunds_by_method(session: AsyncSession, scope: ReportScope) -> Sequence[SumRow]:
-    query = select(
+# Takes the parameters of `build_refund_parameters`.
+REFUND_FILTER = and_(
+    Refund.store_id == any_(bindparam("store_ids")),
+    Refund.local_date.between(bindparam("start_date"), bindparam("end_date")),
+)
+SELECT_REFUNDS_BY_METHOD = (
+    select(
         Refund.method,
         func.count().label("refund_count"),
         build_sum(Refund.total, "total"),
@@ -25,5 +24,18 @@ async def load_refunds_by_method(session: AsyncSession, scope: ReportScope) -> S
         build_sum(Refund.tip, "tip"),
         build_sum(Refund.amount, "amount"),
     )
-    rows = await session.execute(query.where(build_refund_filter(scope)).group_by(Refund.method))
-    return rows.all()
+    .where(REFUND_FILTER)
+    .group_by(Refund.method)
+)
+
+
+def build_refund_parameters(scope: ReportScope) -> dict[str, object]:
+    return {
+        "store_ids": scope.store_ids,
+        "start_date": scope.start_date,
+        "end_date": scope.end_date,
+    }
+
+
+async def load_refunds_by_method(session: AsyncSession, scope: ReportScope) -> Sequence[SumRow]:
+    return await fetch_rows(session, SELECT_REFUNDS_BY_METHOD, build_refund_parameters(scope))

@@ -1,4 +1,8 @@
-"""Reads a scope's sums from the rollups, choosing the fewest rows that give the exact result."""
+"""Reads a scope's sums from the rollups, choosing the fewest rows that give the exact result.
+
+Building a statement takes longer than running it, so those of stored rows are built once and take
+the scope as the parameters of `build_parameters`.
+"""
 
 from collections.abc import Sequence
 from functools import cache
@@ -8,13 +12,13 @@ from uuid import UUID
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import (
     BigInteger,
+    FromClause,
     Label,
-    Row,
     Select,
     SQLColumnExpression,
-    Uuid,
+    any_,
+    bindparam,
     cast,
-    column,
     func,
     literal_column,
     select,
@@ -22,41 +26,78 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.models.rollups import ItemMonthRollup, ItemRollup, Rollup
+from ambertill.database import AnyRow, fetch_rows
+from ambertill.models.rollups import ItemRollup, Rollup
 from ambertill.reports.scope import ONE_DAY, ReportScope
-from ambertill.rollups.definitions import DEFINITIONS
+from ambertill.rollups.definitions import DEFINITIONS, MONTH_MODELS
 from ambertill.rollups.service import compute_rollup_rows
 
-SumRow = Row[*tuple[Any, ...]]
+SumRow = AnyRow
 RowQuery = Select[*tuple[Any, ...]]
 
 
 def build_sum(value: SQLColumnExpression[Any], name: str) -> Label[int]:
     """Return the sum of `value` as an integer, which is 0 for no rows."""
-    return cast(func.coalesce(func.sum(value), 0), BigInteger).label(name)
+    return cast(func.coalesce(func.sum(value), literal_column("0")), BigInteger).label(name)
+
+
+def build_parameters(
+    scope: ReportScope, model: type[Rollup], by_store: bool = False
+) -> dict[str, Any]:
+    """With `by_store`, each row's `scope_id` is a store. Ranges exclude their stop dates."""
+    definition = DEFINITIONS[model]
+    can_use_brand_rows = scope.covers_brand and definition.has_brand_rows and not by_store
+    use_brand_rows = can_use_brand_rows or not definition.has_store_rows
+    stop_date = scope.end_date + ONE_DAY
+    months_start = min(scope.start_date - ONE_DAY + relativedelta(months=1, day=1), stop_date)
+    return {
+        "scope_ids": [scope.brand_id] if use_brand_rows else scope.store_ids,
+        "start_date": scope.start_date,
+        "months_start": months_start,
+        "months_stop": max(stop_date.replace(day=1), months_start),
+        "stop_date": stop_date,
+    }
+
+
+def select_range(rows: FromClause, start: str = "start_date", stop: str = "stop_date") -> RowQuery:
+    """Select the scope's `rows` between the parameters named `start` and `stop`."""
+    return select(rows).where(
+        rows.c.scope_id == any_(bindparam("scope_ids")),
+        rows.c.local_date >= bindparam(start),
+        rows.c.local_date < bindparam(stop),
+    )
+
+
+def is_stored(scope: ReportScope, model: type[Rollup]) -> bool:
+    has_rows = DEFINITIONS[model].has_store_rows or scope.covers_brand
+    return has_rows and scope.cutoff_minutes is None
+
+
+def select_day_rows(scope: ReportScope, model: type[Rollup]) -> RowQuery:
+    """Select the rows of `model`, computing from the orders those that are not stored."""
+    if is_stored(scope, model):
+        return select_range(model.__table__)
+    return select_range(compute_rollup_rows(model, scope.build_order_filter()))
+
+
+def select_sums(rows: FromClause, group_by: Sequence[str], sums: Sequence[str]) -> RowQuery:
+    keys = [rows.c[name] for name in group_by]
+    return select(*keys, *(build_sum(rows.c[name], name) for name in sums)).group_by(*keys)
 
 
 @cache
-def build_column_sum(name: str) -> Label[int]:
-    """Like `build_sum` for a rollup's column. As cached SQL text, it saves each report some ms."""
-    return literal_column(f"coalesce(sum({name}), 0)::bigint", BigInteger).label(name)
-
-
-def select_rollup_rows(scope: ReportScope, model: type[Rollup], by_store: bool = False) -> RowQuery:
-    """Select the rows of `model` that sum to `scope`. With `by_store`, `scope_id` is a store."""
-    definition = DEFINITIONS[model]
-    if not definition.has_store_rows and not scope.covers_brand:
-        return select(compute_rollup_rows(model, scope.build_order_filter()))
-    use_brand_rows = scope.covers_brand and definition.has_brand_rows and not by_store
-    scope_ids: list[UUID] = [scope.brand_id] if use_brand_rows else scope.store_ids
-    rows = (
-        model.__table__
-        if scope.cutoff_minutes is None
-        else compute_rollup_rows(model, scope.build_order_filter())
+def select_stored_sums(
+    model: type[Rollup], group_by: tuple[str, ...], sums: tuple[str, ...]
+) -> RowQuery:
+    """Where `model` has month rows, read them for whole months and day rows around them."""
+    if model not in MONTH_MODELS or "local_date" in group_by:
+        return select_sums(select_range(model.__table__).subquery(), group_by, sums)
+    rows = union_all(
+        select_range(model.__table__, "start_date", "months_start"),
+        select_range(MONTH_MODELS[model].__table__, "months_start", "months_stop"),
+        select_range(model.__table__, "months_stop", "stop_date"),
     )
-    return select(rows).where(
-        rows.c.scope_id.in_(scope_ids), rows.c.local_date.between(scope.start_date, scope.end_date)
-    )
+    return select_sums(rows.subquery(), group_by, sums)
 
 
 async def load_sums(
@@ -67,32 +108,17 @@ async def load_sums(
     sums: Sequence[str] | None = None,
 ) -> Sequence[SumRow]:
     """Return the `sums` columns of `model` (by default, all) for each value of `group_by`."""
-    rows = select_rollup_rows(scope, model, by_store="scope_id" in group_by)
-    keys = [column(name, model.__table__.c[name].type) for name in group_by]
-    totals = map(build_column_sum, sums or DEFINITIONS[model].sums)
-    return (await session.execute(rows.with_only_columns(*keys, *totals).group_by(*keys))).all()
-
-
-def list_item_row_queries(scope: ReportScope) -> list[RowQuery]:
-    """Cover `scope` with month rows for its whole months, and day rows for the days around them."""
-    months_start = (scope.start_date - ONE_DAY).replace(day=1) + relativedelta(months=1)
-    months_end = (scope.end_date + ONE_DAY).replace(day=1) - ONE_DAY
-    if months_end < months_start:
-        return [select_rollup_rows(scope, ItemRollup)]
-    parts = [
-        (ItemRollup, scope.start_date, months_start - ONE_DAY),
-        (ItemMonthRollup, months_start, months_end),
-        (ItemRollup, months_end + ONE_DAY, scope.end_date),
-    ]
-    return [select_rollup_rows(scope.replace_range(*dates), model) for model, *dates in parts]
+    sum_names = tuple(sums or DEFINITIONS[model].sums)
+    if is_stored(scope, model):
+        query = select_stored_sums(model, tuple(group_by), sum_names)
+    else:
+        query = select_sums(select_day_rows(scope, model).subquery(), group_by, sum_names)
+    return await fetch_rows(session, query, build_parameters(scope, model, "scope_id" in group_by))
 
 
 async def load_item_sums(
     session: AsyncSession, scope: ReportScope, sums: Sequence[str] | None = None
 ) -> dict[UUID, SumRow]:
     """Return the `sums` columns of `ItemRollup` (by default, all) for each item that was sold."""
-    rows = union_all(*list_item_row_queries(scope)).subquery()
-    item_id = column("menu_item_id", Uuid)
-    totals = map(build_column_sum, sums or DEFINITIONS[ItemRollup].sums)
-    result = await session.execute(select(item_id, *totals).select_from(rows).group_by(item_id))
-    return {row.menu_item_id: row for row in result}
+    rows = await load_sums(session, scope, ItemRollup, ["menu_item_id"], sums)
+    return {row.menu_item_id: row for row in rows}

@@ -1,12 +1,28 @@
-from sqlalchemy import Integer, func, select
+from datetime import date
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import fetch_rows
 from ambertill.models.rollups import HourRollup, PeriodRollup
 from ambertill.models.stores import PeriodName
 from ambertill.reports.sales import build_comparison_fields, load_sales
 from ambertill.reports.schemas import HeatmapCell, PeriodSales, PreviousRange, TimePeriodsReport
 from ambertill.reports.scope import ReportScope
-from ambertill.reports.sources import build_sum, select_rollup_rows
+from ambertill.reports.sources import build_parameters, build_sum, select_range
+
+# A Monday before every report's range. Counting days from it is faster than `date_part`.
+FIRST_MONDAY = date(1969, 12, 29)
+SELECT_HEATMAP = (
+    select_range(HourRollup.__table__)
+    .with_only_columns(
+        ((HourRollup.local_date - FIRST_MONDAY) % 7).label("weekday"),
+        HourRollup.hour,
+        build_sum(HourRollup.revenue, "revenue"),
+        build_sum(HourRollup.order_count, "order_count"),
+    )
+    .group_by("weekday", "hour")
+    .order_by("weekday", "hour")
+)
 
 
 async def build_time_periods(session: AsyncSession, scope: ReportScope) -> TimePeriodsReport:
@@ -23,15 +39,8 @@ async def build_time_periods(session: AsyncSession, scope: ReportScope) -> TimeP
 
 
 async def list_heatmap_cells(session: AsyncSession, scope: ReportScope) -> list[HeatmapCell]:
-    rows = select_rollup_rows(scope, HourRollup).subquery()
-    cells = await session.execute(
-        select(
-            (func.date_part("isodow", rows.c.local_date).cast(Integer) - 1).label("weekday"),
-            rows.c.hour,
-            build_sum(rows.c.revenue, "revenue"),
-            build_sum(rows.c.order_count, "order_count"),
-        )
-        .group_by("weekday", "hour")
-        .order_by("weekday", "hour")
-    )
-    return [HeatmapCell(**cell) for cell in cells.mappings()]
+    cells = await fetch_rows(session, SELECT_HEATMAP, build_parameters(scope, HourRollup))
+    return [
+        HeatmapCell(weekday=weekday, hour=hour, revenue=revenue, order_count=order_count)
+        for weekday, hour, revenue, order_count in cells
+    ]

@@ -5,12 +5,13 @@ completion takes longer than PostgreSQL needs to run them. They read the common 
 expressions of `build_sources`.
 """
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from sqlalchemy import CTE, ColumnElement, select, text
 
 from ambertill.models.orders import IS_COMPLETED, Order
 from ambertill.models.rollups import (
+    CategoryMonthRollup,
     CategoryRollup,
     DayRollup,
     HourRollup,
@@ -19,6 +20,7 @@ from ambertill.models.rollups import (
     ItemRollup,
     OrderTypeRollup,
     PaymentMethodRollup,
+    PeriodMonthRollup,
     PeriodRollup,
     Rollup,
     TaxRateRollup,
@@ -140,20 +142,22 @@ LINE_SUMS = {
 # An order of more distinct items is a bulk order. It forms no pairs, whose number is quadratic.
 MAX_PAIRED_ITEM_COUNT = 20
 ITEM_PAIRS = f"""(
-    SELECT brand_id, local_date, first_item_id, second_item_id
-    FROM selected_orders o,
-    LATERAL (
-        SELECT array_agg(DISTINCT menu_item_id) AS item_ids FROM order_lines WHERE order_id = o.id
-    ) basket,
-    unnest(item_ids) AS first_item_id,
-    unnest(CASE WHEN cardinality(item_ids) <= {MAX_PAIRED_ITEM_COUNT} THEN item_ids
-        ELSE ARRAY[first_item_id] END) AS second_item_id
+    SELECT * FROM (
+        SELECT brand_id, local_date, first_item_id,
+            unnest(CASE WHEN cardinality(item_ids) <= {MAX_PAIRED_ITEM_COUNT} THEN item_ids
+                ELSE ARRAY[first_item_id] END) AS second_item_id
+        FROM (
+            SELECT brand_id, local_date, item_ids, unnest(item_ids) AS first_item_id
+            FROM selected_orders o, LATERAL (
+                SELECT array_agg(DISTINCT menu_item_id) AS item_ids
+                FROM order_lines WHERE order_id = o.id
+            ) basket
+        ) items
+    ) pairs
     WHERE first_item_id <= second_item_id
 ) s"""
 
-# In lock order. The month rows come last, because an import of earlier days shares only those
-# with today's completions.
-DEFINITIONS = {
+DAY_DEFINITIONS = {
     definition.model: definition
     for definition in (
         RollupDefinition(
@@ -221,12 +225,17 @@ DEFINITIONS = {
             sums={"order_count": "1"},
             has_store_rows=False,
         ),
-        RollupDefinition(
-            ItemMonthRollup,
-            source="selected_lines s",
-            date="date_trunc('month', s.local_date::timestamp)::date",
-            keys={"menu_item_id": "s.menu_item_id"},
-            sums=LINE_SUMS,
-        ),
     )
+}
+MONTH_MODELS: dict[type[Rollup], type[Rollup]] = {
+    PeriodRollup: PeriodMonthRollup,
+    CategoryRollup: CategoryMonthRollup,
+    ItemRollup: ItemMonthRollup,
+}
+MONTH_START = "date_trunc('month', s.local_date::timestamp)::date"
+# In lock order. The month rows come last, because an import of earlier days shares only those
+# with today's completions.
+DEFINITIONS = DAY_DEFINITIONS | {
+    month_model: replace(DAY_DEFINITIONS[day_model], model=month_model, date=MONTH_START)
+    for day_model, month_model in MONTH_MODELS.items()
 }

@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.database import acquire_advisory_lock
 from ambertill.models.orders import Order
-from ambertill.models.rollups import PeriodRollup, Rollup
+from ambertill.models.rollups import PeriodMonthRollup, PeriodRollup, Rollup
 from ambertill.models.stores import Store
 from ambertill.rollups.definitions import DEFINITIONS, OrderFilter, build_sources, build_text_cte
 from ambertill.stores.locking import lock_brand_stores
@@ -44,7 +44,8 @@ SUBTRACT_ORDERS = build_write_batch(rollup.build_upsert(-1) for rollup in DEFINI
 DELETE_EMPTY_ROWS = build_write_batch(
     rollup.build_empty_row_delete() for rollup in DEFINITIONS.values()
 )
-ADD_PERIODS = build_write_batch([DEFINITIONS[PeriodRollup].build_upsert(1)])
+PERIOD_MODELS = (PeriodRollup, PeriodMonthRollup)
+ADD_PERIODS = build_write_batch(DEFINITIONS[model].build_upsert(1) for model in PERIOD_MODELS)
 
 
 async def lock_store_periods(session: AsyncSession, store_id: UUID) -> None:
@@ -68,7 +69,8 @@ async def remove_orders_from_rollups(session: AsyncSession, order_filter: OrderF
 
 async def regroup_store_periods(session: AsyncSession, store: Store) -> None:
     """Group the history of `store` by its current period boundaries. Needs both of its locks."""
-    await session.execute(delete(PeriodRollup).where(PeriodRollup.scope_id == store.id))
+    for model in PERIOD_MODELS:
+        await session.execute(delete(model).where(model.scope_id == store.id))
     await ADD_PERIODS.execute(session, Order.store_id == store.id)
 
 

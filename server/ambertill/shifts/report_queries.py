@@ -78,10 +78,8 @@ TAXED_LINES = union_all(
     .join_from(Order, OrderLine)
     .join(OrderEvent, IS_SHIFT_EVENT)
     .where(IS_SALE | IS_CANCELLATION),
-    select(Order.tax_mode, OrderLine.tax_rate, -RefundLine.total, -RefundLine.tax)
+    select(RefundLine.tax_mode, RefundLine.tax_rate, -RefundLine.total, -RefundLine.tax)
     .join_from(Refund, RefundLine)
-    .join(OrderLine, OrderLine.id == RefundLine.order_line_id)
-    .join(Order, Order.id == Refund.order_id)
     .where(Refund.shift_id == SHIFT_ID),
 ).subquery()
 TAXES_BY_RATE = (

@@ -1,4 +1,5 @@
 from datetime import date
+from decimal import Decimal
 from uuid import uuid4
 
 import pytest
@@ -32,6 +33,14 @@ def test_the_response_equals_the_stored_order(cafe):
     order = cafe.check_out(memberId=cafe.add_member().id)
 
     assert cafe.get_order(order) == order
+
+
+def test_a_cashiers_taxed_response_equals_the_stored_order(cafe):
+    cafe.update_store(tax_mode="inclusive", tax_rate=Decimal("8.875"))
+
+    order = cafe.check_out(client=cafe.cashier)
+
+    assert cafe.cashier.get(f"/orders/{order['id']}").json() == order
 
 
 def test_text_is_stored_as_it_was_typed(cafe):

@@ -80,3 +80,22 @@ def test_a_long_range_counts_only_the_completed_orders_of_the_brand_in_it(server
     report = get_report(cafe, "members", "2026-01-01", "2026-06-30")
 
     assert select_fields(report["topSpenders"], "orderCount", "revenue") == [(1, 900)]
+
+
+def test_today_is_compared_with_the_members_of_last_week_until_this_time(cafe, clock):
+    ana, ben = cafe.add_member("Ana"), cafe.add_member("Ben")
+    for local_time, member in [("08:00", ana), ("09:00", ana), ("15:00", ben)]:
+        clock.set(f"2026-03-03T{local_time}Z")
+        cafe.sell(memberId=member.id)
+    clock.set("2026-03-10T12:00Z")
+
+    previous = get_report(cafe, "members")["previous"]
+
+    assert (previous["purchasingMemberCount"], previous["repeatMemberCount"]) == (1, 1)
+
+
+def test_a_member_of_the_previous_range_only_is_not_a_top_spender(cafe, clock):
+    cafe.sell(memberId=cafe.add_member().id)
+    clock.advance(days=10)
+
+    assert get_report(cafe, "members", "2026-03-11", "2026-03-12")["topSpenders"] == []

@@ -1,6 +1,10 @@
 from functools import partial
 
+from sqlalchemy import update
+
 from ambertill.models.orders import Order
+from ambertill.models.rollups import DayRollup
+from ambertill.rollups.rebuild import rebuild_all_rollups
 from ambertill.rollups.service import remove_orders_from_rollups
 from tests.support.reports import load_rollups, rebuild_rollups, run_in_transaction
 from tests.support.responses import run_concurrently
@@ -30,3 +34,14 @@ def test_concurrent_completions_in_several_stores_match_a_rebuild(cafe):
     run_concurrently(*(partial(cafe.complete, order) for order in orders))
 
     assert load_rollups(cafe) == rebuild_rollups(cafe)
+
+
+def test_rebuilding_all_rollups_repairs_a_wrong_sum(server, cafe):
+    cafe.sell()
+    expected = load_rollups(cafe)
+    with server.session_factory.begin() as session:
+        session.execute(update(DayRollup).filter_by(brand_id=cafe.brand_id).values(revenue=1))
+
+    server.run(partial(rebuild_all_rollups, server.resources.session_factory))
+
+    assert load_rollups(cafe) == expected

@@ -1,17 +1,21 @@
 """The running app, and users who call it."""
 
 import secrets
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import cache, partialmethod
 
 from fastapi.encoders import jsonable_encoder
-from sqlalchemy import update
+from sqlalchemy import create_engine, update
 from sqlalchemy.orm import sessionmaker
 from starlette.testclient import TestClient
 
 from ambertill.auth.hashing import hasher
 from ambertill.auth.sessions import encode_token
+from ambertill.config import Settings
+from ambertill.database import build_driver_url
+from ambertill.main import create_app
 from ambertill.models.accounts import User, UserSession
 from tests.support.clock import FakeClock
 
@@ -99,3 +103,20 @@ class Server:
         session = self.insert(UserSession(user_id=user.id, expires_at=SESSION_EXPIRY))
         token = encode_token(self.resources.settings, session.id, SESSION_EXPIRY)
         return ApiClient(self.http, token, user)
+
+
+@contextmanager
+def open_server(database_url):
+    clock = FakeClock()
+    settings = Settings(
+        database_url=database_url,
+        secret_key=secrets.token_hex(),
+        smtp_host=None,
+        database_pool_size=8,
+    )
+    engine = create_engine(build_driver_url(database_url))
+    with TestClient(create_app(settings, clock)) as http:
+        # Tests run the jobs themselves.
+        http.app.state.scheduler.pause()
+        yield Server(http, clock, sessionmaker(engine, expire_on_commit=False))
+    engine.dispose()
