@@ -2,22 +2,19 @@
 
 import re
 
-from babel.dates import get_month_names
-
-MONTH_NAMES = {
-    name.rstrip(".")
-    for language in ("en", "es")
-    for width in ("wide", "abbreviated")
-    for name in get_month_names(width, locale=language).values()
-}
+MONTH_NAMES = (
+    "enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre "
+    "january february march april may june july august september october november december sept"
+)
+MONTH = "|".join({spelling for name in MONTH_NAMES.split() for spelling in (name, name[:3])})
 
 FORMULA = r"[\t\r\n]|\s*[=+\-@＝＋－＠]"
 BOOLEAN = r"(?:true|false|verdadero|falso)\Z"
-VALUE_PART = "|".join([r"[\d\s.,:/()%$€£¥+-]", r"(?<=\d)e(?!\Z)", "[ap]m", *sorted(MONTH_NAMES)])
+VALUE_PART = rf"[\d\s.,:/()%$€£¥+-]|(?<=\d)e(?!\Z)|[ap]m|{MONTH}"
 # No number or date has `123-456` in it, which spares order numbers and many phones.
-NUMBER_OR_DATE = rf"(?=\D*\d)(?!.*\d{{3}}-\d{{3}})(?:{VALUE_PART})+\Z"
+NUMBER_OR_DATE = rf"(?=(?:{VALUE_PART})+\Z)(?!.*\d{{3}}-\d{{3}})\D*\d"
 # Leading apostrophes match too, so that `unescape_text` restores every text exactly.
-CONVERTIBLE_TEXT = re.compile(rf"'*+(?:{FORMULA}|{BOOLEAN}|{NUMBER_OR_DATE})", re.IGNORECASE)
+CONVERTIBLE_TEXT = re.compile(rf"'*(?:{FORMULA}|{BOOLEAN}|{NUMBER_OR_DATE})", re.IGNORECASE)
 
 
 def escape_text(text: str) -> str:

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.imports.parsing.menu import ItemRecord
+from ambertill.imports.parsing.records import ItemRecord
 from ambertill.imports.parsing.text import DEFAULT_CATEGORY_NAME, fold_name
 from ambertill.menu.categories import list_categories
 from ambertill.menu.items import list_items

@@ -13,7 +13,7 @@ from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.body_limits import BYTES_PER_MEGABYTE
-from ambertill.imports.parsing.job import UPLOAD_FILE_NAME
+from ambertill.imports.parsing.records import UPLOAD_FILE_NAME
 from ambertill.models.imports import Import, ImportFileChunk
 
 CHUNK_SIZE = BYTES_PER_MEGABYTE

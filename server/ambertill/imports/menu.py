@@ -12,8 +12,7 @@ from ambertill.brands.service import mark_catalog_changed
 from ambertill.errors import ConflictError, InvalidFieldError
 from ambertill.imports.catalog import Catalog, load_catalog
 from ambertill.imports.importer import Importer, ReportProgress
-from ambertill.imports.parsing.job import read_menu_records
-from ambertill.imports.parsing.menu import ItemRecord, validate_options
+from ambertill.imports.parsing.records import ItemRecord, read_menu_records, validate_options
 from ambertill.imports.parsing.text import fold_name
 from ambertill.imports.schemas import ImportSummary
 from ambertill.models.imports import Import

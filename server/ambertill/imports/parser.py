@@ -10,9 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.clock import get_local_date
 from ambertill.errors import InvalidFieldError, ServerBusyError
-from ambertill.imports.parsing.job import ParsedFile, ParseJob
+from ambertill.imports.parsing.job import ParsedFile, ParseJob, TargetStore
 from ambertill.imports.parsing.problems import FileError
-from ambertill.imports.parsing.sale_rows import TargetStore
 from ambertill.imports.parsing.worker import parse_file_in_worker
 from ambertill.models.brands import Brand
 from ambertill.models.imports import Import

@@ -17,7 +17,7 @@ from ambertill.imports.importer import Importer
 from ambertill.imports.lifecycle import end_import, lock_brand_imports
 from ambertill.imports.members import MembersImporter
 from ambertill.imports.menu import MenuImporter
-from ambertill.imports.parsing.job import RECORD_FILE_NAMES
+from ambertill.imports.parsing.records import RECORD_FILE_NAMES
 from ambertill.imports.sales import SalesImporter
 from ambertill.models.brands import Brand
 from ambertill.models.imports import Import, ImportKind, ImportStatus

@@ -15,8 +15,7 @@ from ambertill.imports import sales_sql
 from ambertill.imports.catalog import Catalog, load_catalog
 from ambertill.imports.importer import Importer, ReportProgress
 from ambertill.imports.members import INSERT_MEMBERS
-from ambertill.imports.parsing.job import read_menu_records
-from ambertill.imports.parsing.menu import ItemRecord
+from ambertill.imports.parsing.records import ItemRecord, read_menu_records
 from ambertill.imports.parsing.text import fold_name
 from ambertill.imports.schemas import ImportSummary
 from ambertill.imports.staging import STAGING_TABLES, stage_records

@@ -22,13 +22,8 @@ from ambertill.imports.lifecycle import (
 )
 from ambertill.imports.parser import build_parse_job, run_parse_job
 from ambertill.imports.parsing.fields import FIELD_COLUMNS
-from ambertill.imports.parsing.job import (
-    RECORD_FILE_NAMES,
-    UPLOAD_FILE_NAME,
-    FileReport,
-    ParsedFile,
-    ParseJob,
-)
+from ambertill.imports.parsing.job import FileReport, ParsedFile, ParseJob
+from ambertill.imports.parsing.records import RECORD_FILE_NAMES, UPLOAD_FILE_NAME
 from ambertill.imports.parsing.text import clean_text
 from ambertill.imports.runner import IMPORTERS
 from ambertill.imports.schemas import ImportUpdate

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.imports.files import CHUNK_SIZE
-from ambertill.imports.parsing.job import LINES_FILE_NAME, MEMBERS_FILE_NAME, ORDERS_FILE_NAME
+from ambertill.imports.parsing.records import LINES_FILE_NAME, MEMBERS_FILE_NAME, ORDERS_FILE_NAME
 
 # Table -> its file, and its columns in the order of the record's fields.
 STAGING_TABLES = {

@@ -1,20 +1,16 @@
 """Checks an uploaded image and re-encodes it, so that no uploaded byte is ever served."""
 
 import sys
+from pathlib import Path
 from typing import IO
 
 from anyio import CapacityLimiter, run_process
 
 from ambertill.errors import InvalidFieldError, ServerBusyError
-from ambertill.menu import image_converter
-from ambertill.menu.image_converter import (
-    INVALID_IMAGE_EXIT_CODE,
-    MAX_MEGAPIXELS,
-    TOO_MANY_PIXELS_EXIT_CODE,
-)
+from ambertill.menu.image_exit_codes import ExitCode
 
-# -P keeps this package's modules off the converter's import path.
-CONVERTER_COMMAND = [sys.executable, "-P", image_converter.__file__]
+CONVERTER_COMMAND = [sys.executable, "-m", "ambertill.menu.image_converter"]
+SERVER_DIRECTORY = Path(__file__).parents[2]
 
 # One converter at a time bounds the memory that a burst of uploads takes.
 converter_limiter = CapacityLimiter(1)
@@ -23,11 +19,14 @@ converter_limiter = CapacityLimiter(1)
 async def encode_photo(upload: IO[bytes]) -> bytes:
     """Return the file `upload` as a small WebP image."""
     async with converter_limiter:
-        result = await run_process(CONVERTER_COMMAND, stdin=upload, stderr=None, check=False)
-    if result.returncode == TOO_MANY_PIXELS_EXIT_CODE:
-        message = f"file exceeds the limit of {MAX_MEGAPIXELS} megapixels"
-        raise InvalidFieldError("file", "too_many_pixels", message, limit=MAX_MEGAPIXELS)
-    if result.returncode == INVALID_IMAGE_EXIT_CODE:
+        result = await run_process(
+            CONVERTER_COMMAND, cwd=SERVER_DIRECTORY, stdin=upload, stderr=None, check=False
+        )
+    if result.returncode == ExitCode.TOO_MANY_PIXELS:
+        limit = int(result.stdout)
+        message = f"file exceeds the limit of {limit} megapixels"
+        raise InvalidFieldError("file", "too_many_pixels", message, limit=limit)
+    if result.returncode == ExitCode.INVALID_IMAGE:
         message = "file is not a readable JPEG, PNG or WebP image"
         raise InvalidFieldError("file", "invalid_image", message)
     if result.returncode != 0:

@@ -19,7 +19,7 @@ def build_natural_sort_key(text: str) -> str:
     return re.sub(r"\d+", lambda digits: digits[0].zfill(MAX_NAME_LENGTH), text.casefold())
 
 
-async def select_tables(session: AsyncSession, condition: ColumnElement[bool]) -> list[TableRead]:
+async def load_tables(session: AsyncSession, condition: ColumnElement[bool]) -> list[TableRead]:
     rows = await session.execute(
         select(
             DiningTable.id,
@@ -38,7 +38,7 @@ async def select_tables(session: AsyncSession, condition: ColumnElement[bool]) -
 
 
 async def list_tables(session: AsyncSession, store_id: UUID) -> list[TableRead]:
-    tables = await select_tables(session, DiningTable.store_id == store_id)
+    tables = await load_tables(session, DiningTable.store_id == store_id)
     return sorted(
         tables,
         key=lambda table: (build_natural_sort_key(table.area), build_natural_sort_key(table.label)),
@@ -46,7 +46,7 @@ async def list_tables(session: AsyncSession, store_id: UUID) -> list[TableRead]:
 
 
 async def get_table(session: AsyncSession, table_id: UUID) -> TableRead:
-    tables = await select_tables(session, DiningTable.id == table_id)
+    tables = await load_tables(session, DiningTable.id == table_id)
     if not tables:
         raise NotFoundError("DiningTable", table_id)
     return tables[0]
@@ -56,7 +56,7 @@ async def check_label_is_unique(
     session: AsyncSession, store_id: UUID, label: str, table_id: UUID | None = None
 ) -> None:
     """Refuse a label in use, since a kitchen ticket names its table by the label alone."""
-    for table in await select_tables(session, DiningTable.store_id == store_id):
+    for table in await load_tables(session, DiningTable.store_id == store_id):
         if table.id != table_id and table.label.casefold() == label.casefold():
             raise InvalidFieldError("label", "duplicate", "Another table has this label")
 

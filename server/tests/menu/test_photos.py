@@ -87,10 +87,21 @@ def test_an_unreadable_file_is_refused_and_the_photo_stays(cafe, content):
     assert get_menu(cafe)["items"][0]["photoUrl"] == photo_url
 
 
-def test_more_than_50_megapixels_are_refused(cafe):
-    content = encode_image(size=(10_000, 5_001), mode="1", color=0)
+@pytest.mark.parametrize(("image_format", "limit"), [("JPEG", 50), ("PNG", 16)])
+def test_too_many_pixels_are_refused_with_the_limit(cafe, image_format, limit):
+    content = encode_image(image_format, size=(10_000, limit * 100 + 1), mode="L", color=0)
 
-    assert read_field_errors(put_photo(cafe, cafe.latte, content)) == {"file": "too_many_pixels"}
+    error = put_photo(cafe, cafe.latte, content).json()["fields"]["file"]
+
+    assert (error["code"], error["params"]) == ("too_many_pixels", {"limit": limit})
+
+
+def test_a_phone_photo_with_a_second_picture_is_accepted_as_a_jpeg(cafe):
+    depth_map = Image.new("L", (8, 8))
+    options = {"save_all": True, "append_images": [depth_map]}
+    content = encode_image("MPO", size=(5712, 4284), mode="L", color=0, **options)
+
+    assert load_uploaded_image(cafe, content).size == (640, 480)
 
 
 def test_more_than_10_megabytes_are_refused(cafe):

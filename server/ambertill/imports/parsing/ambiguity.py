@@ -1,25 +1,14 @@
 """Settles the decimal separator and the date order from a file's own values, or asks."""
 
 from contextlib import suppress
-from typing import Literal
 
 from ambertill.imports.parsing.dates import parse_date_candidates, split_timestamp
 from ambertill.imports.parsing.fields import NUMBER_FIELDS
+from ambertill.imports.parsing.job import Question
 from ambertill.imports.parsing.numbers import parse_number
 from ambertill.imports.parsing.problems import CellError
 from ambertill.imports.parsing.rows import MappedCells
 from ambertill.models.imports import DateOrder, DecimalSeparator
-from ambertill.schemas import Schema
-
-
-class Question(Schema):
-    """Asks for the setting `name`, with the first value that depends on it and its readings."""
-
-    name: Literal["dateOrder", "decimalSeparator"]
-    row: int
-    value: str
-    # Answer -> what `value` then means, as an ISO date or a plain decimal.
-    readings: dict[str, str]
 
 
 def infer_decimal_separator(

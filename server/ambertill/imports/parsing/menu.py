@@ -6,9 +6,9 @@ from typing import NamedTuple
 from ambertill.errors import InvalidFieldError
 from ambertill.imports.parsing.fields import VARIABLE_PRICE_WORDS
 from ambertill.imports.parsing.problems import FileError, RowError, RowProblem, SkipReason
+from ambertill.imports.parsing.records import ItemRecord, validate_options
 from ambertill.imports.parsing.rows import RowReader
 from ambertill.imports.parsing.text import DEFAULT_CATEGORY_NAME, fold_name
-from ambertill.menu.options import resolve_option_groups
 from ambertill.menu.schemas import MAX_OPTION_COUNT
 from ambertill.models.base import JsonObject
 from ambertill.schemas import MAX_PRICE
@@ -17,22 +17,6 @@ MAX_ITEM_COUNT = 5000
 DEFAULT_GROUP_NAME = "Variation"
 DEFAULT_VARIATION_NAME = "Regular"
 VARIATION_FIELDS = ("variation", "variation2", "variation3")
-
-
-@dataclass(frozen=True)
-class ItemRecord:
-    """An item as the file describes it. None means that the file does not say."""
-
-    category: str
-    name: str
-    # Whether a price is variable or missing. `price` is then the cheapest known one, if any.
-    is_unpriced: bool = False
-    price: int | None = None
-    cost: int | None = None
-    listed: bool | None = None
-    featured: bool | None = None
-    options: list[JsonObject] = field(default_factory=list)
-    option_groups: list[JsonObject] = field(default_factory=list)
 
 
 class Variation(NamedTuple):
@@ -127,13 +111,6 @@ def build_item(draft: ItemDraft) -> ItemRecord:
         options=options,
         option_groups=validate_options(options, groups),
     )
-
-
-def validate_options(options: list[JsonObject], groups: list[JsonObject]) -> list[JsonObject]:
-    if len(options) > MAX_OPTION_COUNT:
-        message = f"The item has more than {MAX_OPTION_COUNT} options"
-        raise InvalidFieldError("options", "too_long", message, limit=MAX_OPTION_COUNT)
-    return resolve_option_groups(options, groups)
 
 
 class MenuReader:

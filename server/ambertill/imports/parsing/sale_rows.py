@@ -1,6 +1,5 @@
 """Reads the cells of one sales row."""
 
-from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
 from decimal import ROUND_HALF_UP, Decimal
 from functools import lru_cache, partial
@@ -9,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from ambertill.imports.parsing.dates import parse_date, parse_time, split_timestamp
 from ambertill.imports.parsing.fields import FALSE_WORDS, NON_SALE_WORDS, SALE_WORDS, TRUE_WORDS
+from ambertill.imports.parsing.job import TargetStore
 from ambertill.imports.parsing.members import Phone, parse_phone
 from ambertill.imports.parsing.problems import CellError, RowError, SkipReason
 from ambertill.imports.parsing.rows import CACHE_SIZE, RowReader
@@ -21,13 +21,6 @@ EARLIEST_DATE = date(1970, 1, 2)
 DEFAULT_TIME = time(12)
 AMOUNT_FIELDS = ("qty", "unitPrice", "lineSubtotal", "lineTotal", "lineCost")
 STATUS_FIELDS = ("status", "transactionType")
-
-
-@dataclass(frozen=True)
-class TargetStore:
-    name: str
-    timezone: str
-    today: date
 
 
 class SaleTime(NamedTuple):

@@ -13,8 +13,9 @@ from uuid_utils import uuid7
 
 from ambertill.imports.parsing.fields import ORDER_TYPE_WORDS, PAYMENT_METHOD_WORDS
 from ambertill.imports.parsing.members import MemberRecord, parse_identifier
-from ambertill.imports.parsing.menu import ItemRecord, check_item_count
+from ambertill.imports.parsing.menu import check_item_count
 from ambertill.imports.parsing.problems import RowError, SkipReason
+from ambertill.imports.parsing.records import ItemRecord
 from ambertill.imports.parsing.sale_rows import DEFAULT_TIME, LineAmounts, SaleRowReader
 from ambertill.imports.parsing.text import fold_name
 from ambertill.models.base import generate_id

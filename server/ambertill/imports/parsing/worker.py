@@ -3,7 +3,7 @@
 import sys
 
 from ambertill.body_limits import BYTES_PER_MEGABYTE
-from ambertill.imports.parsing.job import ParsedFile, ParseJob, parse_file
+from ambertill.imports.parsing.job import ParsedFile, ParseJob
 from ambertill.imports.parsing.problems import FileError
 
 # The libraries build a whole row before its width can be checked, and one row can fill a file.
@@ -21,6 +21,9 @@ def limit_process_memory() -> None:
 
 
 def parse_file_in_worker(job: ParseJob) -> ParsedFile:
+    # The API imports this module to name the function, and must not load the parser's libraries.
+    from ambertill.imports.parsing.conversion import parse_file
+
     limit_process_memory()
     try:
         return parse_file(job)
