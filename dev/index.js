@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import App from "../src/app/App";
 import deviceServices from "../src/app/deviceServices";
 import createFakeBilling from "./billing.fake";
+import keepCoveredScreensLaidOut from "./browser/coveredScreens";
 import browserServices from "./browser/services";
 import createFakePush from "./push.fake";
 
@@ -18,6 +19,10 @@ const apiUrl = `http://${hostname}:${Number(port) + 1}`;
 globalThis.fakes = { billing: createFakeBilling(), push: createFakePush() };
 
 const services = { ...(isBrowser ? browserServices : deviceServices), ...globalThis.fakes };
+
+if (isBrowser) {
+	keepCoveredScreensLaidOut();
+}
 
 registerRootComponent(function Root() {
 	return <App apiUrl={apiUrl} services={services} />;
