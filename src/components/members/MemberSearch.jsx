@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import useDebouncedValue from "../../hooks/useDebouncedValue";
 import { useMembers } from "../../hooks/useMembers";
+import useScrollReset from "../../hooks/useScrollReset";
 import Column from "../ui/Column";
 import EmptyState from "../ui/EmptyState";
 import IconButton from "../ui/IconButton";
@@ -18,7 +19,9 @@ export default function MemberSearch({ startWithKeypad = false, renderMember, re
 	const { t } = useTranslation("members");
 	const [search, setSearch] = useState("");
 	const [usesKeypad, setUsesKeypad] = useState(startWithKeypad);
-	const query = useMembers({ search: useDebouncedValue(search.trim()) });
+	const debouncedSearch = useDebouncedValue(search.trim());
+	const query = useMembers({ search: debouncedSearch });
+	const listRef = useScrollReset(debouncedSearch);
 
 	return (
 		<>
@@ -42,6 +45,7 @@ export default function MemberSearch({ startWithKeypad = false, renderMember, re
 			</Row>
 			<Column fill>
 				<PagedList
+					ref={listRef}
 					query={query}
 					renderItem={({ item }) => renderMember(item)}
 					empty={

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import useDebouncedValue from "../../hooks/useDebouncedValue";
@@ -7,6 +7,7 @@ import { useLevels } from "../../hooks/useLevels";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import { useMembers } from "../../hooks/useMembers";
 import useRoutes from "../../hooks/useRoutes";
+import useScrollReset from "../../hooks/useScrollReset";
 import { buildMemberDraft, hasFirstVisitRange } from "../../utils/memberRules";
 import { sumField } from "../../utils/reportFigures";
 import MemberFilters from "../members/MemberFilters";
@@ -21,7 +22,7 @@ import Screen from "../ui/Screen";
 import SearchField from "../ui/SearchField";
 
 /** The route's parameters are the initial filters: `levelId`, `segment`, `from` and `to`. */
-export default function MembersScreen({ route }) {
+export default function MembersScreen({ navigation, route }) {
 	const { t } = useTranslation("members");
 	const { formatMemberCount } = useLoyaltyFormatters();
 	const { canOpen, openRoute } = useRoutes();
@@ -31,13 +32,22 @@ export default function MembersScreen({ route }) {
 	const [draft, setDraft] = useState(null);
 	const debouncedSearch = useDebouncedValue(search.trim());
 	const query = useMembers({ ...filters, search: debouncedSearch });
+	const listRef = useScrollReset(JSON.stringify([filters, debouncedSearch]));
 	const { data: levels } = useLevels();
 	const memberCount = levels && sumField(levels, "memberCount");
 	const hasFilters = Boolean(filters.levelId || filters.segment);
 	const isWholeSegment =
 		Boolean(filters.segment) && !filters.levelId && !hasFirstVisitRange(filters);
 
-	const openProfile = (member) => openRoute("MemberProfile", { memberId: member.id });
+	const openProfile = useCallback(
+		(member) => navigation.navigate("MemberProfile", { memberId: member.id }),
+		[navigation],
+	);
+	// With a stable function, typing in the search field renders no row.
+	const renderMember = useCallback(
+		({ item }) => <MemberRow member={item} levels={levels} onPress={() => openProfile(item)} />,
+		[levels, openProfile],
+	);
 	const enrolAction = {
 		label: t("newMember"),
 		icon: "person-add-outline",
@@ -102,15 +112,7 @@ export default function MembersScreen({ route }) {
 				)
 			}
 		>
-			<PagedList
-				// A new list starts at the top.
-				key={JSON.stringify([filters, debouncedSearch])}
-				query={query}
-				empty={renderEmptyState()}
-				renderItem={({ item }) => (
-					<MemberRow member={item} levels={levels} onPress={() => openProfile(item)} />
-				)}
-			/>
+			<PagedList ref={listRef} query={query} empty={renderEmptyState()} renderItem={renderMember} />
 			{draft && (
 				<MemberFormSheet draft={draft} onSaved={openProfile} onClose={() => setDraft(null)} />
 			)}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import useLayout from "../../../hooks/useLayout";
+import useScrollReset from "../../../hooks/useScrollReset";
 import SuggestionsSheet from "../../insights/SuggestionsSheet";
 import { useTranslation } from "react-i18next";
 
@@ -42,6 +43,7 @@ export default function MenuScreen({ route }) {
 	const hasCategories = categories.length > 0;
 	// A search covers the whole menu, whichever category is selected.
 	const category = search ? undefined : categories.find(({ id }) => id === categoryId);
+	const listRef = useScrollReset(`${category?.id}:${search}`);
 	const rows = useMemo(
 		() =>
 			buildMenuRows(
@@ -133,7 +135,7 @@ export default function MenuScreen({ route }) {
 			}
 		>
 			<MenuList
-				key={category?.id}
+				ref={listRef}
 				query={query}
 				rows={rows}
 				header={
