@@ -7,6 +7,7 @@ import FormField from "../ui/FormField";
 import MoneyField from "../ui/MoneyField";
 import Notice from "../ui/Notice";
 import SegmentedControl from "../ui/SegmentedControl";
+import SplitColumns from "../ui/SplitColumns";
 
 /** The fields of the coupon editor. `isIssued` freezes the terms that members already hold. */
 export default function CouponFields({ form, isNew, isIssued }) {
@@ -18,8 +19,34 @@ export default function CouponFields({ form, isNew, isIssued }) {
 		onSubmitEditing: () => form.setFocus(name),
 	});
 
-	return (
+	const limits = (
 		<>
+			<Card title={t("form.validity")}>
+				<FormField as={DateField} control={control} name="validFrom" label={t("form.validFrom")} />
+				<FormField as={DateField} control={control} name="validTo" label={t("form.validTo")} />
+			</Card>
+			<Card title={t("form.optional")}>
+				<FormField
+					control={control}
+					name="maxIssue"
+					label={t("form.maxIssue")}
+					hint={t("form.maxIssueHint")}
+					keyboardType="number-pad"
+					{...focusNext("pointsCost")}
+				/>
+				<FormField
+					control={control}
+					name="pointsCost"
+					label={t("form.pointsCost")}
+					hint={t("form.pointsCostHint")}
+					keyboardType="number-pad"
+				/>
+			</Card>
+		</>
+	);
+
+	return (
+		<SplitColumns secondary={limits}>
 			<FormField
 				control={control}
 				name="title"
@@ -68,27 +95,6 @@ export default function CouponFields({ form, isNew, isIssued }) {
 					disabled={isIssued}
 				/>
 			</Card>
-			<Card title={t("form.validity")}>
-				<FormField as={DateField} control={control} name="validFrom" label={t("form.validFrom")} />
-				<FormField as={DateField} control={control} name="validTo" label={t("form.validTo")} />
-			</Card>
-			<Card title={t("form.optional")}>
-				<FormField
-					control={control}
-					name="maxIssue"
-					label={t("form.maxIssue")}
-					hint={t("form.maxIssueHint")}
-					keyboardType="number-pad"
-					{...focusNext("pointsCost")}
-				/>
-				<FormField
-					control={control}
-					name="pointsCost"
-					label={t("form.pointsCost")}
-					hint={t("form.pointsCostHint")}
-					keyboardType="number-pad"
-				/>
-			</Card>
-		</>
+		</SplitColumns>
 	);
 }

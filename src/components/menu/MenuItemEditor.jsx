@@ -11,6 +11,7 @@ import FormField from "../ui/FormField";
 import Header from "../ui/Header";
 import RowGroup from "../ui/RowGroup";
 import Screen from "../ui/Screen";
+import SplitColumns from "../ui/SplitColumns";
 import SubmitButton from "../ui/SubmitButton";
 import SwitchRow from "../ui/SwitchRow";
 import CategoryField from "./CategoryField";
@@ -60,30 +61,8 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 		navigation.goBack();
 	}
 
-	return (
-		<Screen
-			scrollRef={scrollRef}
-			header={<Header title={t(savedItem ? "item.edit" : "item.new")} />}
-			footer={
-				<SubmitButton apiForm={apiForm} label={t("common:actions.save")} disabled={!isOnline} />
-			}
-		>
-			<ItemPhotoField form={form} />
-			<FormField
-				control={control}
-				name="name"
-				label={t("item.name")}
-				autoFocus={!item}
-				enterKeyHint="next"
-				onSubmitEditing={() => form.setFocus("price")}
-			/>
-			<PriceFields form={form} />
-			<FormField
-				as={CategoryField}
-				control={control}
-				name="categoryId"
-				categories={menu.categories}
-			/>
+	const settings = (
+		<>
 			<RowGroup>
 				<FormField
 					as={SwitchRow}
@@ -112,6 +91,35 @@ export default function MenuItemEditor({ menu, item, categoryId }) {
 					onDeleted={closeEditor}
 				/>
 			)}
+		</>
+	);
+
+	return (
+		<Screen
+			scrollRef={scrollRef}
+			header={<Header title={t(savedItem ? "item.edit" : "item.new")} />}
+			footer={
+				<SubmitButton apiForm={apiForm} label={t("common:actions.save")} disabled={!isOnline} />
+			}
+		>
+			<SplitColumns secondary={settings}>
+				<ItemPhotoField form={form} />
+				<FormField
+					control={control}
+					name="name"
+					label={t("item.name")}
+					autoFocus={!item}
+					enterKeyHint="next"
+					onSubmitEditing={() => form.setFocus("price")}
+				/>
+				<PriceFields form={form} />
+				<FormField
+					as={CategoryField}
+					control={control}
+					name="categoryId"
+					categories={menu.categories}
+				/>
+			</SplitColumns>
 		</Screen>
 	);
 }

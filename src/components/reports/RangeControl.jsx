@@ -7,7 +7,7 @@ import CustomRangeSheet from "./CustomRangeSheet";
 const PRESETS = ["today", "week", "month", "custom"];
 
 /** `onChange` receives `{ preset }`, or `{ from, to }` for a custom range. */
-export default function RangeControl({ preset, range, onChange }) {
+export default function RangeControl({ preset, range, onChange, style }) {
 	const { t } = useTranslation("reports");
 	const [isCustomOpen, setIsCustomOpen] = useState(false);
 
@@ -17,6 +17,7 @@ export default function RangeControl({ preset, range, onChange }) {
 				label={t("range.label")}
 				options={PRESETS.map((value) => ({ value, label: t(`range.${value}`) }))}
 				value={preset}
+				style={style}
 				onChange={(value) =>
 					value === "custom" ? setIsCustomOpen(true) : onChange({ preset: value })
 				}

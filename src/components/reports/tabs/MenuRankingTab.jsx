@@ -23,35 +23,22 @@ const VIEWS = {
 };
 
 export default function MenuRankingTab({ scope }) {
-	const { t } = useTranslation("reports");
 	const [view, setView] = useState("qty");
 
 	return (
-		<>
-			<SegmentedControl
-				label={t("ranking.viewLabel")}
-				options={Object.keys(VIEWS).map((value) => ({ value, label: t(`ranking.views.${value}`) }))}
-				value={view}
-				onChange={setView}
-			/>
-			<ReportView name="menu-ranking" params={scope}>
-				{(report) => <Ranking key={view} report={report} scope={scope} view={view} />}
-			</ReportView>
-		</>
+		<ReportView name="menu-ranking" params={scope}>
+			{(report) => <Ranking report={report} scope={scope} view={view} onViewChange={setView} />}
+		</ReportView>
 	);
 }
 
-function Ranking({ report, scope, view }) {
+function Ranking({ report, scope, view, onViewChange }) {
 	const { t } = useTranslation("reports");
 	const { formatMoney, formatPercent } = useFormatters();
 	const formatCount = useCountFormatter("reports");
 	const { field, previousField } = VIEWS[view];
 	const items = view === "slow" ? report.slowMovers : rankRows(report.bestSellers, field);
-
-	if (items.length === 0) {
-		return <NoSalesCard />;
-	}
-
+	const hasItems = items.length > 0;
 	const formatQty = (count) => formatCount("soldCount", count);
 
 	function describeFinding() {
@@ -97,21 +84,34 @@ function Ranking({ report, scope, view }) {
 	return (
 		<SplitColumns
 			secondary={
-				<ComparisonTable
-					title={t(view === "slow" ? "ranking.slowTable" : "ranking.bestTable")}
-					previousRange={report.previousRange}
-					records={items}
-					describeRow={describeRow}
-				/>
+				hasItems && (
+					<ComparisonTable
+						key={view}
+						title={t(view === "slow" ? "ranking.slowTable" : "ranking.bestTable")}
+						previousRange={report.previousRange}
+						records={items}
+						describeRow={describeRow}
+					/>
+				)
 			}
 		>
-			<FindingCard finding={describeFinding()}>
-				<RankedBars
-					tone={view === "slow" ? "danger" : "primary"}
-					items={items.slice(0, CHART_ITEM_COUNT).map(describeBar)}
-				/>
-			</FindingCard>
-			{view !== "slow" && <ItemPairsCard scope={scope} />}
+			<SegmentedControl
+				label={t("ranking.viewLabel")}
+				options={Object.keys(VIEWS).map((value) => ({ value, label: t(`ranking.views.${value}`) }))}
+				value={view}
+				onChange={onViewChange}
+			/>
+			{hasItems ? (
+				<FindingCard finding={describeFinding()}>
+					<RankedBars
+						tone={view === "slow" ? "danger" : "primary"}
+						items={items.slice(0, CHART_ITEM_COUNT).map(describeBar)}
+					/>
+				</FindingCard>
+			) : (
+				<NoSalesCard />
+			)}
+			{hasItems && view !== "slow" && <ItemPairsCard scope={scope} />}
 		</SplitColumns>
 	);
 }

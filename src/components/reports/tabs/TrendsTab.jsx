@@ -28,32 +28,24 @@ const METRICS = {
 
 /** The screen owns `interval`, because the export follows it. */
 export default function TrendsTab({ scope, interval, onIntervalChange }) {
-	const { t } = useTranslation("reports");
 	const [metric, setMetric] = useState("revenue");
 
 	return (
-		<>
-			<SegmentedControl
-				label={t("trends.metricLabel")}
-				options={Object.keys(METRICS).map((value) => ({ value, label: t(value) }))}
-				value={metric}
-				onChange={setMetric}
-			/>
-			<ReportView name="trends" params={{ ...scope, interval }}>
-				{(report) => (
-					<Trend
-						report={report}
-						scope={scope}
-						metric={metric}
-						onIntervalChange={onIntervalChange}
-					/>
-				)}
-			</ReportView>
-		</>
+		<ReportView name="trends" params={{ ...scope, interval }}>
+			{(report) => (
+				<Trend
+					report={report}
+					scope={scope}
+					metric={metric}
+					onMetricChange={setMetric}
+					onIntervalChange={onIntervalChange}
+				/>
+			)}
+		</ReportView>
 	);
 }
 
-function Trend({ report, scope, metric, onIntervalChange }) {
+function Trend({ report, scope, metric, onMetricChange, onIntervalChange }) {
 	const { t } = useTranslation("reports");
 	const { formatCompactMoney, formatCompactNumber, formatMoney, formatNumber, getToday } =
 		useFormatters();
@@ -95,6 +87,12 @@ function Trend({ report, scope, metric, onIntervalChange }) {
 				)
 			}
 		>
+			<SegmentedControl
+				label={t("trends.metricLabel")}
+				options={Object.keys(METRICS).map((value) => ({ value, label: t(value) }))}
+				value={metric}
+				onChange={onMetricChange}
+			/>
 			<HeadlineCard
 				title={t(metric)}
 				value={report[field]}

@@ -16,11 +16,13 @@ import Header from "../../ui/Header";
 import IconButton from "../../ui/IconButton";
 import Screen from "../../ui/Screen";
 
+const RANGE_CONTROL_WIDTH = 340;
+
 /** The route's optional params are `tab`, `storeId`, and either `preset` or `from` and `to`. */
 export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	const { t } = useTranslation("reports");
 	const { brand, stores, hasPermission } = useCurrentStore();
-	const { isCompact, hasTwoColumns } = useLayout();
+	const { isCompact, hasTwoColumns, textScale } = useLayout();
 	const refreshReports = useRefreshReports();
 	const scrollRef = useRef(null);
 	const [interval, setTrendInterval] = useState("day");
@@ -57,7 +59,14 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 			onChange={(id) => navigation.setParams({ storeId: id ?? undefined })}
 		/>
 	);
-	const rangeControl = <RangeControl preset={preset} range={range} onChange={selectRange} />;
+	const rangeControl = (
+		<RangeControl
+			preset={preset}
+			range={range}
+			onChange={selectRange}
+			style={hasTwoColumns && { width: RANGE_CONTROL_WIDTH * textScale, flexShrink: 1 }}
+		/>
+	);
 	const header = (
 		<>
 			<Header
@@ -66,6 +75,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 				subtitle={describeRange()}
 				actions={
 					<>
+						{hasTwoColumns && rangeControl}
 						{!isCompact && storeFilter}
 						<IconButton
 							icon="share-outline"
@@ -75,7 +85,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 					</>
 				}
 			/>
-			{!isCompact && rangeControl}
+			{!isCompact && !hasTwoColumns && rangeControl}
 			<ChipStrip
 				label={t("tabsLabel")}
 				options={tabs.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
