@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -8,10 +7,8 @@ import { spacing } from "../../styles/tokens";
 import Notice from "./Notice";
 import PullToRefresh from "./PullToRefresh";
 import QueryView from "./QueryView";
+import RefreshableList from "./RefreshableList";
 import Skeleton from "./Skeleton";
-
-// FlashList would otherwise hold the scroll offset and hide rows inserted at the top.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function getItems(data) {
 	return data?.pages?.flatMap((page) => page.items) ?? data?.items;
@@ -30,7 +27,6 @@ export default function PagedList({ query, items, header, empty, skeleton, ...li
 	const { t } = useTranslation("ui");
 	const getErrorMessage = useErrorMessage();
 	const rows = useMemo(() => items ?? getItems(query.data) ?? [], [items, query.data]);
-	const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
 	const headerElement = header ? <View style={styles.header}>{header}</View> : null;
 
 	function loadNextPage() {
@@ -60,7 +56,7 @@ export default function PagedList({ query, items, header, empty, skeleton, ...li
 		return (
 			<ScrollView
 				tabIndex={0}
-				refreshControl={refreshControl}
+				refreshControl={<PullToRefresh onRefresh={query.refetch} />}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.emptyContent}
 			>
@@ -73,19 +69,14 @@ export default function PagedList({ query, items, header, empty, skeleton, ...li
 	}
 
 	return (
-		<FlashList
+		<RefreshableList
 			tabIndex={0}
 			data={rows}
-			keyExtractor={(row) => row.id}
 			ItemSeparatorComponent={Separator}
 			ListHeaderComponent={headerElement}
 			ListFooterComponent={renderFooter()}
 			onEndReached={loadNextPage}
-			refreshControl={refreshControl}
-			maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-			keyboardShouldPersistTaps="handled"
-			keyboardDismissMode="on-drag"
-			showsVerticalScrollIndicator={false}
+			onRefresh={query.refetch}
 			contentContainerStyle={styles.content}
 			{...listProps}
 		/>
