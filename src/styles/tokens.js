@@ -2,7 +2,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radius = { small: 10, control: 14, card: 18, sheet: 26, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 52, contentWidth: 720, tabletWidth: 600 };
+export const sizes = {
+	touchTarget: 44,
+	control: 52,
+	formWidth: 452,
+	contentWidth: 720,
+	tabletWidth: 600,
+};
 
 export const fonts = {
 	regular: "Inter_400Regular",

@@ -49,6 +49,7 @@ export default function CreateBrandScreen() {
 
 	return (
 		<Screen
+			narrow
 			header={
 				<Header icon="storefront-outline" title={t("createBrand.title")} subtitle={user.email} />
 			}

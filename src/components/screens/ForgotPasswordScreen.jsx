@@ -27,6 +27,7 @@ export default function ForgotPasswordScreen({ navigation, route }) {
 
 	return (
 		<Screen
+			narrow
 			showOfflineBanner={false}
 			header={<Header title={t("forgot.title")} />}
 			footer={<SubmitButton apiForm={apiForm} label={t("forgot.submit")} />}

@@ -44,6 +44,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
 
 	return (
 		<Screen
+			narrow
 			showOfflineBanner={false}
 			header={<Header title={t("reset.title")} />}
 			footer={<SubmitButton apiForm={apiForm} label={t("reset.submit")} />}

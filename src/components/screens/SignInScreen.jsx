@@ -33,7 +33,7 @@ export default function SignInScreen() {
 	const { form, control, submit, errorMessage } = apiForm;
 
 	return (
-		<Screen showOfflineBanner={false} contentStyle={styles.content}>
+		<Screen narrow showOfflineBanner={false} contentStyle={styles.content}>
 			<Column align="center" style={styles.hero}>
 				<Logo size={56} />
 				<Text tone="secondary" align="center">
@@ -72,7 +72,7 @@ export default function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-	content: { maxWidth: 440 },
-	hero: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.xxl },
+	content: { justifyContent: "center" },
+	hero: { flexGrow: 1, maxHeight: 280, justifyContent: "center", paddingVertical: spacing.xxl },
 	forgotPassword: { alignSelf: "flex-end" },
 });

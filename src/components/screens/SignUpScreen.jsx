@@ -26,6 +26,7 @@ export default function SignUpScreen() {
 
 	return (
 		<Screen
+			narrow
 			showOfflineBanner={false}
 			header={<Header title={t("signUp.title")} />}
 			footer={<SubmitButton apiForm={apiForm} label={t("signUp.submit")} />}

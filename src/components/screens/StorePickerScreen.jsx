@@ -9,7 +9,6 @@ import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
-import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import Screen from "../ui/Screen";
@@ -47,15 +46,11 @@ export default function StorePickerScreen() {
 					{stores.map((store) => (
 						<ListRow
 							key={store.id}
-							icon="storefront-outline"
+							icon={store.id === currentStore?.id ? "checkmark" : "storefront-outline"}
+							tone={store.id === currentStore?.id ? "success" : "primary"}
 							title={store.name}
 							subtitle={
 								store.id === currentStore?.id ? t("storePicker.current") : store.contactLine
-							}
-							trailing={
-								store.id === currentStore?.id && (
-									<Icon name="checkmark-circle" size={24} tone="success" />
-								)
 							}
 							onPress={() => openStore(store.id)}
 						/>

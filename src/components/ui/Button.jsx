@@ -37,7 +37,13 @@ export default function Button({
 	return (
 		<Touchable
 			busy={loading}
-			style={[styles.button, isSmall && styles.small, styles[variant], style]}
+			style={[
+				styles.button,
+				isSmall && styles.small,
+				isCompact && styles.compact,
+				styles[variant],
+				style,
+			]}
 			{...touchableProps}
 		>
 			{variant === "primary" && (
@@ -84,6 +90,7 @@ const createStyles = ({ colors, radius, sizes, spacing, tones }) => ({
 		overflow: "hidden",
 	},
 	small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
+	compact: { paddingHorizontal: spacing.sm, gap: 6 },
 	content: { position: "relative" },
 	label: { flexShrink: 1 },
 	primary: { backgroundColor: colors.primaryFill },

@@ -3,12 +3,16 @@ import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** A selectable tile with a `label`, and an `icon` above it or a `detail` below it. */
+/**
+ * A selectable tile with a `label`, and an `icon` above it or a `detail` below it. `inline`
+ * puts the icon beside the label.
+ */
 export default function ChoiceTile({
 	label,
 	detail,
 	icon,
 	selected,
+	inline = false,
 	role = "radio",
 	style,
 	...touchableProps
@@ -21,11 +25,17 @@ export default function ChoiceTile({
 		<Touchable
 			role={role}
 			aria-checked={selected}
-			style={[styles.tile, selected && styles.selected, style]}
+			style={[styles.tile, inline && styles.inline, selected && styles.selected, style]}
 			{...touchableProps}
 		>
-			{icon && <Icon name={icon} size={24} tone={tone} />}
-			<Text variant={icon ? "caption" : "body"} weight="semibold" tone={tone} align="center">
+			{icon && <Icon name={icon} size={inline ? 20 : 24} tone={tone} />}
+			<Text
+				variant={icon ? "caption" : "body"}
+				weight="semibold"
+				tone={tone}
+				align="center"
+				style={styles.label}
+			>
 				{label}
 			</Text>
 			{detail ? (
@@ -37,7 +47,7 @@ export default function ChoiceTile({
 	);
 }
 
-const createStyles = ({ colors, radius, spacing, tones }) => ({
+const createStyles = ({ colors, radius, sizes, spacing, tones }) => ({
 	tile: {
 		minHeight: 56,
 		alignItems: "center",
@@ -50,5 +60,7 @@ const createStyles = ({ colors, radius, spacing, tones }) => ({
 		borderColor: colors.elevated,
 		backgroundColor: colors.elevated,
 	},
+	inline: { minHeight: sizes.touchTarget, flexDirection: "row", gap: 6 },
+	label: { flexShrink: 1 },
 	selected: { borderColor: tones.primary.border, backgroundColor: tones.primary.tint },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import { spacing } from "../../styles/tokens";
 import Button from "./Button";
 import IconTile from "./IconTile";
@@ -15,10 +16,20 @@ export default function EmptyState({
 	secondaryAction,
 	compact = false,
 }) {
+	const { isCompact, isShort } = useLayout();
+	const isSmall = compact || isCompact || isShort;
+
 	return (
-		<View style={[styles.container, !compact && styles.fill]}>
-			<IconTile icon={icon} tone={tone} size={compact ? 56 : 96} style={styles.icon} />
-			<Text variant={compact ? "heading" : "title"} align="center" role="heading" aria-level={2}>
+		<View
+			style={[
+				styles.container,
+				!compact && styles.fill,
+				!isSmall && styles.spacious,
+				isCompact && styles.narrow,
+			]}
+		>
+			<IconTile icon={icon} tone={tone} size={isSmall ? 56 : 96} style={styles.icon} />
+			<Text variant={isSmall ? "heading" : "title"} align="center" role="heading" aria-level={2}>
 				{title}
 			</Text>
 			{message ? (
@@ -43,7 +54,9 @@ const styles = StyleSheet.create({
 		gap: spacing.sm,
 		padding: spacing.lg,
 	},
-	fill: { flexGrow: 1, paddingVertical: spacing.xxl },
+	fill: { flexGrow: 1 },
+	spacious: { paddingVertical: spacing.xxl },
+	narrow: { paddingHorizontal: 0 },
 	icon: { marginBottom: spacing.sm },
 	message: { maxWidth: 320 },
 	actions: { width: "100%", maxWidth: 300, gap: 10, marginTop: spacing.md },

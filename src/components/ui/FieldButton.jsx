@@ -35,11 +35,7 @@ export default function FieldButton({
 				onPress={handlePress}
 				style={[styles.box, error && styles.invalid]}
 			>
-				<Text
-					tone={text ? undefined : "secondary"}
-					numberOfLines={2}
-					style={[styles.value, styles.multilineValue]}
-				>
+				<Text tone={text ? undefined : "secondary"} style={[styles.value, styles.multilineValue]}>
 					{text || placeholder}
 				</Text>
 				<Icon name={icon} size={18} tone="secondary" />

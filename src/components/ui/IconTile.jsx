@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import useTextScale from "../../hooks/useTextScale";
 import useTheme from "../../hooks/useTheme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -14,6 +15,8 @@ export default function IconTile({
 	style,
 }) {
 	const { tones } = useTheme();
+	// The tile has a fixed size, so its text cancels the scale that Text applies.
+	const textSize = (size * 0.36) / useTextScale();
 	const tileStyle = {
 		minWidth: size,
 		height: size,
@@ -28,7 +31,7 @@ export default function IconTile({
 			{icon ? (
 				<Icon name={icon} size={size * 0.5} tone={tone} />
 			) : (
-				<Text weight="bold" size={size * 0.34} tone={tone} maxFontSizeMultiplier={1}>
+				<Text weight="bold" size={textSize} tone={tone} maxFontSizeMultiplier={1}>
 					{text}
 				</Text>
 			)}

@@ -19,13 +19,14 @@ const INPUT_CLEARANCE = 48;
 /**
  * The frame of every screen: safe area, offline banner, a fixed `header`, the body and a `footer`
  * that stays above the keyboard. Pass `scroll={false}` when the body holds its own list, and
- * `wide` to use the whole width of a tablet.
+ * `wide` to use the whole width of a tablet. `narrow` suits a short form or a ticket.
  */
 export default function Screen({
 	header,
 	footer,
 	scroll = true,
 	wide = false,
+	narrow = false,
 	onRefresh,
 	showOfflineBanner = true,
 	contentStyle,
@@ -43,7 +44,7 @@ export default function Screen({
 	const bottomInset = isTabScreen ? 0 : insets.bottom;
 	const bodyInset = footer ? 0 : bottomInset;
 	const isBannerShown = showOfflineBanner && !isOnline;
-	const column = [styles.column, !wide && styles.narrow];
+	const column = [styles.column, !wide && styles.centered, narrow && styles.narrow];
 
 	return (
 		<View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -104,7 +105,8 @@ const createStyles = ({ colors, sizes, spacing }) => ({
 	fill: { flex: 1 },
 	grow: { flexGrow: 1 },
 	column: { width: "100%", alignSelf: "center", gap: spacing.md, paddingHorizontal: spacing.lg },
-	narrow: { maxWidth: sizes.contentWidth },
+	centered: { maxWidth: sizes.contentWidth },
+	narrow: { maxWidth: sizes.formWidth },
 	header: { paddingBottom: spacing.md },
 	footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
 	footer: { gap: spacing.sm, paddingVertical: spacing.md },
