@@ -28,11 +28,12 @@ export default function CartBar({ menu, onChooseTable, onChooseMember }) {
 	const { formatMoney } = useFormatters();
 	const { isCompact } = useLayout();
 	const [isOpen, setIsOpen] = useState(false);
-	const flow = useCartFlow({ menu, onChooseTable });
+	const open = () => setIsOpen(true);
+	const close = () => setIsOpen(false);
+	const flow = useCartFlow({ menu, onChooseTable, onProblemLine: open });
 	const { cart, quote } = flow;
 	const summary = joinDetails(t("cart.itemCount", { count: quote.itemCount }), cart.member?.name);
 	const total = formatMoney(quote.amountDue);
-	const close = () => setIsOpen(false);
 
 	function checkOutFromSheet() {
 		if (!quote.problemLine) {
@@ -48,7 +49,7 @@ export default function CartBar({ menu, onChooseTable, onChooseMember }) {
 					<Touchable
 						aria-label={t("cart.open", { summary, total })}
 						disabled={flow.isSubmitting}
-						onPress={() => setIsOpen(true)}
+						onPress={open}
 						style={[styles.summary, isCompact ? styles.stackedSummary : styles.fill]}
 					>
 						<Row gap="xs" style={styles.shrink}>
@@ -91,7 +92,7 @@ export default function CartBar({ menu, onChooseTable, onChooseMember }) {
 					</>
 				}
 			>
-				<CartContents quote={quote} onChooseMember={onChooseMember} />
+				<CartContents quote={quote} onEmptied={close} onChooseMember={onChooseMember} />
 			</Sheet>
 		</>
 	);

@@ -10,10 +10,17 @@ import CartLoyalty from "./CartLoyalty";
 import ItemOptionsSheet from "./ItemOptionsSheet";
 
 /** The lines, member and coupon, shared by the cart sheet and the tablet's cart panel. */
-export default function CartContents({ quote, onChooseMember }) {
+export default function CartContents({ quote, onChooseMember, onEmptied }) {
 	const { t } = useTranslation("pos");
 	const { editCart } = useCartActions();
 	const [editedLine, setEditedLine] = useState(null);
+
+	function changeQty(line, qty) {
+		editCart((cart) => setLineQty(cart, line.key, qty));
+		if (qty === 0 && quote.lines.length === 1) {
+			onEmptied?.();
+		}
+	}
 
 	return (
 		<>
@@ -32,7 +39,7 @@ export default function CartContents({ quote, onChooseMember }) {
 					<CartLine
 						line={line}
 						onEdit={() => setEditedLine(line)}
-						onChangeQty={(qty) => editCart((cart) => setLineQty(cart, line.key, qty))}
+						onChangeQty={(qty) => changeQty(line, qty)}
 					/>
 				</Fragment>
 			))}

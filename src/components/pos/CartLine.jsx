@@ -16,7 +16,7 @@ import Touchable from "../ui/Touchable";
 export default function CartLine({ line, onEdit, onChangeQty }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
-	const { isCompact } = useLayout();
+	const { isCompact, isShort } = useLayout();
 	const optionsText = describeOptions(line);
 	// The minus button of a line that cannot be sold removes all of it at once.
 	const isUnsellable = line.problem === "unavailable" || line.problem === "soldOut";
@@ -26,9 +26,9 @@ export default function CartLine({ line, onEdit, onChangeQty }) {
 			<Touchable
 				accessibilityHint={t("cart.editHint")}
 				onPress={isUnsellable ? undefined : onEdit}
-				style={styles.details}
+				style={[styles.details, isCompact && styles.compactDetails]}
 			>
-				{!isCompact && <ItemImage item={line.item ?? line} size={40} />}
+				{!isCompact && !isShort && <ItemImage item={line.item ?? line} size={40} />}
 				<View style={styles.texts}>
 					<Text weight="semibold">
 						{line.name}{" "}
@@ -80,5 +80,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: spacing.sm + 2,
 	},
-	texts: { flex: 1 },
+	// A long name takes the whole line, and moves the stepper to the next.
+	compactDetails: { flexBasis: "auto" },
+	texts: { flexShrink: 1 },
 });

@@ -12,32 +12,53 @@ import CartActions from "./CartActions";
 import CartContents from "./CartContents";
 import CartTotals from "./CartTotals";
 import CheckoutButtons from "./CheckoutButtons";
+import OrderTypeBar from "./OrderTypeBar";
 import useCartFlow from "./useCartFlow";
 
-/** The tablet's cart, beside the grid. In a short window, the total replaces its title. */
+/**
+ * The cart beside the grid. A short window has no room for its title, and only the total and the
+ * buttons stay in view.
+ */
 export default function CartPanel({ menu, width, onChooseTable, onChooseMember }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
 	const { isShort } = useLayout();
 	const flow = useCartFlow({ menu, onChooseTable });
 
-	return (
-		<Card style={[styles.panel, isShort && styles.shortPanel, { width }]}>
-			<Row>
-				{isShort ? (
+	const contents = <CartContents quote={flow.quote} onChooseMember={onChooseMember} />;
+
+	if (isShort) {
+		return (
+			<Card style={[styles.panel, styles.shortPanel, { width }]}>
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					style={styles.fill}
+					contentContainerStyle={styles.contents}
+				>
+					<OrderTypeBar onChooseTable={onChooseTable} />
+					{contents}
+					<CartTotals quote={flow.quote} />
+				</ScrollView>
+				<Row>
 					<FittedText style={styles.total}>{formatMoney(flow.quote.amountDue)}</FittedText>
-				) : (
-					<Text variant="title" role="heading" aria-level={2} style={styles.fill}>
-						{t("cart.title")}
-					</Text>
-				)}
+					<CartActions />
+				</Row>
+				<CheckoutButtons flow={flow} />
+			</Card>
+		);
+	}
+	return (
+		<Card style={[styles.panel, { width }]}>
+			<Row>
+				<Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+					{t("cart.title")}
+				</Text>
 				<CartActions />
 			</Row>
 			<ScrollView style={styles.fill} contentContainerStyle={styles.contents}>
-				<CartContents quote={flow.quote} onChooseMember={onChooseMember} />
-				{isShort && <CartTotals quote={flow.quote} />}
+				{contents}
 			</ScrollView>
-			{!isShort && <CartTotals quote={flow.quote} />}
+			<CartTotals quote={flow.quote} />
 			<CheckoutButtons flow={flow} />
 		</Card>
 	);
@@ -45,8 +66,8 @@ export default function CartPanel({ menu, width, onChooseTable, onChooseMember }
 
 const styles = StyleSheet.create({
 	panel: { marginBottom: spacing.sm },
-	shortPanel: { gap: spacing.sm, paddingVertical: spacing.sm },
-	total: { flex: 1, justifyContent: "center" },
+	shortPanel: { gap: spacing.xs, padding: spacing.sm },
+	total: { flex: 1, justifyContent: "center", paddingLeft: spacing.xs },
 	fill: { flex: 1 },
 	contents: { gap: spacing.md },
 });

@@ -6,12 +6,12 @@ import Button from "../ui/Button";
 import Row from "../ui/Row";
 
 /** Quick pay and Checkout, for the result of `useCartFlow`. */
-export default function CheckoutButtons({ flow, style }) {
+export default function CheckoutButtons({ flow }) {
 	const { t } = useTranslation("pos");
 	const methodName = flow.quickPayMethod && t(`common:paymentMethod.${flow.quickPayMethod}`);
 
 	return (
-		<Row align="stretch" style={style}>
+		<Row align="stretch">
 			{methodName && (
 				<Button
 					variant="secondary"

@@ -30,7 +30,7 @@ const schema = z.object({ note: noteRule });
 export default function ItemOptionsSheet({ item, line, onSubmit, onClose }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
-	const { isCompact } = useLayout();
+	const { isCompact, isShort } = useLayout();
 	const [selections, setSelections] = useState(() =>
 		line ? findOptions(item, line.options) : getDefaultOptions(item),
 	);
@@ -60,7 +60,7 @@ export default function ItemOptionsSheet({ item, line, onSubmit, onClose }) {
 		<Sheet
 			title={item.name}
 			subtitle={item.options.length > 0 ? t("options.from", { price }) : price}
-			leading={!isCompact && <ItemImage item={item} size={64} />}
+			leading={!isCompact && !isShort && <ItemImage item={item} size={64} />}
 			isDirty={form.formState.isDirty}
 			onClose={onClose}
 			footer={

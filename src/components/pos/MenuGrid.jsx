@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,37 +9,31 @@ import { spacing } from "../../styles/tokens";
 import { createLine } from "../../utils/cart";
 import { filterItems } from "../../utils/posMenu";
 import SoldOutSheet from "../menu/SoldOutSheet";
-import ChipStrip from "../ui/ChipStrip";
 import EmptyState from "../ui/EmptyState";
-import PullToRefresh from "../ui/PullToRefresh";
+import RefreshableList from "../ui/RefreshableList";
 import ItemOptionsSheet from "./ItemOptionsSheet";
 import MenuTile, { TILE_GAP } from "./MenuTile";
 
 const MIN_TILE_WIDTH = { phone: 112, tablet: 136 };
-const IMAGE_SIZE_RATIO = { regular: 0.68, short: 0.54 };
-const VISIBLE_CONTENT_POSITION = { disabled: true };
+const IMAGE_SIZE_RATIO = { regular: 0.68, dense: 0.54 };
 
-/** The category strip and the items of `posMenu`. A `search` that is not null replaces the strip. */
-export default function MenuGrid({ posMenu, search, width, onRefresh }) {
+/** The tiles of the `menuItems` that match `search`, or else belong to `categoryId`. */
+export default function MenuGrid({ menuItems, categoryId, search, width, onRefresh }) {
 	const { t } = useTranslation("pos");
 	const { formatMoney } = useFormatters();
-	const { isShort, isTablet, textScale } = useLayout();
+	const { isCompact, isShort, isTablet, textScale } = useLayout();
 	const { addToCart } = useCartEditing();
-	const [chosenCategoryId, setChosenCategoryId] = useState(null);
 	const [optionsItem, setOptionsItem] = useState(null);
 	const [soldOutItem, setSoldOutItem] = useState(null);
 
-	const hasCategory =
-		search === null && posMenu.categories.some(({ id }) => id === chosenCategoryId);
-	const categoryId = hasCategory ? chosenCategoryId : null;
 	const items = useMemo(
-		() => filterItems(posMenu.items, { categoryId, search: search ?? "" }),
-		[posMenu, categoryId, search],
+		() => filterItems(menuItems, { categoryId, search }),
+		[menuItems, categoryId, search],
 	);
 	const minTileWidth =
 		(isTablet && !isShort ? MIN_TILE_WIDTH.tablet : MIN_TILE_WIDTH.phone) * textScale;
 	const columnCount = Math.max(2, Math.floor((width + TILE_GAP) / minTileWidth));
-	const imageSizeRatio = isShort ? IMAGE_SIZE_RATIO.short : IMAGE_SIZE_RATIO.regular;
+	const imageSizeRatio = isShort || isCompact ? IMAGE_SIZE_RATIO.dense : IMAGE_SIZE_RATIO.regular;
 	const imageSize = Math.round(((width + TILE_GAP) / columnCount) * imageSizeRatio);
 
 	const handleItemPress = useCallback(
@@ -58,24 +51,11 @@ export default function MenuGrid({ posMenu, search, width, onRefresh }) {
 
 	return (
 		<>
-			{search === null && (
-				<ChipStrip
-					label={t("categories")}
-					options={[
-						{ value: null, label: t("allCategories") },
-						...posMenu.categories.map(({ id, name }) => ({ value: id, label: name })),
-					]}
-					value={categoryId}
-					onChange={setChosenCategoryId}
-					style={isTablet && styles.tabletStrip}
-				/>
-			)}
 			<View style={styles.grid}>
-				<FlashList
+				<RefreshableList
 					key={`${categoryId}:${columnCount}`}
 					data={items}
 					numColumns={columnCount}
-					keyExtractor={(item) => item.id}
 					renderItem={({ item }) => (
 						<MenuTile
 							item={item}
@@ -94,11 +74,7 @@ export default function MenuGrid({ posMenu, search, width, onRefresh }) {
 							message={t("search.noMatchesHint")}
 						/>
 					}
-					refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-					maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-					keyboardShouldPersistTaps="handled"
-					keyboardDismissMode="on-drag"
-					showsVerticalScrollIndicator={false}
+					onRefresh={onRefresh}
 					contentContainerStyle={styles.content}
 				/>
 			</View>
@@ -115,7 +91,6 @@ export default function MenuGrid({ posMenu, search, width, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-	tabletStrip: { marginRight: 0 },
 	grid: { flex: 1, marginHorizontal: -TILE_GAP / 2, marginTop: -TILE_GAP / 2 },
 	content: { paddingBottom: spacing.sm },
 });

@@ -24,7 +24,7 @@ export default function PosHeader({
 	children,
 }) {
 	const { t } = useTranslation("pos");
-	const { isShort, hasTwoColumns } = useLayout();
+	const { isShort } = useLayout();
 	const { heldCarts } = useHeldCarts();
 	const hasMember = useCart((cart) => Boolean(cart.member));
 	const isFocused = useIsFocused();
@@ -69,12 +69,10 @@ export default function PosHeader({
 		</>
 	);
 
-	if (isShort && hasTwoColumns) {
+	if (isShort) {
 		return (
-			<Row align="flex-start">
-				<Column fill gap="sm">
-					{children}
-				</Column>
+			<Row>
+				<Column fill>{children}</Column>
 				{actions}
 			</Row>
 		);

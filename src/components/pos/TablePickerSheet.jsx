@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCart, useCartActions } from "../../hooks/useCart";
 import useCurrentStore from "../../hooks/useCurrentStore";
 import useRoutes from "../../hooks/useRoutes";
 import useTables from "../../hooks/useTables";
+import { spacing } from "../../styles/tokens";
 import { groupTablesByArea } from "../../utils/tables";
 import ChoiceTile from "../ui/ChoiceTile";
 import Column from "../ui/Column";
@@ -35,17 +36,18 @@ export default function TablePickerSheet({ onClose }) {
 
 	function renderTable(table) {
 		return (
-			<ChoiceTile
-				key={table.id}
-				label={table.label}
-				detail={
-					table.occupiedOrderId ? t("table.occupied") : t("table.seats", { count: table.seats })
-				}
-				selected={table.id === selectedId}
-				disabled={Boolean(table.occupiedOrderId)}
-				onPress={() => selectTable(table)}
-				style={styles.table}
-			/>
+			<View key={table.id} style={styles.cell}>
+				<ChoiceTile
+					label={table.label}
+					detail={
+						table.occupiedOrderId ? t("table.occupied") : t("table.seats", { count: table.seats })
+					}
+					selected={table.id === selectedId}
+					disabled={Boolean(table.occupiedOrderId)}
+					onPress={() => selectTable(table)}
+					style={styles.table}
+				/>
+			</View>
 		);
 	}
 
@@ -65,7 +67,14 @@ export default function TablePickerSheet({ onClose }) {
 		return groupTablesByArea(tables).map(({ area, tables: areaTables }) => (
 			<Column key={area} gap="sm">
 				{area ? <SectionLabel>{area}</SectionLabel> : null}
-				<Row wrap align="stretch" role="radiogroup" aria-label={area || t("table.label")}>
+				<Row
+					wrap
+					gap="none"
+					style={styles.grid}
+					align="stretch"
+					role="radiogroup"
+					aria-label={area || t("table.label")}
+				>
 					{areaTables.map(renderTable)}
 				</Row>
 			</Column>
@@ -81,4 +90,8 @@ export default function TablePickerSheet({ onClose }) {
 	);
 }
 
-const styles = StyleSheet.create({ table: { minWidth: "31.4%", maxWidth: "100%", minHeight: 68 } });
+const styles = StyleSheet.create({
+	grid: { margin: -spacing.xs },
+	cell: { minWidth: "33.3%", maxWidth: "100%", padding: spacing.xs },
+	table: { flexGrow: 1, minHeight: 68 },
+});

@@ -29,8 +29,11 @@ function useCouponMinimum(cart, quote) {
 	}, [unusableCoupon, editCart, formatMoney, t]);
 }
 
-/** Returns the priced cart and the two ways to pay for it. Both ask for a missing table first. */
-export default function useCartFlow({ menu, onChooseTable }) {
+/**
+ * Returns the priced cart and the two ways to pay for it. Both ask for a missing table first, and
+ * call `onProblemLine` instead while a line cannot be sold.
+ */
+export default function useCartFlow({ menu, onChooseTable, onProblemLine }) {
 	const { t } = useTranslation("pos");
 	const navigation = useNavigation();
 	const { store } = useCurrentStore();
@@ -55,6 +58,7 @@ export default function useCartFlow({ menu, onChooseTable }) {
 		if (quote.problemLine) {
 			const { name, problem } = quote.problemLine;
 			showToast(t(`problem.${problem}Message`, { name }), { tone: "danger" });
+			onProblemLine?.();
 		} else if (isTableMissing(cart)) {
 			onChooseTable();
 		} else {

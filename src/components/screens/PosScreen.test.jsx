@@ -86,6 +86,17 @@ test("search ignores case and accents", async () => {
 	expect(screen.queryByText("Latte")).toBeNull();
 });
 
+test("a search ends with its sale", async () => {
+	api.onPost("/orders").reply(201, buildOrder());
+	const { user } = await renderPos();
+
+	for (const name of ["Search the menu", /^Latte,/, /^Quick pay/, "New order"]) {
+		await user.press(await findButton(name));
+	}
+
+	expect(await screen.findByRole("radio", { name: "Takeout" })).toBeOnTheScreen();
+});
+
 test("with 1,000 items, adding one re-renders only its tile and the cart bar", async () => {
 	const items = Array.from({ length: 1000 }, (_, index) =>
 		buildMenuItem({ name: `Item ${index}`, price: 100 + index }),
@@ -141,12 +152,23 @@ test("a sold-out item is not added", async () => {
 	expect(screen.queryByRole("button", { name: /^Open cart/ })).toBeNull();
 });
 
-test("a line that has sold out blocks checkout", async () => {
+test("a line that has sold out blocks checkout, and opens the cart", async () => {
 	const { user } = await renderPos({ items: [{ ...latte, soldOut: true }], cart: buildCart() });
 
 	await user.press(await findButton("Checkout"));
 
 	expect(screen.getByText("Latte is sold out. Remove it from the cart.")).toBeOnTheScreen();
+	expect(await findButton("Remove Latte")).toBeOnTheScreen();
+});
+
+test("removing the last line closes the cart", async () => {
+	const { user } = await renderPos({ cart: buildCart() });
+
+	for (const name of [/^Open cart/, "Decrease Latte", "Remove Latte"]) {
+		await user.press(await findButton(name));
+	}
+
+	expect(await findButton(/^Latte,/)).toBeOnTheScreen();
 });
 
 test("a dine-in checkout asks for a free table first", async () => {
