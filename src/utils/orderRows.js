@@ -1,6 +1,7 @@
 // The text of an order, shared by Order detail, the receipt and the printer.
 // `format` holds `t` and the functions of `useFormatters`.
 
+import { sumChange } from "./tenders";
 import { joinDetails } from "./text";
 
 /**
@@ -84,7 +85,7 @@ export function buildAmountRows(order, format) {
 
 /** @returns {Row[]} What the customer handed over, and the change. */
 export function buildTenderRows({ tenders }, { t, formatMoney }) {
-	const change = tenders.reduce((sum, tender) => sum + tender.change, 0);
+	const change = sumChange(tenders);
 	const rows = tenders.map(({ id, method, tendered }) => ({
 		key: id,
 		label: t(`common:paymentMethod.${method}`),

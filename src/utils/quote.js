@@ -57,3 +57,9 @@ export function createQuote(cart, menu, store) {
 		problemLine: lines.find((line) => line.problem),
 	};
 }
+
+/** Returns `quote` with the field names that the row builders of an order read. */
+export function convertQuoteToOrder(quote) {
+	const lines = quote.lines.map((line) => ({ ...line, id: line.key, nameSnapshot: line.name }));
+	return { ...quote, lines };
+}

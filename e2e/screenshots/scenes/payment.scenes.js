@@ -9,6 +9,13 @@ async function openDemoPayment(page, t) {
 	await openPayment(page, t);
 }
 
+async function payCash(page, t) {
+	await openDemoPayment(page, t);
+	await typeAmount(page, "2000");
+	await pressButton(page, t("payment:confirm"));
+	await page.getByText(t("payment:receipt.sent")).hover();
+}
+
 async function createOwnerWithTaxAndTips() {
 	const shop = await createShop();
 	const settings = { taxMode: "exclusive", taxRate: "8.875", tipsEnabled: true };
@@ -48,12 +55,7 @@ scene("payment-unresolved", {}, async ({ page, t }) => {
 	await page.getByRole("heading", { name: t("payment:unresolved.title") }).waitFor();
 });
 
-scene("receipt", {}, async ({ page, t }) => {
-	await openDemoPayment(page, t);
-	await typeAmount(page, "2000");
-	await pressButton(page, t("payment:confirm"));
-	await page.getByRole("button", { name: t("common:actions.share") }).click({ trial: true });
-});
+scene("receipt", {}, ({ page, t }) => payCash(page, t));
 
 scene("payment-tip", taxedStore, async ({ page, t }) => {
 	await openTaxedPayment(page, t);
@@ -72,3 +74,5 @@ scene("payment-price-changed", taxedStore, async ({ page, t, account }) => {
 });
 
 scene("payment-rotated", { isRotated: true }, ({ page, t }) => openDemoPayment(page, t));
+
+scene("receipt-rotated", { isRotated: true }, ({ page, t }) => payCash(page, t));

@@ -2,21 +2,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import useStoreFormat from "../../hooks/useStoreFormat";
-import {
-	buildAmountRows,
-	buildLineRows,
-	buildRepaymentRows,
-	describeOrderType,
-} from "../../utils/orderRows";
+import { buildRepaymentRows, describeOrderType } from "../../utils/orderRows";
 import { joinDetails } from "../../utils/text";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
-import Divider from "../ui/Divider";
 import FittedText from "../ui/FittedText";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import AmountRows from "./AmountRows";
+import OrderLinesCard from "./OrderLinesCard";
 import OrderStatusBadge from "./OrderStatusBadge";
 import PickupNumberTile from "./PickupNumberTile";
 
@@ -48,13 +43,7 @@ export default function OrderSummary({ order }) {
 					<AmountRows rows={buildRepaymentRows(order, format)} />
 				</Card>
 			)}
-			<Card title={t("detail.items")}>
-				<AmountRows rows={buildLineRows(order, format)} />
-				<Divider />
-				<Column gap="sm">
-					<AmountRows rows={buildAmountRows(order, format)} />
-				</Column>
-			</Card>
+			<OrderLinesCard order={order} />
 		</>
 	);
 }

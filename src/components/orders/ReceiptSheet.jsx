@@ -5,7 +5,7 @@ import usePrinting from "../../hooks/usePrinting";
 import ReceiptTicket from "../receipt/ReceiptTicket";
 import RefundTicket from "../refunds/RefundTicket";
 import Sheet from "../ui/Sheet";
-import ShareAndPrintButtons from "./ShareAndPrintButtons";
+import ShareAndPrintButtons from "../receipt/ShareAndPrintButtons";
 
 /** The receipt of `order` or, if given, of one `refund` of it, to share or print again. */
 export default function ReceiptSheet({ order, refund, onClose }) {

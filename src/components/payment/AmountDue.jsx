@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { joinDetails } from "../../utils/text";
 import Card from "../ui/Card";
 import Column from "../ui/Column";
@@ -9,7 +10,7 @@ import FittedText from "../ui/FittedText";
 import Skeleton from "../ui/Skeleton";
 import Text from "../ui/Text";
 
-const FIGURE_SIZE = 44;
+const FIGURE_SIZE = { regular: 44, short: 32 };
 
 function getHeadline(amountDue, remaining) {
 	if (remaining === amountDue) {
@@ -27,6 +28,8 @@ function getHeadline(amountDue, remaining) {
 export default function AmountDue({ quote, remaining, isRefreshing, children }) {
 	const { t } = useTranslation("payment");
 	const { formatMoney } = useFormatters();
+	const { isShort } = useLayout();
+	const figureSize = isShort ? FIGURE_SIZE.short : FIGURE_SIZE.regular;
 	const { key, amount, tone } = getHeadline(quote.amountDue, remaining);
 	const label = t(`headline.${key}`);
 	const details = joinDetails(
@@ -36,7 +39,7 @@ export default function AmountDue({ quote, remaining, isRefreshing, children }) 
 	);
 
 	return (
-		<Card tone={tone ?? "primary"} style={styles.card}>
+		<Card tone={tone ?? "primary"} style={[styles.card, isShort && styles.shortCard]}>
 			<Column
 				accessible
 				gap="none"
@@ -47,9 +50,9 @@ export default function AmountDue({ quote, remaining, isRefreshing, children }) 
 					{label}
 				</Text>
 				{isRefreshing ? (
-					<Skeleton height={FIGURE_SIZE + 1} style={styles.skeleton} />
+					<Skeleton height={figureSize + 1} style={styles.skeleton} />
 				) : (
-					<FittedText variant="headline" size={FIGURE_SIZE} tone={tone} align="center">
+					<FittedText variant="headline" size={figureSize} tone={tone} align="center">
 						{formatMoney(amount)}
 					</FittedText>
 				)}
@@ -66,5 +69,6 @@ export default function AmountDue({ quote, remaining, isRefreshing, children }) 
 
 const styles = StyleSheet.create({
 	card: { gap: 4 },
+	shortCard: { paddingVertical: 4 },
 	skeleton: { width: 160, alignSelf: "center", marginVertical: 4 },
 });

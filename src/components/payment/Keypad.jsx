@@ -51,7 +51,7 @@ export default function Keypad({ onPressKey }) {
 }
 
 const createStyles = ({ colors, radius, sizes }) => ({
-	keypad: { flexGrow: 1, maxHeight: 300 },
+	keypad: { flexGrow: 1, maxHeight: 440 },
 	row: { flexGrow: 1 },
 	key: {
 		flex: 1,

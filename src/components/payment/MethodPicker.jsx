@@ -9,10 +9,11 @@ import { PAYMENT_METHOD_ICONS } from "./paymentMethods";
 /** A choice among the payment `methods` that a store accepts. */
 export default function MethodPicker({ methods, value, onChange }) {
 	const { t } = useTranslation("payment");
-	const { isCompact } = useLayout();
+	const { isCompact, isShort } = useLayout();
+	const isDense = isCompact || isShort;
 
 	return (
-		<Row wrap={isCompact} align="stretch" role="radiogroup" aria-label={t("method")}>
+		<Row wrap={isDense} align="stretch" role="radiogroup" aria-label={t("method")}>
 			{methods.map((method) => (
 				<ChoiceTile
 					key={method}
@@ -20,7 +21,8 @@ export default function MethodPicker({ methods, value, onChange }) {
 					label={t(`common:paymentMethod.${method}`)}
 					selected={method === value}
 					onPress={() => onChange(method)}
-					style={isCompact ? styles.wideTile : styles.tile}
+					inline={isDense}
+					style={isDense ? styles.wideTile : styles.tile}
 				/>
 			))}
 		</Row>

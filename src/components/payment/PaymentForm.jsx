@@ -1,26 +1,25 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useCart, useCartActions } from "../../hooks/useCart";
 import useCheckout, { useCheckoutStatus } from "../../hooks/useCheckout";
-import useFormatters from "../../hooks/useFormatters";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLayout from "../../hooks/useLayout";
 import { spacing } from "../../styles/tokens";
 import { getOrderDetails, isTableMissing } from "../../utils/cart";
 import { describeOrderType } from "../../utils/orderRows";
-import { createQuote } from "../../utils/quote";
+import { convertQuoteToOrder, createQuote } from "../../utils/quote";
 import { joinDetails } from "../../utils/text";
-import Button from "../ui/Button";
+import OrderLinesCard from "../orders/OrderLinesCard";
 import Column from "../ui/Column";
 import Header from "../ui/Header";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
-import Row from "../ui/Row";
 import Screen from "../ui/Screen";
 import AmountDue from "./AmountDue";
 import MethodPicker from "./MethodPicker";
-import OrderLinesCard from "./OrderLinesCard";
+import PaymentActions from "./PaymentActions";
 import PaymentNotice from "./PaymentNotice";
 import TenderEntry from "./TenderEntry";
 import TenderList from "./TenderList";
@@ -30,8 +29,8 @@ import useTenderEntry from "./useTenderEntry";
 /** Takes the payment for the cart, priced against the `menu` and `store` of `usePaymentCatalog`. */
 export default function PaymentForm({ menu, store, isRefreshing }) {
 	const { t } = useTranslation("payment");
-	const { formatMoney } = useFormatters();
-	const { isCompact, hasTwoColumns } = useLayout();
+	const { isShort, hasTwoColumns } = useLayout();
+	const scrollRef = useRef(null);
 	const isOnline = useIsOnline();
 	const cart = useCart();
 	const { editCart } = useCartActions();
@@ -42,8 +41,13 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 
 	const isReady = isOnline && !isRefreshing && !quote.problemLine && !isTableMissing(cart);
 	const isCollecting = entry.remaining > 0 && !quote.problemLine;
-	const isAddingTender = isCollecting && entry.isSplit && !entry.finalTenders;
-	const canSplit = isCollecting && !entry.isSplit;
+	const isSideBySide = hasTwoColumns || isShort;
+
+	// A small screen has scrolled to the keypad, past the remaining amount and the methods.
+	function addTender() {
+		entry.addTender();
+		scrollRef.current.scrollTo({ y: 0, animated: false });
+	}
 
 	const header = (
 		<Header
@@ -67,40 +71,26 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 	);
 
 	const footer = (
-		<Row align="stretch">
-			{canSplit && (
-				<Button
-					variant="secondary"
-					icon={isCompact ? undefined : "git-branch-outline"}
-					label={t("split.start")}
-					disabled={isSubmitting}
-					onPress={entry.toggleSplit}
-				/>
-			)}
-			{isAddingTender && (
-				<Button
-					variant="success"
-					label={t("split.add", { amount: formatMoney(entry.entered) })}
-					disabled={!entry.canAddTender || isRefreshing}
-					onPress={entry.addTender}
-					style={styles.action}
-				/>
-			)}
-			<Button
-				label={t("confirm")}
-				loading={isSubmitting}
-				disabled={!isSubmitting && (!isReady || !entry.finalTenders)}
-				onPress={() => submit.mutate({ quote, tenders: entry.finalTenders })}
-				style={styles.action}
-			/>
-		</Row>
+		<PaymentActions
+			entry={entry}
+			isCollecting={isCollecting}
+			isRefreshing={isRefreshing}
+			canConfirm={isReady && entry.finalTenders !== null}
+			onAddTender={addTender}
+			onConfirm={() => submit.mutate({ quote, tenders: entry.finalTenders })}
+		/>
 	);
 
 	return (
-		<Screen header={header} footer={footer} contentStyle={isSubmitting && styles.locked}>
+		<Screen
+			scrollRef={scrollRef}
+			header={header}
+			footer={footer}
+			contentStyle={isSubmitting && styles.locked}
+		>
 			<PaymentNotice cart={cart} quote={quote} />
-			<View style={[styles.columns, hasTwoColumns && styles.twoColumns]}>
-				<Column fill={hasTwoColumns}>
+			<View style={[styles.columns, isSideBySide && styles.twoColumns]}>
+				<Column fill={isSideBySide}>
 					<AmountDue quote={quote} remaining={entry.remaining} isRefreshing={isRefreshing}>
 						{store.tipsEnabled && (
 							<TipPicker
@@ -115,18 +105,17 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 					{isCollecting && (
 						<MethodPicker
 							methods={store.paymentMethods}
-							value={entry.method}
+							value={entry.isAwaitingMethod ? null : entry.method}
 							onChange={entry.selectMethod}
 						/>
 					)}
-
 					{quote.amountDue === 0 && entry.remaining === 0 && (
 						<Notice tone="success" message={t("nothingToPay")} />
 					)}
-					{hasTwoColumns && <OrderLinesCard quote={quote} />}
+					{hasTwoColumns && <OrderLinesCard order={convertQuoteToOrder(quote)} />}
 				</Column>
 				{isCollecting && (
-					<Column fill={hasTwoColumns} style={styles.entry}>
+					<Column fill={isSideBySide} style={styles.entry}>
 						<TenderEntry entry={entry} />
 					</Column>
 				)}
@@ -139,6 +128,5 @@ const styles = StyleSheet.create({
 	columns: { flexGrow: 1, gap: spacing.md },
 	twoColumns: { flexDirection: "row" },
 	entry: { flexGrow: 1 },
-	action: { flex: 1, paddingHorizontal: spacing.sm },
 	locked: { pointerEvents: "none" },
 });

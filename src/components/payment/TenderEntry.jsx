@@ -71,7 +71,11 @@ export default function TenderEntry({ entry }) {
 			<Card>
 				<Row align="flex-end">
 					<Figure
-						label={method === "cash" ? t("entry.cashReceived") : t("entry.amount")}
+						label={
+							method === "cash" && !entry.isAwaitingMethod
+								? t("entry.cashReceived")
+								: t("entry.amount")
+						}
 						value={formatMoney(entered)}
 					/>
 					<Figure

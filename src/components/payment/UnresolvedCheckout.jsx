@@ -34,6 +34,7 @@ export default function UnresolvedCheckout({ header }) {
 
 	return (
 		<Screen
+			narrow
 			header={header}
 			footer={
 				<>

@@ -34,6 +34,7 @@ export default function useTenderEntry(amountDue, store) {
 	const isCovered = entered >= remaining && !isOverpaid;
 	// One tender of the limit is reserved for the payment that Confirm adds.
 	const isBelowLimit = tenders.length < MAX_TENDER_COUNT - 1;
+	const isAwaitingMethod = tenders.length > 0 && !currentEntry;
 	const selectAmount = (amount) => setEntry({ remaining, amount, isTyped: false });
 
 	function setTenders(nextTenders) {
@@ -48,13 +49,14 @@ export default function useTenderEntry(amountDue, store) {
 		remaining,
 		entered,
 		isOverpaid,
+		isAwaitingMethod,
 		canAddTender: tender.amount > 0 && !isOverpaid && isBelowLimit,
 		finalTenders: isCovered ? fitTenders([...tenders, tender], amountDue) : null,
 		selectMethod(nextMethod) {
 			setChosenMethod(nextMethod);
 			if (!isSplit) {
 				setEntry(null);
-			} else if (tenders.length > 0 && entered === 0) {
+			} else if (isAwaitingMethod) {
 				selectAmount(remaining);
 			}
 		},

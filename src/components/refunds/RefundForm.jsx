@@ -19,6 +19,7 @@ import Button from "../ui/Button";
 import FormField from "../ui/FormField";
 import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
+import SplitColumns from "../ui/SplitColumns";
 import RefundPreview from "./RefundPreview";
 import RefundSelector from "./RefundSelector";
 
@@ -91,17 +92,29 @@ export default function RefundForm({ order, header, onRefunded }) {
 			{!isOrderRefundable(order) && !creation.isPending && !isUnconfirmed && (
 				<Notice title={t("refund.nothingTitle")} message={t("refund.nothingMessage")} />
 			)}
-			<RefundSelector order={order} selection={selection} onChange={setSelection} />
-			<FormField
-				as={MethodField}
-				control={control}
-				name="method"
-				label={t("refund.method")}
-				hint={payments.length > 0 && t("refund.paidWith", { methods: payments.join(", ") })}
-				methods={[...new Set([...store.paymentMethods, ...paidMethods])]}
-			/>
-			<FormField as={ReasonField} control={control} name="reason" suggestions={SUGGESTED_REASONS} />
-			{hasSelection && <RefundPreview order={order} query={preview} />}
+			<SplitColumns
+				secondary={
+					<>
+						<FormField
+							as={MethodField}
+							control={control}
+							name="method"
+							label={t("refund.method")}
+							hint={payments.length > 0 && t("refund.paidWith", { methods: payments.join(", ") })}
+							methods={[...new Set([...store.paymentMethods, ...paidMethods])]}
+						/>
+						<FormField
+							as={ReasonField}
+							control={control}
+							name="reason"
+							suggestions={SUGGESTED_REASONS}
+						/>
+						{hasSelection && <RefundPreview order={order} query={preview} />}
+					</>
+				}
+			>
+				<RefundSelector order={order} selection={selection} onChange={setSelection} />
+			</SplitColumns>
 		</Screen>
 	);
 }

@@ -1,6 +1,6 @@
 import useStoreFormat from "../../hooks/useStoreFormat";
 import { buildRefundReceipt } from "../../utils/printing/documents";
-import DocumentTicket from "../orders/DocumentTicket";
+import DocumentTicket from "../receipt/DocumentTicket";
 
 export default function RefundTicket({ ref, order, refund }) {
 	const { store, format } = useStoreFormat(order.storeId);

@@ -5,14 +5,15 @@ import usePrinting from "../../hooks/usePrinting";
 import { useShift } from "../../hooks/useShifts";
 import useStoreFormat from "../../hooks/useStoreFormat";
 import { buildShiftReport } from "../../utils/printing/documents";
-import DocumentTicket from "../orders/DocumentTicket";
-import ShareAndPrintButtons from "../orders/ShareAndPrintButtons";
+import DocumentTicket from "../receipt/DocumentTicket";
+import ShareAndPrintButtons from "../receipt/ShareAndPrintButtons";
 import ShiftHighlights from "../shifts/ShiftHighlights";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
 import QueryView from "../ui/QueryView";
 import Screen from "../ui/Screen";
 import Skeleton from "../ui/Skeleton";
+import SplitColumns from "../ui/SplitColumns";
 
 const SKELETON_HEIGHTS = [116, 72, 360];
 
@@ -27,10 +28,13 @@ export default function ShiftSummaryScreen({ route }) {
 
 	function renderReport() {
 		return shift.report ? (
-			<>
+			<SplitColumns
+				secondary={
+					<DocumentTicket ref={viewRef} document={buildShiftReport(shift, store, format)} />
+				}
+			>
 				<ShiftHighlights shift={shift} format={format} />
-				<DocumentTicket ref={viewRef} document={buildShiftReport(shift, store, format)} />
-			</>
+			</SplitColumns>
 		) : (
 			<EmptyState
 				icon="lock-open-outline"

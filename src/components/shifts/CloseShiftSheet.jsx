@@ -6,7 +6,6 @@ import useFormatters from "../../hooks/useFormatters";
 import { useCloseShift } from "../../hooks/useShifts";
 import useCartStore, { selectUnsavedAmount } from "../../stores/useCartStore";
 import { confirmAction } from "../../stores/useDialogStore";
-import { showToast } from "../../stores/useToastStore";
 import { isOrderOpen } from "../../utils/orderFeed";
 import { noteRule } from "../../utils/validation";
 import ApiFormSheet from "../ui/ApiFormSheet";
@@ -32,7 +31,6 @@ export default function CloseShiftSheet({ shift, onShiftClosed, onClose }) {
 		});
 		if (isConfirmed) {
 			await closing.mutateAsync(values);
-			showToast(t("close.done"));
 			onClose();
 			onShiftClosed(shift);
 		}

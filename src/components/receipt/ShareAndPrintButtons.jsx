@@ -2,18 +2,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import useLayout from "../../hooks/useLayout";
+import { spacing } from "../../styles/tokens";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 
 export default function ShareAndPrintButtons({ isSharing, onShare, onPrint }) {
 	const { t } = useTranslation();
-	const { isCompact } = useLayout();
+	const { isCompact, isShort } = useLayout();
+	const hasIcons = !isCompact && !isShort;
 
 	return (
 		<Row gap="md" align="stretch">
 			<Button
 				variant="secondary"
-				icon={isCompact ? undefined : "share-outline"}
+				icon={hasIcons ? "share-outline" : undefined}
 				label={t("actions.share")}
 				loading={isSharing}
 				onPress={onShare}
@@ -21,7 +23,7 @@ export default function ShareAndPrintButtons({ isSharing, onShare, onPrint }) {
 			/>
 			<Button
 				variant="secondary"
-				icon={isCompact ? undefined : "print-outline"}
+				icon={hasIcons ? "print-outline" : undefined}
 				label={t("actions.print")}
 				onPress={onPrint}
 				style={styles.button}
@@ -30,4 +32,4 @@ export default function ShareAndPrintButtons({ isSharing, onShare, onPrint }) {
 	);
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: spacing.sm } });
