@@ -32,12 +32,7 @@ export default function HomeHeader({ localDate }) {
 					{formatDate(localDate ?? getToday(), "full")}
 				</Text>
 				<Row gap="xs">
-					<StoreName
-						name={store.name}
-						size={isCompact ? 18 : 24}
-
-						style={styles.storeName}
-					/>
+					<StoreName name={store.name} size={isCompact ? 18 : 24} style={styles.storeName} />
 					<Icon name="chevron-down" size={18} tone="secondary" />
 				</Row>
 			</Touchable>

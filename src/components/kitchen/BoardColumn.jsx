@@ -22,7 +22,7 @@ export default function BoardColumn({
 }) {
 	const { tones } = useTheme();
 	const styles = useStyles(createStyles);
-	const { isTablet, isCompact } = useLayout();
+	const { isTablet, isCompact, isShort } = useLayout();
 	const [area, setArea] = useState({ width: 0, height: 0 });
 	const { fontSize, ...tileSize } = calculateTileSize({ ...area, tileCount: orders.length });
 	const phoneTitleSize = isCompact ? 15 : undefined;
@@ -72,7 +72,12 @@ export default function BoardColumn({
 					))}
 				</View>
 				{orders.length === 0 && (
-					<Text tone="secondary" align="center" style={styles.emptyMessage}>
+					<Text
+						tone="secondary"
+						size={isTablet && !isShort ? 20 : undefined}
+						align="center"
+						style={styles.emptyMessage}
+					>
 						{emptyMessage}
 					</Text>
 				)}

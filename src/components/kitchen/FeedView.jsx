@@ -1,13 +1,12 @@
 import QueryView from "../ui/QueryView";
-import Skeleton from "../ui/Skeleton";
 
 /** Renders `children` once `feed`, a result of `useActiveOrders`, has a list to show. */
-export default function FeedView({ feed, children }) {
+export default function FeedView({ feed, skeleton, children }) {
 	const { isLoading, error, orders, refetch } = feed;
 	const query = { data: isLoading || error ? undefined : orders, isError: !!error, error, refetch };
 
 	return (
-		<QueryView query={query} skeleton={<Skeleton count={3} height={168} />}>
+		<QueryView query={query} skeleton={skeleton}>
 			{() => children}
 		</QueryView>
 	);

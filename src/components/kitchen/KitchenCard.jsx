@@ -22,6 +22,7 @@ import KitchenLine from "./KitchenLine";
 import OrderTimer from "./OrderTimer";
 import UndoBar from "./UndoBar";
 
+const MAX_INLINE_DETAILS_LENGTH = 36;
 const ACTIONS_BY_STATUS = {
 	pending: { name: "start", variant: "primary", icon: "play" },
 	in_progress: { name: "finish", variant: "success", icon: "checkmark" },
@@ -69,9 +70,11 @@ function KitchenCard({ order, actionState, onStart, onFinish, onUndo }) {
 	const { isCompact } = useLayout();
 	const tone = useServerTime((now) => getTimerTone(getElapsedSeconds(order.createdAt, now)));
 	const customerName = order.customerName ?? order.memberName;
+	const detailsText = joinDetails(describeOrderType(order, t), customerName);
+	const hasInlineDetails = !isCompact && detailsText.length <= MAX_INLINE_DETAILS_LENGTH;
 	const details = (
-		<Text variant="caption" tone="secondary" style={!isCompact && styles.fill}>
-			{joinDetails(describeOrderType(order, t), customerName)}
+		<Text variant="caption" tone="secondary" style={hasInlineDetails && styles.fill}>
+			{detailsText}
 		</Text>
 	);
 
@@ -87,11 +90,11 @@ function KitchenCard({ order, actionState, onStart, onFinish, onUndo }) {
 				>
 					{order.pickupNumber}
 				</Text>
-				{!isCompact && details}
+				{hasInlineDetails && details}
 				<OrderTimer createdAt={order.createdAt} />
 			</Row>
 			<Column gap="sm" style={styles.grow}>
-				{isCompact && details}
+				{!hasInlineDetails && details}
 				{order.lines.map((line) => (
 					<KitchenLine key={line.id} line={line} />
 				))}

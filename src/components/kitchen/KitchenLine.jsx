@@ -1,17 +1,21 @@
 import { View } from "react-native";
 
+import useLayout from "../../hooks/useLayout";
 import useStyles from "../../hooks/useStyles";
 import { describeOptions } from "../../utils/orderRows";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
+const QUANTITY_SIZE = 27;
+
 export default function KitchenLine({ line }) {
 	const styles = useStyles(createStyles);
+	const quantitySize = QUANTITY_SIZE * useLayout().textScale;
 	const optionsText = describeOptions(line);
 
 	return (
 		<Row gap="md" align="flex-start">
-			<View style={styles.quantity}>
+			<View style={[styles.quantity, { minWidth: quantitySize, minHeight: quantitySize }]}>
 				<Text weight="bold" tone="primary" tabular>
 					{line.qty}
 				</Text>
@@ -39,8 +43,6 @@ export default function KitchenLine({ line }) {
 
 const createStyles = ({ colors, radius, spacing }) => ({
 	quantity: {
-		minWidth: 28,
-		minHeight: 28,
 		alignItems: "center",
 		justifyContent: "center",
 		paddingHorizontal: spacing.xs,

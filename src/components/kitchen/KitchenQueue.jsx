@@ -1,21 +1,27 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
 import useLayout from "../../hooks/useLayout";
 import { spacing } from "../../styles/tokens";
-import PullToRefresh from "../ui/PullToRefresh";
+import RefreshableList from "../ui/RefreshableList";
+import Skeleton from "../ui/Skeleton";
 import KitchenCard from "./KitchenCard";
 
 const MIN_COLUMN_WIDTH = 320;
 const GAP = spacing.md;
-// FlashList would otherwise hold the scroll offset and hide an older order that a filter reveals.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function useColumnCount() {
+	const { width, textScale, isTablet } = useLayout();
+	const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * textScale));
+	return isTablet ? Math.max(2, fittingColumnCount) : 1;
+}
+
+export function KitchenQueueSkeleton() {
+	return <Skeleton count={3} height={168} columnCount={useColumnCount()} />;
+}
 
 /** The cards of `orders`, in columns from 600 points. `actions` is `useKitchenActions()`. */
 export default function KitchenQueue({ orders, actions, onRefresh }) {
-	const { width, textScale, isTablet } = useLayout();
-	const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * textScale));
-	const columnCount = isTablet ? Math.max(2, fittingColumnCount) : 1;
+	const columnCount = useColumnCount();
 
 	const renderCard = ({ item: order }) => (
 		<View style={styles.cell}>
@@ -31,16 +37,13 @@ export default function KitchenQueue({ orders, actions, onRefresh }) {
 
 	return (
 		<View style={styles.list}>
-			<FlashList
+			<RefreshableList
 				data={orders}
 				// FlashList keeps the row heights of the previous layout when numColumns changes.
 				key={columnCount}
 				numColumns={columnCount}
-				keyExtractor={(order) => order.id}
 				renderItem={renderCard}
-				refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-				maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-				showsVerticalScrollIndicator={false}
+				onRefresh={onRefresh}
 			/>
 		</View>
 	);

@@ -59,6 +59,9 @@ export default function HomeScreen() {
 	const { hasTwoColumns } = useLayout();
 	const isKitchenSummary = Boolean(query.data) && !query.data.sales;
 	const topSellers = query.data?.sales?.topSellers ?? [];
+	// Until an order is finished, the open ones are all that a phone has to show of the day.
+	const hasOrdersAfterShortcuts =
+		isKitchenSummary || (!hasTwoColumns && Boolean(query.data) && topSellers.length === 0);
 	const { hasPermission } = useCurrentStore();
 	const loadsFindings = hasPermission("view_reports") && Boolean(query.data);
 	const findingsQuery = useFindings({ enabled: loadsFindings });
@@ -74,7 +77,7 @@ export default function HomeScreen() {
 					<>
 						<MainAction />
 						<Shortcuts />
-						{isKitchenSummary && <OldestOrders />}
+						{hasOrdersAfterShortcuts && <OldestOrders />}
 						{showsFindings && <Findings query={findingsQuery} />}
 						{topSellers.length > 0 && <TopSellers topSellers={topSellers} />}
 					</>

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { api, mockOrders } from "../../../test/api";
 import { buildHome, buildOrder, buildSales, STORE_ID } from "../../../test/factories";
@@ -104,4 +105,13 @@ test("recovery discards a cached reply that cannot be rendered", async () => {
 
 	expect(await screen.findByText("Revenue today")).toBeOnTheScreen();
 	consoleError.mockRestore();
+});
+
+test("a phone lists the open orders while none is finished", async () => {
+	Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+	mockOrders([buildOrder({ status: "pending" })]);
+
+	await renderApp();
+
+	expect(await screen.findByText("Waiting longest")).toBeOnTheScreen();
 });

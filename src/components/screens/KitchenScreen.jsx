@@ -12,7 +12,7 @@ import { isOrderOpen } from "../../utils/orderFeed";
 import CancellationNotice from "../kitchen/CancellationNotice";
 import FeedView from "../kitchen/FeedView";
 import KeepAwake from "../kitchen/KeepAwake";
-import KitchenQueue from "../kitchen/KitchenQueue";
+import KitchenQueue, { KitchenQueueSkeleton } from "../kitchen/KitchenQueue";
 import StaleNotice from "../kitchen/StaleNotice";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
@@ -31,7 +31,8 @@ export default function KitchenScreen({ navigation }) {
 	const { t } = useTranslation("kitchen");
 	const feed = useActiveOrders();
 	const actions = useKitchenActions();
-	const { hasTwoColumns, textScale } = useLayout();
+	const { hasTwoColumns, isShort, textScale } = useLayout();
+	const isFilterInHeader = hasTwoColumns || isShort;
 	const isFocused = useIsFocused();
 	const { isMuted, toggleMuted } = useKitchenStore();
 	const [filter, setFilter] = useState("all");
@@ -50,7 +51,7 @@ export default function KitchenScreen({ navigation }) {
 			}))}
 			value={filter}
 			onChange={setFilter}
-			style={hasTwoColumns && { width: FILTER_WIDTH * textScale, flexShrink: 1 }}
+			style={isFilterInHeader && { width: FILTER_WIDTH * textScale, flexShrink: 1 }}
 		/>
 	);
 
@@ -62,7 +63,7 @@ export default function KitchenScreen({ navigation }) {
 				subtitle={t(hasLoaded && !feed.isStale ? "live" : "connecting")}
 				actions={
 					<>
-						{hasTwoColumns && filterControl}
+						{isFilterInHeader && filterControl}
 						<IconButton
 							icon={isMuted ? "volume-mute" : "volume-high-outline"}
 							active={isMuted}
@@ -79,14 +80,14 @@ export default function KitchenScreen({ navigation }) {
 			/>
 			<StaleNotice feed={feed} />
 			<CancellationNotice orders={cancelledOrders} onDismiss={dismissNotice} />
-			{!hasTwoColumns && filterControl}
+			{!isFilterInHeader && filterControl}
 		</>
 	);
 
 	return (
 		<Screen wide scroll={visibleOrders.length === 0} header={header} onRefresh={feed.refetch}>
 			{isFocused && <KeepAwake />}
-			<FeedView feed={feed}>
+			<FeedView feed={feed} skeleton={<KitchenQueueSkeleton />}>
 				{visibleOrders.length > 0 ? (
 					<KitchenQueue
 						key={filter}

@@ -15,7 +15,10 @@ import StaleNotice from "../kitchen/StaleNotice";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Screen from "../ui/Screen";
+import Skeleton from "../ui/Skeleton";
 import StoreName from "../ui/StoreName";
+
+const SKELETON_HEIGHTS = [40, 96, 96, 96];
 
 export default function PickupBoardScreen({ navigation }) {
 	const { t } = useTranslation("kitchen");
@@ -33,7 +36,6 @@ export default function PickupBoardScreen({ navigation }) {
 					align="center"
 					role="heading"
 					aria-level={1}
-
 					style={styles.storeName}
 				/>
 				<IconButton
@@ -57,12 +59,14 @@ export default function PickupBoardScreen({ navigation }) {
 					<NavigationBar hidden />
 				</>
 			)}
-			<FeedView feed={feed}>
+			<FeedView feed={feed} skeleton={<Skeleton heights={SKELETON_HEIGHTS} columnCount={2} />}>
 				<Board orders={feed.orders} />
 			</FeedView>
 		</Screen>
 	);
 }
 
-// The margin balances the close button, so that the name is centred on the screen.
-const styles = StyleSheet.create({ storeName: { flex: 1, marginLeft: sizes.control } });
+const styles = StyleSheet.create({
+	// The margin balances the close button, so that the name is centred on the screen.
+	storeName: { flex: 1, marginLeft: sizes.control },
+});
