@@ -6,10 +6,10 @@ from collections.abc import Sequence
 from sqlalchemy import Executable
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import AnyRow, fetch_rows
 from ambertill.models.orders import OrderEventKind
 from ambertill.models.shifts import CashMovementKind, Shift
 from ambertill.models.stores import PaymentMethod, Store, TaxMode
-from ambertill.reports.sources import SumRow
 from ambertill.shifts import report_queries
 from ambertill.shifts.schemas import (
     MethodTotalsRead,
@@ -20,11 +20,11 @@ from ambertill.shifts.schemas import (
 )
 
 
-async def load_rows(session: AsyncSession, query: Executable, shift: Shift) -> Sequence[SumRow]:
-    return (await session.execute(query, report_queries.build_parameters(shift))).all()
+async def load_rows(session: AsyncSession, query: Executable, shift: Shift) -> Sequence[AnyRow]:
+    return await fetch_rows(session, query, report_queries.build_parameters(shift))
 
 
-def sum_column(rows: Sequence[SumRow], name: str) -> int:
+def sum_column(rows: Sequence[AnyRow], name: str) -> int:
     return sum(getattr(row, name) for row in rows)
 
 
@@ -58,7 +58,7 @@ async def sum_payment_methods(session: AsyncSession, shift: Shift) -> list[Metho
     ]
 
 
-def build_staff_totals(row: SumRow) -> StaffTotalsRead:
+def build_staff_totals(row: AnyRow) -> StaffTotalsRead:
     return StaffTotalsRead(
         user_id=row.user_id, user_name=row.user_name, count=row.record_count, amount=row.amount
     )

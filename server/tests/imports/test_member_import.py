@@ -63,7 +63,7 @@ def test_fractional_and_negative_points_are_adjusted_and_reported(cafe):
 
 
 def test_the_export_imports_back_to_the_same_members(server, cafe):
-    import_file(cafe, "members", f"{MEMBER_FILE}@Cara,+34 600 000 001,1500\n")
+    import_file(cafe, "members", f"{MEMBER_FILE}@Cara,+34 600 000 001,1500\n007,07700900125,0\n")
     export = cafe.owner.get(f"/brands/{cafe.brand_id}/member-export")
     target = Cafe(server)
 
