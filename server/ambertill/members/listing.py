@@ -1,15 +1,16 @@
 """The paged member list: by name, with a search's best matches first."""
 
-from typing import Any
+from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Result, SQLColumnExpression, select, tuple_
+from sqlalchemy import ColumnElement, select, true, tuple_
 
 from ambertill.auth.context import Context
 from ambertill.levels.thresholds import build_level_filter, load_levels
 from ambertill.members.schemas import MemberQuery, MemberRead
-from ambertill.members.search import build_best_match_filter, build_search_filter
+from ambertill.members.search import prepare_search
 from ambertill.members.segments import (
     Segment,
     build_new_member_filter,
@@ -21,12 +22,20 @@ from ambertill.models.members import IS_NOT_ERASED, Level, Member
 from ambertill.pagination import decode_cursor, split_page
 from ambertill.schemas import Page
 
-NAME_KEY: TypeAdapter[tuple[Any, ...]] = TypeAdapter(tuple[str, UUID])
-SEARCH_KEY: TypeAdapter[tuple[Any, ...]] = TypeAdapter(tuple[bool, str, UUID])
+CURSOR_KEY = TypeAdapter(tuple[int, str, UUID])
 
 
-async def list_members(context: Context, brand_id: UUID, query: MemberQuery) -> Page[MemberRead]:
-    levels = await load_levels(context.session, brand_id)
+class RankedMember(NamedTuple):
+    rank: int
+    member: Member
+
+    def get_sort_key(self) -> tuple[int, str | None, UUID]:
+        return self.rank, self.member.folded_name, self.member.id
+
+
+async def build_conditions(
+    context: Context, brand_id: UUID, query: MemberQuery, levels: Sequence[Level]
+) -> list[ColumnElement[bool]]:
     conditions = [Member.brand_id == brand_id, IS_NOT_ERASED]
     if query.level_id:
         level = await context.get_in_brand(Level, query.level_id, brand_id)
@@ -36,22 +45,35 @@ async def list_members(context: Context, brand_id: UUID, query: MemberQuery) -> 
     elif query.segment:
         today = await get_brand_today(context.session, brand_id, context.now)
         conditions.append(build_segment_filter(query.segment, today))
+    return conditions
 
-    sort_key: list[SQLColumnExpression[Any]] = [Member.folded_name, Member.id]
-    if query.search:
-        conditions.append(build_search_filter(query.search))
-        sort_key.insert(0, ~build_best_match_filter(query.search))
-    if query.cursor:
-        last_key = decode_cursor(query.cursor, SEARCH_KEY if query.search else NAME_KEY)
-        conditions.append(tuple_(*sort_key) > last_key)
 
-    # The ids are selected apart, so that a broad search does not sort whole rows.
-    page_ids = select(Member.id).where(*conditions).order_by(*sort_key).limit(query.limit + 1)
-    result: Result[*tuple[Any, ...]] = await context.session.execute(
-        select(Member, *[column.label(None) for column in sort_key])
-        .where(Member.id.in_(page_ids))
-        .order_by(*sort_key)
-    )
-    rows, next_cursor = split_page(result.all(), query.limit, lambda row: tuple(row[1:]))
-    items = build_member_reads([row.Member for row in rows], levels)
+async def load_ranked_members(
+    context: Context, conditions: list[ColumnElement[bool]], query: MemberQuery
+) -> list[RankedMember]:
+    """Return up to `limit + 1` members. A rank is read only if the better ones leave room."""
+    rank_filters = await prepare_search(context.session, query.search) if query.search else [true()]
+    last_key = decode_cursor(query.cursor, CURSOR_KEY) if query.cursor else None
+    rows: list[RankedMember] = []
+    for rank, rank_filter in enumerate(rank_filters):
+        if len(rows) > query.limit or (last_key and rank < last_key[0]):
+            continue
+        statement = (
+            select(Member)
+            .where(*conditions, rank_filter)
+            .order_by(Member.folded_name, Member.id)
+            .limit(query.limit + 1 - len(rows))
+        )
+        if last_key and rank == last_key[0]:
+            statement = statement.where(tuple_(Member.folded_name, Member.id) > last_key[1:])
+        rows += [RankedMember(rank, member) for member in await context.session.scalars(statement)]
+    return rows
+
+
+async def list_members(context: Context, brand_id: UUID, query: MemberQuery) -> Page[MemberRead]:
+    levels = await load_levels(context.session, brand_id)
+    conditions = await build_conditions(context, brand_id, query, levels)
+    rows = await load_ranked_members(context, conditions, query)
+    page, next_cursor = split_page(rows, query.limit, RankedMember.get_sort_key)
+    items = build_member_reads([row.member for row in page], levels)
     return Page(items=items, next_cursor=next_cursor)

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Numeric,
     Text,
     UniqueConstraint,
+    func,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column
@@ -44,6 +45,12 @@ class Member(BrandRecord):
             postgresql_where=text("phone_digits IS NOT NULL"),
         ),
         Index(None, "brand_id", "folded_name", "id"),
+        Index(
+            "ix_members_reversed_phone",
+            "brand_id",
+            func.reverse(text("phone_digits")).label("reversed_phone"),
+            postgresql_ops={"reversed_phone": "text_pattern_ops"},
+        ),
     )
 
     # The name and both phone columns are None once the member is erased.
