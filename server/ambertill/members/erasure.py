@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from anyio import to_thread
 from sqlalchemy import ColumnElement, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from ambertill.auth.context import Context
+from ambertill.database import acquire_advisory_lock, fetch_rows
 from ambertill.members.redaction import Redactor, build_broad_redactor, build_narrow_redactor
 from ambertill.models.imports import Import, ImportKind, ImportStatus
 from ambertill.models.members import Member, PointsEntry
@@ -21,6 +23,14 @@ from ambertill.stores.locking import lock_brand_stores
 
 # The number of a store's newest orders that each device keeps for offline reading.
 CACHED_ORDER_COUNT = 200
+
+
+def get_names(member: Member) -> set[str]:
+    return {name for name in [member.name, *member.former_names] if name}
+
+
+def get_phones(member: Member) -> set[str]:
+    return {digits for digits in [member.phone_digits, *member.former_phone_digits] if digits}
 
 
 def build_order_filter(member: Member) -> ColumnElement[bool]:
@@ -46,12 +56,14 @@ async def redact_column(
     redactor: Redactor,
 ) -> None:
     model: Any = column.class_
-    rows = await session.execute(select(model.id, column).where(condition, column != ""))
-    changes = [
-        {"id": row_id, column.key: redacted_text}
-        for row_id, text in rows
-        if (redacted_text := redactor.redact_text(text)) != text
-    ]
+    rows = await fetch_rows(session, select(model.id, column).where(condition, column != ""))
+    changes = await to_thread.run_sync(
+        lambda: [
+            {"id": row_id, column.key: redacted_text}
+            for row_id, text in rows
+            if (redacted_text := redactor.redact_text(text)) != text
+        ]
+    )
     if changes:
         await session.execute(update(model), changes)
 
@@ -80,7 +92,12 @@ async def redact_member_records(session: AsyncSession, member: Member, redactor:
         event.details = {**event.details, "reason": redactor.redact_text(event.details["reason"])}
 
 
-async def redact_shift_records(session: AsyncSession, brand_id: UUID, redactor: Redactor) -> None:
+async def redact_shift_records(session: AsyncSession, member: Member) -> None:
+    """Read the brand's whole history of notes. They are never edited, so no store is locked."""
+    brand_id = member.brand_id
+    # Two erasures must not overwrite each other's redaction of one note.
+    await acquire_advisory_lock(session, f"erasures:{brand_id}")
+    redactor = build_narrow_redactor(get_names(member), get_phones(member))
     await redact_column(session, Shift.closing_note, Shift.brand_id == brand_id, redactor)
     await redact_column(session, CashMovement.reason, CashMovement.brand_id == brand_id, redactor)
 
@@ -116,18 +133,16 @@ async def republish_cached_orders(
 
 async def erase_member(context: Context, member: Member) -> None:
     session = context.session
+    await redact_shift_records(session, member)
     await delete_import_previews(session, member.brand_id)
-    # The store locks guard orders and shifts, and keep a checkout from attaching the member.
+    # The store locks guard the orders, and keep a checkout from attaching the member meanwhile.
     stores = await lock_brand_stores(session, member.brand_id)
     await context.lock(member)
-    if member.name is None or member.phone_digits is None:
+    if member.erased_at is not None:
         return
 
-    names = {member.name, *member.former_names}
-    phones = {member.phone_digits, *member.former_phone_digits}
-    all_names = names | await clear_customer_names(session, member)
-    await redact_member_records(session, member, build_broad_redactor(all_names, phones))
-    await redact_shift_records(session, member.brand_id, build_narrow_redactor(names, phones))
+    names = get_names(member) | await clear_customer_names(session, member)
+    await redact_member_records(session, member, build_broad_redactor(names, get_phones(member)))
     await republish_cached_orders(context, member, stores)
     member.name = member.phone = member.phone_digits = None
     member.former_names, member.former_phone_digits = [], []

@@ -30,7 +30,7 @@ def fold_character(character: str) -> str:
 
 
 def fold_characters(text: str) -> str:
-    return "".join(map(fold_character, text))
+    return text.lower() if text.isascii() else "".join(map(fold_character, text))
 
 
 def split_name(name: str) -> list[str]:
