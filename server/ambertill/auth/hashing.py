@@ -6,9 +6,9 @@ from concurrent.futures import ThreadPoolExecutor
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
-# OWASP's parameters for 19 MiB. Two threads bound a worker's memory during a burst of sign-ins.
+# OWASP's parameters. A thread keeps its 19 MiB after a hash, so each worker has only one.
 hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
-executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 
 async def hash_password(password: str) -> str:
