@@ -68,9 +68,9 @@ export function useSaveCoupon(couponId) {
 	});
 }
 
-export function useDistributeCoupon(couponId) {
+export function useDistributeCoupon() {
 	return useMutation({
-		mutationFn: (audience) => couponService.distributeCoupon(couponId, audience),
+		mutationFn: ({ couponId, audience }) => couponService.distributeCoupon(couponId, audience),
 		onSettled: useRefetchLoyalty(),
 	});
 }

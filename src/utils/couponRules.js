@@ -57,6 +57,13 @@ export function buildAudience({ audience, levelId, segment, members }) {
 	return audience === "segment" ? { audience, segment } : { audience };
 }
 
+/** Returns whether one more issue of `coupon` can go to the member who holds `issues`. */
+export function canIssueCoupon(coupon, issues) {
+	const isHeld = issues.some((issue) => issue.status === "issued" && issue.coupon.id === coupon.id);
+	const isAtLimit = coupon.maxIssue !== null && coupon.issuedCount >= coupon.maxIssue;
+	return isDistributable(coupon) && !isHeld && !isAtLimit;
+}
+
 export function buildCouponFormValues(coupon, today) {
 	return {
 		title: coupon?.title ?? "",

@@ -1,6 +1,7 @@
 import { buildIssue } from "../../test/loyaltyFactories";
 import {
 	buildCouponFormValues,
+	canIssueCoupon,
 	createCouponSchema,
 	getUnusableReason,
 	rankIssues,
@@ -51,4 +52,20 @@ test.each([
 	[{ pointsCost: "many" }, "pointsCost", "invalid"],
 ])("%j is refused on %s with %s", (fields, name, message) => {
 	expect(parseCoupon(fields).error.issues).toMatchObject([{ path: [name], message }]);
+});
+
+describe("canIssueCoupon", () => {
+	const coupon = { id: "coupon-1", status: "active", maxIssue: 5, issuedCount: 4 };
+
+	test("allows a coupon that the member has used", () => {
+		expect(canIssueCoupon(coupon, [{ status: "used", coupon }])).toBe(true);
+	});
+
+	test("refuses a coupon that the member holds unused", () => {
+		expect(canIssueCoupon(coupon, [{ status: "issued", coupon }])).toBe(false);
+	});
+
+	test.each([{ issuedCount: 5 }, { status: "inactive" }])("refuses a coupon with %o", (fields) => {
+		expect(canIssueCoupon({ ...coupon, ...fields }, [])).toBe(false);
+	});
 });

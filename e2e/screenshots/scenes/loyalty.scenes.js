@@ -62,6 +62,12 @@ scene("member-points", { path: "/members" }, ({ page, t }) => openProfileTab(pag
 
 scene("member-coupons", { path: "/members" }, ({ page, t }) => openProfileTab(page, t, "coupons"));
 
+scene("member-give-coupon", { path: "/members" }, async ({ page, t }) => {
+	await openProfileTab(page, t, "coupons");
+	await page.getByRole("button", { name: t("coupons:give.title") }).click();
+	await page.getByRole("button", { name: /We miss you/ }).hover();
+});
+
 scene("member-editor", { path: "/members" }, async ({ page, t }) => {
 	await openProfile(page, t);
 	await page.getByRole("button", { name: t("members:editMember") }).click();

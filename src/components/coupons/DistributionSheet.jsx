@@ -32,18 +32,21 @@ export default function DistributionSheet({ coupon, initialSegment, onClose }) {
 	});
 	const audience = buildAudience(choice);
 	const previewQuery = useDistributionPreview(coupon.id, audience);
-	const distribute = useDistributeCoupon(coupon.id);
+	const distribute = useDistributeCoupon();
 	const preview = previewQuery.data;
 	const canSend = preview?.recipientCount > 0 && !exceedsLimit(preview);
 
 	function sendCoupon() {
-		distribute.mutate(audience, {
-			onSuccess: ({ issuedCount }) => {
-				showToast(formatCount("distribute.done", issuedCount));
-				onClose();
+		distribute.mutate(
+			{ couponId: coupon.id, audience },
+			{
+				onSuccess: ({ issuedCount }) => {
+					showToast(formatCount("distribute.done", issuedCount));
+					onClose();
+				},
+				onError: showErrorToast,
 			},
-			onError: showErrorToast,
-		});
+		);
 	}
 
 	return (

@@ -1,10 +1,14 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCouponIssues } from "../../hooks/useCoupons";
+import useCurrentStore from "../../hooks/useCurrentStore";
 import useLoyaltyFormatters from "../../hooks/useLoyaltyFormatters";
 import CouponRow from "../coupons/CouponRow";
+import GiveCouponSheet from "../coupons/GiveCouponSheet";
 import RewardList from "../coupons/RewardList";
 import Badge from "../ui/Badge";
+import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import QueryView from "../ui/QueryView";
 import RowGroup from "../ui/RowGroup";
@@ -19,9 +23,19 @@ function sortUnusedFirst(issues) {
 export default function MemberCouponsTab({ member }) {
 	const { t } = useTranslation("coupons");
 	const query = useCouponIssues(member.id);
+	const { hasPermission } = useCurrentStore();
+	const [isGiving, setIsGiving] = useState(false);
 
 	return (
 		<>
+			{hasPermission("manage_store") && !member.erasedAt && query.data && (
+				<Button
+					variant="secondary"
+					icon="ticket-outline"
+					label={t("give.title")}
+					onPress={() => setIsGiving(true)}
+				/>
+			)}
 			<QueryView compact query={query}>
 				{(issues) =>
 					issues.length === 0 ? (
@@ -41,6 +55,9 @@ export default function MemberCouponsTab({ member }) {
 				}
 			</QueryView>
 			{!member.erasedAt && <RewardList member={member} />}
+			{isGiving && (
+				<GiveCouponSheet member={member} issues={query.data} onClose={() => setIsGiving(false)} />
+			)}
 		</>
 	);
 }

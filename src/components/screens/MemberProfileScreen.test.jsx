@@ -1,8 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { api, getRequestBodies } from "../../../test/api";
-import { buildOrder } from "../../../test/factories";
-import { buildIssue, buildMember, mockMember } from "../../../test/loyaltyFactories";
+import { BRAND_ID, buildOrder } from "../../../test/factories";
+import {
+	buildCoupon,
+	buildIssue,
+	buildMember,
+	mockList,
+	mockMember,
+} from "../../../test/loyaltyFactories";
 import { renderApp } from "../../../test/renderApp";
 
 const member = buildMember({ points: 120, visits: 4, totalSpend: 36_200 });
@@ -45,6 +51,22 @@ test("the coupons tab shows the status of an issue", async () => {
 	await user.press(screen.getByRole("radio", { name: "Coupons" }));
 
 	expect(await screen.findByText("Used")).toBeOnTheScreen();
+});
+
+test("a manager gives the member a coupon", async () => {
+	const coupon = buildCoupon({ title: "Our apologies" });
+	const url = `/coupons/${coupon.id}/distribute`;
+	mockList(`/brands/${BRAND_ID}/coupons`, [coupon]);
+	api.onPost(url).reply(200, { issuedCount: 1 });
+	const user = await renderProfile("manager");
+
+	await user.press(screen.getByRole("radio", { name: "Coupons" }));
+	await user.press(await screen.findByRole("button", { name: "Give a coupon" }));
+	await user.press(await screen.findByRole("button", { name: /Our apologies/ }));
+	await user.press(await screen.findByRole("button", { name: "Give coupon" }));
+
+	expect(await screen.findByText("Ana Ruiz now has “Our apologies”")).toBeOnTheScreen();
+	expect(getRequestBodies("post", url)).toEqual([{ audience: "members", memberIds: [member.id] }]);
 });
 
 test("a cashier reads the ledger but can neither edit nor adjust", async () => {
