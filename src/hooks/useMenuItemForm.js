@@ -17,11 +17,11 @@ function getPhotoErrorMessage(error) {
 }
 
 /**
- * `useApiForm` for `initialItem` or for a new item in `categoryId`. Only changed fields
+ * `useApiForm` for `initialItem` or for a new item from `draft`. Only changed fields
  * are sent, so that an edit from another device to the others survives. When the photo fails, the
  * item stays saved, `onSaved` is not called, and the next submit retries the photo.
  */
-export default function useMenuItemForm({ initialItem, categoryId, onSaved }) {
+export default function useMenuItemForm({ initialItem, draft, onSaved }) {
 	const { t } = useTranslation("menu");
 	const { formatMoney } = useFormatters();
 	const saveItem = useSaveMenuItem();
@@ -29,7 +29,7 @@ export default function useMenuItemForm({ initialItem, categoryId, onSaved }) {
 	const [savedItem, setSavedItem] = useState(initialItem);
 	const apiForm = useApiForm({
 		schema: createItemSchema(formatMoney),
-		defaultValues: buildItemFormValues(initialItem, categoryId),
+		defaultValues: buildItemFormValues(initialItem, draft),
 		onSubmit: saveValues,
 	});
 	const { form } = apiForm;

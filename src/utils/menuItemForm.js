@@ -32,10 +32,10 @@ function flattenOptionGroups(groups) {
 }
 
 /** Returns the form values of `item`, or those of a new item in `categoryId`. */
-export function buildItemFormValues(item, categoryId) {
+export function buildItemFormValues(item, draft = {}) {
 	return {
-		name: item?.name ?? "",
-		categoryId: item?.categoryId ?? categoryId ?? "",
+		name: item?.name ?? draft.name ?? "",
+		categoryId: item?.categoryId ?? draft.categoryId ?? "",
 		price: item?.price ?? null,
 		cost: item?.cost || null,
 		listed: item?.listed ?? true,

@@ -11,6 +11,8 @@ import FormSheet from "../ui/FormSheet";
 import MoneyField from "../ui/MoneyField";
 import Notice from "../ui/Notice";
 
+const SUGGESTED_MULTIPLIER = 1.5;
+
 /** Edits `level`, or creates one without it. The base level can only be renamed. */
 export default function LevelFormSheet({ level, onClose }) {
 	const { t } = useTranslation("members");
@@ -22,7 +24,7 @@ export default function LevelFormSheet({ level, onClose }) {
 		defaultValues: {
 			name: level?.name ?? "",
 			minSpend: level?.minSpend ?? null,
-			pointsMultiplier: level ? formatNumber(level.pointsMultiplier) : "",
+			pointsMultiplier: formatNumber(level?.pointsMultiplier ?? SUGGESTED_MULTIPLIER),
 		},
 		onSubmit: async (values) => {
 			await save.mutateAsync(values);
@@ -65,7 +67,7 @@ export default function LevelFormSheet({ level, onClose }) {
 						name="pointsMultiplier"
 						label={t("levels.multiplier")}
 						prefix="×"
-						placeholder={formatNumber(1.5)}
+						selectTextOnFocus
 						keyboardType="decimal-pad"
 						enterKeyHint="done"
 						onSubmitEditing={submit}

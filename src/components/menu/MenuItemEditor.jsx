@@ -35,15 +35,15 @@ function ItemPhotoField({ form }) {
 	);
 }
 
-/** Edits `item` of `menu`, or creates an item in `categoryId`. */
-export default function MenuItemEditor({ menu, item, categoryId }) {
+/** Edits `item` of `menu`, or creates one from `draft`, `{ name?, categoryId? }`. */
+export default function MenuItemEditor({ menu, item, draft }) {
 	const { t } = useTranslation("menu");
 	const navigation = useNavigation();
 	const isOnline = useIsOnline();
 	const scrollRef = useRef(null);
 	const apiForm = useMenuItemForm({
 		initialItem: item,
-		categoryId: categoryId ?? suggestCategoryId(menu),
+		draft: { name: draft.name, categoryId: draft.categoryId ?? suggestCategoryId(menu) },
 		onSaved: closeEditor,
 	});
 	const { form, control, savedItem } = apiForm;

@@ -18,7 +18,8 @@ export default function MenuItemRow({ item, onPress, onSoldOutPress }) {
 	const styles = useStyles(createStyles);
 	const { hasPermission } = useCurrentStore();
 	const { formatMoney, formatPercent } = useFormatters();
-	const margin = hasPermission("view_profit") ? calculateMargin(item.price, item.cost) : null;
+	const canViewProfit = hasPermission("view_profit");
+	const margin = canViewProfit ? calculateMargin(item.price, item.cost) : null;
 
 	return (
 		<Card style={styles.card}>
@@ -35,6 +36,11 @@ export default function MenuItemRow({ item, onPress, onSoldOutPress }) {
 						{margin !== null && (
 							<Text variant="caption" tone={margin < 0 ? "danger" : "secondary"}>
 								{t("margin", { margin: formatPercent(margin) })}
+							</Text>
+						)}
+						{canViewProfit && item.cost === 0 && (
+							<Text variant="caption" tone="secondary">
+								{t("noCost")}
 							</Text>
 						)}
 						{item.featured && <Badge tone="primary" icon="star" label={t("featured")} />}

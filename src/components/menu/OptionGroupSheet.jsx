@@ -20,9 +20,10 @@ import Text from "../ui/Text";
 const NEW_CHOICE = { name: "", priceDelta: null };
 const NEW_GROUP = { name: "", minSelections: 0, maxSelections: 1, choices: [NEW_CHOICE] };
 
-function ChoiceFields({ control, index, onRemove }) {
+function ChoiceFields({ form, index, autoFocus, onRemove }) {
 	const { t } = useTranslation("menu");
 	const { isCompact } = useLayout();
+	const { control } = form;
 	const number = index + 1;
 
 	return (
@@ -33,6 +34,10 @@ function ChoiceFields({ control, index, onRemove }) {
 				name={`choices.${index}.name`}
 				label={t("options.choiceName", { number })}
 				placeholder={t("options.choiceName", { number })}
+				autoFocus={autoFocus}
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus(`choices.${index}.priceDelta`)}
 				style={isCompact ? styles.fullWidth : styles.choiceName}
 			/>
 			<FormField
@@ -75,10 +80,11 @@ function LimitRow({ label, hint, ...stepperProps }) {
 export default function OptionGroupSheet({ group, otherGroupNames, onSave, onDelete, onClose }) {
 	const { t } = useTranslation("menu");
 	const { formatMoney } = useFormatters();
-	const { control, formState, handleSubmit, setValue } = useForm({
+	const form = useForm({
 		resolver: zodResolver(createOptionGroupSchema(formatMoney, otherGroupNames)),
 		defaultValues: group ?? NEW_GROUP,
 	});
+	const { control, formState, handleSubmit, setValue } = form;
 	const { fields, append, remove } = useFieldArray({ control, name: "choices" });
 	const [minimum, maximum] = useWatch({ control, name: ["minSelections", "maxSelections"] });
 
@@ -115,13 +121,18 @@ export default function OptionGroupSheet({ group, otherGroupNames, onSave, onDel
 				name="name"
 				label={t("options.groupName")}
 				placeholder={t("options.groupNamePlaceholder")}
+				autoFocus={!group}
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus("choices.0.name")}
 			/>
 			<SectionLabel>{t("options.choices")}</SectionLabel>
 			{fields.map((field, index) => (
 				<ChoiceFields
 					key={field.id}
-					control={control}
+					form={form}
 					index={index}
+					autoFocus={index > 0 && field.name === ""}
 					onRemove={fields.length > 1 ? () => removeChoice(index) : undefined}
 				/>
 			))}

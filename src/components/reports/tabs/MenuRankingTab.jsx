@@ -1,5 +1,6 @@
 import { useState } from "react";
 import useCountFormatter from "../../../hooks/useCountFormatter";
+import useRoutes from "../../../hooks/useRoutes";
 import ItemPairsCard from "../../insights/ItemPairsCard";
 import { useTranslation } from "react-i18next";
 
@@ -36,6 +37,7 @@ function Ranking({ report, scope, view, onViewChange }) {
 	const { t } = useTranslation("reports");
 	const { formatMoney, formatPercent } = useFormatters();
 	const formatCount = useCountFormatter("reports");
+	const { openRoute } = useRoutes();
 	const { field, previousField } = VIEWS[view];
 	const items = view === "slow" ? report.slowMovers : rankRows(report.bestSellers, field);
 	const hasItems = items.length > 0;
@@ -78,6 +80,8 @@ function Ranking({ report, scope, view, onViewChange }) {
 			value,
 			current: item[field],
 			previous: item[previousField],
+			// Slow movers are all on the menu, where they can be repriced or delisted.
+			onPress: view === "slow" ? () => openRoute("MenuItemEditor", { itemId: item.id }) : undefined,
 		};
 	}
 

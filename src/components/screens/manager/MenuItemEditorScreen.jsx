@@ -10,7 +10,7 @@ import Screen from "../../ui/Screen";
 
 export default function MenuItemEditorScreen({ route }) {
 	const { t } = useTranslation("menu");
-	const { itemId, categoryId } = route.params ?? {};
+	const { itemId, ...draft } = route.params ?? {};
 	const query = useMenu();
 	const currentItem = query.data?.items.find(({ id }) => id === itemId);
 	// The form keeps the item as first loaded, even if it is deleted while the screen is open.
@@ -20,7 +20,7 @@ export default function MenuItemEditorScreen({ route }) {
 	}
 
 	if (query.data && (item || !itemId)) {
-		return <MenuItemEditor key={item?.id} menu={query.data} item={item} categoryId={categoryId} />;
+		return <MenuItemEditor key={item?.id} menu={query.data} item={item} draft={draft} />;
 	}
 	return (
 		<Screen header={<Header title={t(itemId ? "item.edit" : "item.new")} />}>

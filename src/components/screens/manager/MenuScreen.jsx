@@ -11,12 +11,12 @@ import useRoutes from "../../../hooks/useRoutes";
 import { buildMenuRows } from "../../../utils/menuRows";
 import { joinDetails } from "../../../utils/text";
 import CategorySheet from "../../menu/CategorySheet";
+import MenuEmptyState from "../../menu/MenuEmptyState";
 import MenuItemRow from "../../menu/MenuItemRow";
 import MenuList from "../../menu/MenuList";
 import SoldOutSheet from "../../menu/SoldOutSheet";
 import Button from "../../ui/Button";
 import ChipStrip from "../../ui/ChipStrip";
-import EmptyState from "../../ui/EmptyState";
 import Header from "../../ui/Header";
 import IconButton from "../../ui/IconButton";
 import ListRow from "../../ui/ListRow";
@@ -29,7 +29,7 @@ const EMPTY_MENU = { categories: [], items: [] };
 /** The `addCategory` parameter opens the screen with the sheet for a new category. */
 export default function MenuScreen({ route }) {
 	const { t } = useTranslation("menu");
-	const { canOpen, openRoute } = useRoutes();
+	const { openRoute } = useRoutes();
 	const isOnline = useIsOnline();
 	const { isCompact } = useLayout();
 	const query = useMenu();
@@ -58,34 +58,10 @@ export default function MenuScreen({ route }) {
 		setCategoryId(id);
 	}
 
-	function renderEmptyState() {
-		if (!hasCategories) {
-			return (
-				<EmptyState
-					icon="restaurant-outline"
-					title={t("empty.title")}
-					message={t("empty.message")}
-					action={{
-						label: t("empty.action"),
-						icon: "add",
-						disabled: !isOnline,
-						onPress: () => setIsAddingCategory(true),
-					}}
-					secondaryAction={
-						canOpen("Import") && {
-							label: t("import"),
-							icon: "cloud-upload-outline",
-							onPress: () => openRoute("Import", { kind: "menu" }),
-						}
-					}
-				/>
-			);
-		}
-		return search ? (
-			<EmptyState icon="search-outline" tone="neutral" title={t("ui:noMatches")} />
-		) : (
-			<EmptyState icon="cafe-outline" title={t("noItems.title")} message={t("noItems.message")} />
-		);
+	function addItem() {
+		// A search that found nothing is the name of the missing item.
+		const name = rows.length === 0 ? search.trim() : "";
+		openRoute("MenuItemEditor", { categoryId: category?.id, name });
 	}
 
 	const header = hasCategories ? (
@@ -125,12 +101,7 @@ export default function MenuScreen({ route }) {
 			header={header}
 			footer={
 				hasCategories && (
-					<Button
-						icon="add"
-						label={t("item.add")}
-						disabled={!isOnline}
-						onPress={() => openRoute("MenuItemEditor", { categoryId: category?.id })}
-					/>
+					<Button icon="add" label={t("item.add")} disabled={!isOnline} onPress={addItem} />
 				)
 			}
 		>
@@ -139,6 +110,7 @@ export default function MenuScreen({ route }) {
 				query={query}
 				rows={rows}
 				header={
+					hasCategories &&
 					suggestions.length > 0 &&
 					!search &&
 					!category && (
@@ -151,7 +123,13 @@ export default function MenuScreen({ route }) {
 						/>
 					)
 				}
-				empty={renderEmptyState()}
+				empty={
+					<MenuEmptyState
+						menu={{ categories, items }}
+						search={search}
+						onAddCategory={() => setIsAddingCategory(true)}
+					/>
+				}
 				renderItem={(item) => (
 					<MenuItemRow
 						item={item}

@@ -79,3 +79,20 @@ test("offline, the menu is readable and adding is disabled", async () => {
 	expect(screen.getByText("Latte")).toBeOnTheScreen();
 	expect(screen.getByRole("button", { name: "Add item" })).toBeDisabled();
 });
+
+test("a search with no match names the new item", async () => {
+	mockMenu([latte]);
+	const { user } = await renderApp({ route: "Menu" });
+
+	await user.paste(await screen.findByRole("searchbox"), "Mocha");
+	await user.press(screen.getByRole("button", { name: "Add item" }));
+
+	expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Mocha");
+});
+
+test("an item with no cost is marked", async () => {
+	mockMenu([latte, eclair]);
+	await renderApp({ route: "Menu" });
+
+	expect(await screen.findByRole("button", { name: /Éclair/ })).toHaveTextContent(/No cost/);
+});
