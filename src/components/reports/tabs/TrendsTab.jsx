@@ -100,25 +100,29 @@ function Trend({ report, scope, metric, onMetricChange, onIntervalChange }) {
 				previousRange={previousRange}
 				formatValue={formatValue}
 			>
-				<LineChart
-					tone={tone}
-					label={t("trends.chart", { metric: t(metric) })}
-					data={items.map((point) => ({
-						...getLabels(point),
-						value: point[field],
-						comparison: point[previousField],
-					}))}
-					formatValue={formatValue}
-					formatAxisValue={isMoney ? formatCompactMoney : formatCompactNumber}
-					comparisonLabel={t("comparison.previous")}
-					emptyMessage={t("empty.chart")}
-				/>
-				<SegmentedControl
-					label={t("trends.intervalLabel")}
-					options={INTERVALS.map((value) => ({ value, label: t(`trends.intervals.${value}`) }))}
-					value={interval}
-					onChange={onIntervalChange}
-				/>
+				{scope.from !== scope.to && (
+					<>
+						<LineChart
+							tone={tone}
+							label={t("trends.chart", { metric: t(metric) })}
+							data={items.map((point) => ({
+								...getLabels(point),
+								value: point[field],
+								comparison: point[previousField],
+							}))}
+							formatValue={formatValue}
+							formatAxisValue={isMoney ? formatCompactMoney : formatCompactNumber}
+							comparisonLabel={t("comparison.previous")}
+							emptyMessage={t("empty.chart")}
+						/>
+						<SegmentedControl
+							label={t("trends.intervalLabel")}
+							options={INTERVALS.map((value) => ({ value, label: t(`trends.intervals.${value}`) }))}
+							value={interval}
+							onChange={onIntervalChange}
+						/>
+					</>
+				)}
 			</HeadlineCard>
 			<ForecastCards scope={scope} showOrders={metric === "orders"} />
 		</SplitColumns>

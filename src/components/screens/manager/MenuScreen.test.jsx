@@ -94,5 +94,5 @@ test("an item with no cost is marked", async () => {
 	mockMenu([latte, eclair]);
 	await renderApp({ route: "Menu" });
 
-	expect(await screen.findByRole("button", { name: /Éclair/ })).toHaveTextContent(/No cost/);
+	expect(await screen.findByRole("button", { name: /Éclair.*No cost set/ })).toBeOnTheScreen();
 });
