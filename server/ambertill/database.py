@@ -1,9 +1,9 @@
 """The connection pool.
 
 Transactions take their locks in this order, so that they cannot deadlock: idempotency key, a
-store's periods, store, coupon, coupon issue, member, rollups, brand. Several rows of one table
-are locked in primary key order. The store lock also guards the store's tables, orders and shifts.
-State that a decision depends on is read after the lock that guards it.
+brand's erasures, a store's periods, store, coupon, coupon issue, member, rollups, brand. Several
+rows of one table are locked in primary key order. The store lock also guards the store's tables,
+orders and shifts. State that a decision depends on is read after the lock that guards it.
 
 A currency change locks coupons after the brand, which no transaction that holds a coupon needs.
 """
