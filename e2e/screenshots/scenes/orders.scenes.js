@@ -63,9 +63,12 @@ const refundedOrder = {
 	createAccount: createAccountWithOrder("completed", { isPartlyRefunded: true }),
 };
 
-scene("orders", demoOrders, async ({ page }) => {
-	await page.getByRole("button", { name: ORDER_ROW_NAME }).first().waitFor();
-});
+const waitForRows = ({ page }) =>
+	page.getByRole("button", { name: ORDER_ROW_NAME }).first().waitFor();
+
+scene("orders", demoOrders, waitForRows);
+
+scene("orders-rotated", { ...demoOrders, isRotated: true }, waitForRows);
 
 scene(
 	"orders-empty",

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -8,6 +8,7 @@ import useFormatters from "../../hooks/useFormatters";
 import useLayout from "../../hooks/useLayout";
 import { useOrderList } from "../../hooks/useOrders";
 import useRoutes from "../../hooks/useRoutes";
+import useScrollReset from "../../hooks/useScrollReset";
 import { RECENT_ORDER_LIMIT } from "../../utils/orderFeed";
 import { buildStatusOptions, insertDayHeadings, NO_FILTERS } from "../../utils/orderList";
 import ActiveFilterChips from "../orders/ActiveFilterChips";
@@ -56,7 +57,7 @@ export default function OrdersScreen({ navigation }) {
 	const { t } = useTranslation("orders");
 	const { store } = useCurrentStore();
 	const { formatDay, formatTime, formatDateTime, getLocalDate, getToday } = useFormatters();
-	const { isCompact, hasTwoColumns } = useLayout();
+	const { isCompact, isShort, isSideBySide } = useLayout();
 	const [searchText, setSearchText] = useState("");
 	const [filters, setFilters] = useState(NO_FILTERS);
 	const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -64,6 +65,7 @@ export default function OrdersScreen({ navigation }) {
 	const criteria = useMemo(() => ({ ...filters, search }), [filters, search]);
 	const { orders, query, isCachedOnly, savedAt } = useOrderList(criteria);
 	const rows = useMemo(() => insertDayHeadings(orders), [orders]);
+	const listRef = useScrollReset(JSON.stringify(criteria));
 	const isFiltered = Object.values(criteria).some(Boolean);
 	const sheetFilterCount = [filters.type, filters.from, filters.tableId].filter(Boolean).length;
 
@@ -78,23 +80,26 @@ export default function OrdersScreen({ navigation }) {
 		setFilters(NO_FILTERS);
 	}
 
-	function renderRow({ item: { date, order } }) {
-		return order ? (
-			<OrderRow
-				order={order}
-				onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
-			/>
-		) : (
-			<SectionLabel>{formatDay(date)}</SectionLabel>
-		);
-	}
+	// With a stable function, typing in the search field renders no row.
+	const renderRow = useCallback(
+		({ item: { date, order } }) =>
+			order ? (
+				<OrderRow
+					order={order}
+					onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
+				/>
+			) : (
+				<SectionLabel>{formatDay(date)}</SectionLabel>
+			),
+		[navigation, formatDay],
+	);
 
 	const searchField = (
 		<SearchField
-			label={t(isCompact ? "list.searchCompact" : "list.search")}
+			label={t(isCompact || isShort ? "list.searchCompact" : "list.search")}
 			value={searchText}
 			onChange={setSearchText}
-			style={hasTwoColumns && styles.headerSearch}
+			style={isSideBySide && styles.headerSearch}
 			maxLength={MAX_SEARCH_LENGTH}
 		/>
 	);
@@ -107,7 +112,7 @@ export default function OrdersScreen({ navigation }) {
 				subtitle={savedAt ? describeSavedTime() : store.name}
 				actions={
 					<>
-						{hasTwoColumns && searchField}
+						{isSideBySide && searchField}
 						<IconButton
 							icon="options-outline"
 							label={t("filters.title")}
@@ -118,7 +123,7 @@ export default function OrdersScreen({ navigation }) {
 					</>
 				}
 			/>
-			{!hasTwoColumns && searchField}
+			{!isSideBySide && searchField}
 			<ChipStrip
 				label={t("filters.status")}
 				options={buildStatusOptions(t)}
@@ -132,8 +137,7 @@ export default function OrdersScreen({ navigation }) {
 	return (
 		<Screen scroll={false} header={header}>
 			<PagedList
-				// A new search starts at the top of its results.
-				key={JSON.stringify(criteria)}
+				ref={listRef}
 				query={query}
 				items={rows}
 				renderItem={renderRow}
