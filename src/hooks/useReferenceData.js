@@ -3,8 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { fetchCurrencies, fetchTimeZones } from "../services/brandService";
 
+// Spanish writes currency names in lower case.
+const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
 const selectCurrencyOptions = ({ items }) =>
-	items.map(({ code, name }) => ({ value: code, label: `${name} (${code})` }));
+	items.map(({ code, name }) => ({ value: code, label: `${capitalize(name)} (${code})` }));
 
 const selectTimeZoneOptions = ({ items }) =>
 	items.map((name) => ({ value: name, label: name.replaceAll("_", " ") }));

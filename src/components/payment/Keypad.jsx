@@ -25,7 +25,7 @@ export default function Keypad({ onPressKey }) {
 	const styles = useStyles(createStyles);
 
 	return (
-		<Column gap="sm" role="group" aria-label={t("keypad.label")} style={styles.keypad}>
+		<Column gap="sm" role="group" aria-label={t("keypad.label")} style={!isShort && styles.keypad}>
 			{(isShort ? SHORT_KEY_ROWS : KEY_ROWS).map((keys) => (
 				<Row key={keys[0]} align="stretch" style={styles.row}>
 					{keys.map((key) => (

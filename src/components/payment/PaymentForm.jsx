@@ -29,7 +29,7 @@ import useTenderEntry from "./useTenderEntry";
 /** Takes the payment for the cart, priced against the `menu` and `store` of `usePaymentCatalog`. */
 export default function PaymentForm({ menu, store, isRefreshing }) {
 	const { t } = useTranslation("payment");
-	const { isShort, hasTwoColumns } = useLayout();
+	const { hasTwoColumns, isSideBySide } = useLayout();
 	const scrollRef = useRef(null);
 	const isOnline = useIsOnline();
 	const cart = useCart();
@@ -41,7 +41,6 @@ export default function PaymentForm({ menu, store, isRefreshing }) {
 
 	const isReady = isOnline && !isRefreshing && !quote.problemLine && !isTableMissing(cart);
 	const isCollecting = entry.remaining > 0 && !quote.problemLine;
-	const isSideBySide = hasTwoColumns || isShort;
 
 	// A small screen has scrolled to the keypad, past the remaining amount and the methods.
 	function addTender() {

@@ -5,6 +5,7 @@ import useFormatters from "../../hooks/useFormatters";
 import useLayout from "../../hooks/useLayout";
 import { spacing } from "../../styles/tokens";
 import Card from "../ui/Card";
+import Divider from "../ui/Divider";
 import FittedText from "../ui/FittedText";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -39,6 +40,7 @@ export default function CartPanel({ menu, width, onChooseTable, onChooseMember }
 					{contents}
 					<CartTotals quote={flow.quote} />
 				</ScrollView>
+				<Divider />
 				<Row>
 					<FittedText style={styles.total}>{formatMoney(flow.quote.amountDue)}</FittedText>
 					<CartActions />

@@ -15,8 +15,7 @@ import Text from "../ui/Text";
  * `action` is the Button props of the footer.
  */
 export default function TicketConfirmation({ title, message, ticket, action, children }) {
-	const { hasTwoColumns, isShort } = useLayout();
-	const isSideBySide = hasTwoColumns || isShort;
+	const { isShort, isSideBySide } = useLayout();
 
 	const heading = (
 		<Column gap="xs" align="center" role="status">

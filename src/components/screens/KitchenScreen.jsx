@@ -31,8 +31,7 @@ export default function KitchenScreen({ navigation }) {
 	const { t } = useTranslation("kitchen");
 	const feed = useActiveOrders();
 	const actions = useKitchenActions();
-	const { hasTwoColumns, isShort, textScale } = useLayout();
-	const isFilterInHeader = hasTwoColumns || isShort;
+	const { isSideBySide, textScale } = useLayout();
 	const isFocused = useIsFocused();
 	const { isMuted, toggleMuted } = useKitchenStore();
 	const [filter, setFilter] = useState("all");
@@ -51,7 +50,7 @@ export default function KitchenScreen({ navigation }) {
 			}))}
 			value={filter}
 			onChange={setFilter}
-			style={isFilterInHeader && { width: FILTER_WIDTH * textScale, flexShrink: 1 }}
+			style={isSideBySide && { width: FILTER_WIDTH * textScale, flexShrink: 1 }}
 		/>
 	);
 
@@ -63,7 +62,7 @@ export default function KitchenScreen({ navigation }) {
 				subtitle={t(hasLoaded && !feed.isStale ? "live" : "connecting")}
 				actions={
 					<>
-						{isFilterInHeader && filterControl}
+						{isSideBySide && filterControl}
 						<IconButton
 							icon={isMuted ? "volume-mute" : "volume-high-outline"}
 							active={isMuted}
@@ -80,7 +79,7 @@ export default function KitchenScreen({ navigation }) {
 			/>
 			<StaleNotice feed={feed} />
 			<CancellationNotice orders={cancelledOrders} onDismiss={dismissNotice} />
-			{!isFilterInHeader && filterControl}
+			{!isSideBySide && filterControl}
 		</>
 	);
 

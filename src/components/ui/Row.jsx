@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { spacing } from "../../styles/tokens";
 
-/** A horizontal flex container. `gap` is a key of `spacing`. */
+/** A horizontal flex container. `gap` is a key of `spacing`, or "none". */
 export default function Row({
 	gap = "sm",
 	align = "center",
@@ -16,8 +16,8 @@ export default function Row({
 		flexWrap: wrap ? "wrap" : "nowrap",
 		alignItems: align,
 		justifyContent: justify,
-		columnGap: spacing[gap],
-		rowGap: spacing[gap],
+		columnGap: spacing[gap] ?? 0,
+		rowGap: spacing[gap] ?? 0,
 	};
 	return <View style={[rowStyle, style]} {...viewProps} />;
 }
