@@ -4,6 +4,7 @@ import useFormatters from "../../hooks/useFormatters";
 import useLayout from "../../hooks/useLayout";
 import useRoutes from "../../hooks/useRoutes";
 import DeltaBadge from "../charts/DeltaBadge";
+import AmountRow from "../ui/AmountRow";
 import Card from "../ui/Card";
 import FittedText from "../ui/FittedText";
 import Row from "../ui/Row";
@@ -18,9 +19,7 @@ export default function SalesSummary({ home }) {
 	const { isCompact } = useLayout();
 	const { localDate, orderCount, openOrderCount, sales } = home;
 	const hasChart = sales.hours.some((hour) => hour.revenue > 0 || hour.previousRevenue > 0);
-	const averageTile = (
-		<StatTile label={t("averageOrder")} value={formatMoney(sales.averageOrderValue)} />
-	);
+	const average = { label: t("averageOrder"), value: formatMoney(sales.averageOrderValue) };
 
 	return (
 		<>
@@ -43,10 +42,11 @@ export default function SalesSummary({ home }) {
 						{t("noSalesYet")}
 					</Text>
 				)}
+				{isCompact && <AmountRow {...average} />}
 			</Card>
 			<Row align="stretch">
 				<StatTile label={t("orders")} value={formatNumber(orderCount)} />
-				{!isCompact && averageTile}
+				{!isCompact && <StatTile {...average} />}
 				<StatTile
 					label={t("openNow")}
 					value={formatNumber(openOrderCount)}
@@ -54,7 +54,6 @@ export default function SalesSummary({ home }) {
 					onPress={() => openRoute("Kitchen")}
 				/>
 			</Row>
-			{isCompact && <Row>{averageTile}</Row>}
 		</>
 	);
 }

@@ -40,7 +40,7 @@ export default function PaymentActions({
 					label={t("split.add", { amount: formatMoney(entry.entered) })}
 					disabled={!entry.canAddTender || isRefreshing}
 					onPress={onAddTender}
-					style={styles.action}
+					style={[styles.action, isCompact && styles.wideAction]}
 				/>
 			)}
 			<Button
@@ -54,4 +54,7 @@ export default function PaymentActions({
 	);
 }
 
-const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+	action: { flex: 1, paddingHorizontal: spacing.sm },
+	wideAction: { flex: 1.3 },
+});

@@ -69,7 +69,7 @@ export default function TenderEntry({ entry }) {
 	return (
 		<>
 			<Card>
-				<Row align="flex-end">
+				<Row align="flex-start">
 					<Figure
 						label={
 							method === "cash" && !entry.isAwaitingMethod

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useCart, useCartActions } from "../../hooks/useCart";
 import useCartEditing from "../../hooks/useCartEditing";
 import useFormatters from "../../hooks/useFormatters";
+import useLayout from "../../hooks/useLayout";
 import { joinDetails } from "../../utils/text";
 import CouponPickerSheet from "../coupons/CouponPickerSheet";
 import Avatar from "../ui/Avatar";
@@ -16,6 +17,7 @@ import RowGroup from "../ui/RowGroup";
 export default function CartLoyalty({ quote, onChooseMember }) {
 	const { t } = useTranslation("pos");
 	const { formatDate, formatNumber } = useFormatters();
+	const { isCompact } = useLayout();
 	const { editCart } = useCartActions();
 	const { changeMember } = useCartEditing();
 	const member = useCart((cart) => cart.member);
@@ -40,7 +42,7 @@ export default function CartLoyalty({ quote, onChooseMember }) {
 		<>
 			<RowGroup elevated>
 				<ListRow
-					leading={<Avatar name={member.name} size={40} />}
+					leading={!isCompact && <Avatar name={member.name} size={40} />}
 					title={member.name}
 					subtitle={joinDetails(
 						member.level.name,

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
 	row: { rowGap: 0 },
 	label: { flexShrink: 1 },
 	// The value moves to a line of its own only when it leaves the label less than this basis.
-	compactLabel: { flexGrow: 1, flexBasis: 130 },
+	compactLabel: { flexGrow: 1, flexBasis: 100 },
 	value: { maxWidth: "100%", marginLeft: "auto" },
 	limitedValue: { maxWidth: "70%" },
 });

@@ -90,7 +90,7 @@ const createStyles = ({ colors, radius, sizes, spacing, tones }) => ({
 		overflow: "hidden",
 	},
 	small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
-	compact: { paddingHorizontal: spacing.sm, gap: 6 },
+	compact: { paddingHorizontal: 10, gap: 6 },
 	content: { position: "relative" },
 	label: { flexShrink: 1 },
 	primary: { backgroundColor: colors.primaryFill },

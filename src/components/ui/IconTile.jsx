@@ -15,8 +15,9 @@ export default function IconTile({
 	style,
 }) {
 	const { tones } = useTheme();
-	// The tile has a fixed size, so its text cancels the scale that Text applies.
-	const textSize = (size * 0.36) / useTextScale();
+	const textScale = useTextScale();
+	// A circle cannot widen for its text, which therefore cancels the scale that Text applies.
+	const textSize = (size * 0.34) / (round ? textScale : 1);
 	const tileStyle = {
 		minWidth: size,
 		height: size,
