@@ -6,6 +6,8 @@ import useCurrentStore from "./useCurrentStore";
 import useFormatters from "./useFormatters";
 
 const NO_BREAK_SPACE = "\u00A0";
+// Without the word joiner, a line may break after the dash.
+const NO_BREAK_DASH = "–\u2060";
 
 /** Returns a short description of each section of the current store's settings. */
 export default function useStoreSummaries() {
@@ -16,7 +18,10 @@ export default function useStoreSummaries() {
 	function describeDays({ firstDayIndex, lastDayIndex, intervals }) {
 		const days = [...new Set([firstDayIndex, lastDayIndex])].map((index) => formatWeekday(index));
 		const hours = intervals.map(({ start, end }) =>
-			`${formatClockTime(start)} – ${formatClockTime(end)}`.replaceAll(" ", NO_BREAK_SPACE),
+			`${formatClockTime(start)} ${NO_BREAK_DASH} ${formatClockTime(end)}`.replaceAll(
+				" ",
+				NO_BREAK_SPACE,
+			),
 		);
 		return `${days.join("–")} ${hours.join(", ")}`;
 	}
