@@ -15,7 +15,7 @@ import Text from "../ui/Text";
  * `action` is the Button props of the footer.
  */
 export default function TicketConfirmation({ title, message, ticket, action, children }) {
-	const { isShort, isSideBySide } = useLayout();
+	const { isSideBySide } = useLayout();
 
 	const heading = (
 		<Column gap="xs" align="center" role="status">
@@ -38,7 +38,7 @@ export default function TicketConfirmation({ title, message, ticket, action, chi
 			footer={<Button {...action} />}
 		>
 			{isSideBySide ? (
-				<Row gap="xxl" align={isShort ? "flex-start" : "center"}>
+				<Row gap="xxl" align="flex-start">
 					<Column fill>
 						{heading}
 						{children}
