@@ -1,4 +1,5 @@
 import { useState } from "react";
+import useLayout from "../../../hooks/useLayout";
 import ForecastCards from "../../insights/ForecastCards";
 import { useTranslation } from "react-i18next";
 
@@ -49,6 +50,7 @@ function Trend({ report, scope, metric, onMetricChange, onIntervalChange }) {
 	const { t } = useTranslation("reports");
 	const { formatCompactMoney, formatCompactNumber, formatMoney, formatNumber, getToday } =
 		useFormatters();
+	const { hasTwoColumns } = useLayout();
 	const { interval, items, previousRange } = report;
 	const getLabels = useIntervalLabels(interval);
 	const { field, previousField, isMoney, tone } = METRICS[metric];
@@ -72,21 +74,21 @@ function Trend({ report, scope, metric, onMetricChange, onIntervalChange }) {
 		};
 	}
 
+	const table =
+		report.orderCount > 0 ? (
+			<ComparisonTable
+				title={t(`trends.tables.${interval}`)}
+				previousRange={previousRange}
+				records={[...items].reverse()}
+				describeRow={describePoint}
+			/>
+		) : (
+			<NoSalesCard />
+		);
+	const forecast = <ForecastCards scope={scope} showOrders={metric === "orders"} />;
+
 	return (
-		<SplitColumns
-			secondary={
-				report.orderCount > 0 ? (
-					<ComparisonTable
-						title={t(`trends.tables.${interval}`)}
-						previousRange={previousRange}
-						records={[...items].reverse()}
-						describeRow={describePoint}
-					/>
-				) : (
-					<NoSalesCard />
-				)
-			}
-		>
+		<SplitColumns secondary={hasTwoColumns ? forecast : table}>
 			<SegmentedControl
 				label={t("trends.metricLabel")}
 				options={Object.keys(METRICS).map((value) => ({ value, label: t(value) }))}
@@ -124,7 +126,7 @@ function Trend({ report, scope, metric, onMetricChange, onIntervalChange }) {
 					</>
 				)}
 			</HeadlineCard>
-			<ForecastCards scope={scope} showOrders={metric === "orders"} />
+			{hasTwoColumns ? table : forecast}
 		</SplitColumns>
 	);
 }
