@@ -4,6 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import useIsOnline from "../../hooks/useIsOnline";
+import useLayout from "../../hooks/useLayout";
 import useMenuItemForm from "../../hooks/useMenuItemForm";
 import useUnsavedChangesGuard from "../../hooks/useUnsavedChangesGuard";
 import { suggestCategoryId } from "../../utils/menuItemForm";
@@ -40,6 +41,7 @@ export default function MenuItemEditor({ menu, item, draft }) {
 	const { t } = useTranslation("menu");
 	const navigation = useNavigation();
 	const isOnline = useIsOnline();
+	const { hasTwoColumns, textScale } = useLayout();
 	const scrollRef = useRef(null);
 	const apiForm = useMenuItemForm({
 		initialItem: item,
@@ -96,6 +98,7 @@ export default function MenuItemEditor({ menu, item, draft }) {
 
 	return (
 		<Screen
+			wide={hasTwoColumns && textScale > 1}
 			scrollRef={scrollRef}
 			header={<Header title={t(savedItem ? "item.edit" : "item.new")} />}
 			footer={

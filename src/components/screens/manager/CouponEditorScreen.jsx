@@ -4,6 +4,7 @@ import useApiForm from "../../../hooks/useApiForm";
 import { useCoupon, useSaveCoupon } from "../../../hooks/useCoupons";
 import useFormatters from "../../../hooks/useFormatters";
 import useIsOnline from "../../../hooks/useIsOnline";
+import useLayout from "../../../hooks/useLayout";
 import useUnsavedChangesGuard from "../../../hooks/useUnsavedChangesGuard";
 import { showToast } from "../../../stores/useToastStore";
 import { buildCouponFormValues, createCouponSchema } from "../../../utils/couponRules";
@@ -41,6 +42,7 @@ function CouponEditor({ coupon, header, onSaved }) {
 	const { t } = useTranslation("coupons");
 	const { formatMoney, getToday } = useFormatters();
 	const isOnline = useIsOnline();
+	const { hasTwoColumns, textScale } = useLayout();
 	const save = useSaveCoupon(coupon?.id);
 	const apiForm = useApiForm({
 		schema: createCouponSchema(formatMoney),
@@ -57,6 +59,7 @@ function CouponEditor({ coupon, header, onSaved }) {
 
 	return (
 		<Screen
+			wide={hasTwoColumns && textScale > 1}
 			header={header}
 			footer={
 				<SubmitButton apiForm={apiForm} label={t("common:actions.save")} disabled={!isOnline} />

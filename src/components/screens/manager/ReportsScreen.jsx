@@ -17,12 +17,16 @@ import IconButton from "../../ui/IconButton";
 import Screen from "../../ui/Screen";
 
 const RANGE_CONTROL_WIDTH = 340;
+// From this window width, the range control fits beside the title and the store filter.
+const INLINE_RANGE_MIN_WIDTH = 980;
 
 /** The route's optional params are `tab`, `storeId`, and either `preset` or `from` and `to`. */
 export default function ReportsScreen({ navigation, route: { params = {} } }) {
 	const { t } = useTranslation("reports");
 	const { brand, stores, hasPermission } = useCurrentStore();
-	const { isCompact, hasTwoColumns, textScale } = useLayout();
+	const { isCompact, isShort, hasTwoColumns, textScale, width } = useLayout();
+	const isRangeInline = width / textScale >= INLINE_RANGE_MIN_WIDTH;
+	const isRangeInBody = !isRangeInline && (isCompact || isShort);
 	const refreshReports = useRefreshReports();
 	const scrollRef = useRef(null);
 	const [interval, setTrendInterval] = useState("day");
@@ -64,7 +68,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 			preset={preset}
 			range={range}
 			onChange={selectRange}
-			style={hasTwoColumns && { width: RANGE_CONTROL_WIDTH * textScale, flexShrink: 1 }}
+			style={isRangeInline && { width: RANGE_CONTROL_WIDTH * textScale }}
 		/>
 	);
 	const header = (
@@ -75,7 +79,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 				subtitle={describeRange()}
 				actions={
 					<>
-						{hasTwoColumns && rangeControl}
+						{isRangeInline && rangeControl}
 						{!isCompact && storeFilter}
 						<IconButton
 							icon="share-outline"
@@ -85,7 +89,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 					</>
 				}
 			/>
-			{!isCompact && !hasTwoColumns && rangeControl}
+			{!isRangeInline && !isRangeInBody && rangeControl}
 			<ChipStrip
 				label={t("tabsLabel")}
 				options={tabs.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
@@ -97,7 +101,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
 
 	return (
 		<Screen wide={hasTwoColumns} header={header} scrollRef={scrollRef} onRefresh={refreshReports}>
-			{isCompact && rangeControl}
+			{isRangeInBody && rangeControl}
 			{isCompact && storeFilter}
 			<tab.Component scope={scope} interval={interval} onIntervalChange={setTrendInterval} />
 			{isExportOpen && (
