@@ -41,7 +41,7 @@ function DateRangeFields({ from, to, onChange }) {
 					{Object.entries(buildDatePresets(today)).map(([name, range]) => (
 						<Chip
 							key={name}
-							fill
+							fill={!isCompact}
 							label={t(`filters.${name}`)}
 							selected={range.from === from && range.to === to}
 							onPress={() => onChange(range)}

@@ -4,6 +4,8 @@ import useLayout from "../../hooks/useLayout";
 import Row from "./Row";
 import Text from "./Text";
 
+const MAX_SHORT_LABEL_LENGTH = 12;
+
 /** A `label` with its formatted `value` at the end of the line. `emphasis` marks a total. */
 export default function AmountRow({ label, value, tone, color, emphasis = false, style }) {
 	const { isCompact } = useLayout();
@@ -15,7 +17,10 @@ export default function AmountRow({ label, value, tone, color, emphasis = false,
 			<Text
 				{...textProps}
 				weight={emphasis ? "bold" : "regular"}
-				style={[styles.label, isCompact && !emphasis && styles.compactLabel]}
+				style={[
+					styles.label,
+					isCompact && !emphasis && label.length > MAX_SHORT_LABEL_LENGTH && styles.longLabel,
+				]}
 			>
 				{label}
 			</Text>
@@ -36,7 +41,7 @@ const styles = StyleSheet.create({
 	row: { rowGap: 0 },
 	label: { flexShrink: 1 },
 	// The value moves to a line of its own only when it leaves the label less than this basis.
-	compactLabel: { flexGrow: 1, flexBasis: 100 },
+	longLabel: { flexGrow: 1, flexBasis: 130 },
 	value: { maxWidth: "100%", marginLeft: "auto" },
 	limitedValue: { maxWidth: "70%" },
 });
