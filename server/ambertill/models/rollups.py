@@ -46,8 +46,8 @@ class LineRollup(Rollup):
     uncosted_qty: Mapped[int] = mapped_column(BigInteger)
 
 
-class DayRollup(OrderRollup):
-    __tablename__ = "day_rollups"
+class TotalsRollup(OrderRollup):
+    __abstract__ = True
 
     discount: Mapped[Money]
     cost: Mapped[Money]
@@ -56,6 +56,10 @@ class DayRollup(OrderRollup):
     tip_total: Mapped[Money]
     member_order_count: Mapped[int]
     member_revenue: Mapped[Money]
+
+
+class DayRollup(TotalsRollup):
+    __tablename__ = "day_rollups"
 
 
 class HourRollup(OrderRollup):
@@ -128,6 +132,10 @@ class ItemPairRollup(Rollup):
 
 
 # The rows of a whole month, whose first day is `local_date`.
+
+
+class MonthRollup(TotalsRollup):
+    __tablename__ = "month_rollups"
 
 
 class PeriodMonthRollup(OrderRollup):

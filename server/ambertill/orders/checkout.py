@@ -3,14 +3,13 @@
 from uuid import UUID
 
 from sqlalchemy import exists, select
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
 from ambertill.clock import get_local_date, get_local_minute
 from ambertill.errors import ConflictError, InvalidFieldError
-from ambertill.idempotency import claim_key, discard_key
+from ambertill.idempotency import INSERT_RECORD, build_record, discard_key, get_first_result_id
 from ambertill.members.points import calculate_points, get_points_multiplier
 from ambertill.models.members import Member
 from ambertill.models.orders import IS_OPEN, Order, OrderEventKind, OrderStatus, OrderType
@@ -31,32 +30,33 @@ from ambertill.orders.tenders import add_tenders
 from ambertill.orders.writing import write_order
 from ambertill.stores.locking import SELECT_LOCKED_STORE
 
-SELECT_CHECKOUT_STORE = SELECT_LOCKED_STORE.options(
-    load_only(
-        Store.brand_id,
-        Store.timezone,
-        Store.payment_methods,
-        Store.tax_mode,
-        Store.tax_rate,
-        Store.category_tax_rates,
-        Store.pickup_date,
-        Store.next_daily_sequence,
-        Store.open_shift_id,
-        Store.revision,
-        raiseload=True,
-    )
+STORE_COLUMNS = load_only(
+    Store.brand_id,
+    Store.timezone,
+    Store.payment_methods,
+    Store.tax_mode,
+    Store.tax_rate,
+    Store.category_tax_rates,
+    Store.pickup_date,
+    Store.next_daily_sequence,
+    Store.open_shift_id,
+    Store.revision,
+    raiseload=True,
 )
+IS_KEY_CLAIMED = select(INSERT_RECORD.cte("claim")).exists()
+# Like `claim_key` and then `lock_store`, in one round trip. It returns no row for a repeated key.
+CLAIM_KEY_AND_LOCK_STORE = SELECT_LOCKED_STORE.where(IS_KEY_CLAIMED).options(STORE_COLUMNS)
 
 
 async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -> OrderRead:
     session = context.session
     membership = context.caller.authorize_store(body.store_id, Permission.CHECK_OUT)
-    claim = await claim_key(context, body.store_id, idempotency_key, body)
-    if claim.is_replay:
-        return await read_order(session, claim.resource_id, membership)
+    record = build_record(context, body.store_id, idempotency_key, body)
+    store = await session.scalar(CLAIM_KEY_AND_LOCK_STORE, {**record, "store_id": body.store_id})
+    if store is None:
+        return await read_order(session, await get_first_result_id(context, record), membership)
 
-    store = await lock_checkout_store(session, body.store_id)
-    order = await create_draft(context, store, body, claim.resource_id)
+    order = await create_draft(context, store, body, record["resource_id"])
     await add_lines(session, store, order, body.lines)
     await assign_table(context, order, body.table_id)
     member = await attach_member(context, order, body.member_id) if body.member_id else None
@@ -77,10 +77,6 @@ async def discard_checkout(context: Context, body: CheckoutDiscardRequest) -> Or
     membership = context.caller.authorize_store(body.store_id, Permission.CHECK_OUT)
     order_id = await discard_key(context, body.store_id, body.idempotency_key)
     return await read_order(context.session, order_id, membership) if order_id else None
-
-
-async def lock_checkout_store(session: AsyncSession, store_id: UUID) -> Store:
-    return (await session.scalars(SELECT_CHECKOUT_STORE, {"store_id": store_id})).one()
 
 
 async def create_draft(

@@ -18,6 +18,7 @@ from ambertill.models.rollups import (
     ItemMonthRollup,
     ItemPairRollup,
     ItemRollup,
+    MonthRollup,
     OrderTypeRollup,
     PaymentMethodRollup,
     PeriodMonthRollup,
@@ -228,6 +229,7 @@ DAY_DEFINITIONS = {
     )
 }
 MONTH_MODELS: dict[type[Rollup], type[Rollup]] = {
+    DayRollup: MonthRollup,
     PeriodRollup: PeriodMonthRollup,
     CategoryRollup: CategoryMonthRollup,
     ItemRollup: ItemMonthRollup,

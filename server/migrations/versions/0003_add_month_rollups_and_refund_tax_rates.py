@@ -1,4 +1,4 @@
-"""Sum periods and categories by month, and copy the tax mode and rate to refund lines"""
+"""Sum totals, periods and categories by month, and copy the tax to refund lines"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -6,26 +6,33 @@ from alembic import op
 revision = "0003"
 down_revision = "0002"
 
+ORDER_SUMS = ["order_count", "revenue"]
 LINE_SUMS = ["qty", "revenue", "discount", "cost", "inclusive_tax", "uncosted_qty"]
+DAY_SUMS = [
+    *ORDER_SUMS,
+    *("discount", "cost", "inclusive_tax", "tax_total", "tip_total"),
+    *("member_order_count", "member_revenue"),
+]
 
 
-def create_month_table(name: str, key: str, sums: list[str]) -> None:
-    table, keys = f"{name}_month_rollups", ["scope_id", "local_date", key]
-    op.execute(f"CREATE TABLE {table} (LIKE {name}_rollups)")
-    op.create_primary_key(f"pk_{table}", table, keys)
+def create_month_table(table: str, day_table: str, keys: list[str], sums: list[str]) -> None:
+    op.execute(f"CREATE TABLE {table} (LIKE {day_table})")
+    op.create_primary_key(f"pk_{table}", table, ["scope_id", "local_date", *keys])
+    groups = ", ".join(["scope_id", "brand_id", *keys])
     op.execute(
         f"""
-        INSERT INTO {table} (brand_id, {", ".join([*keys, *sums])})
-        SELECT brand_id, scope_id, date_trunc('month', local_date::timestamp)::date, {key},
+        INSERT INTO {table} (local_date, {groups}, {", ".join(sums)})
+        SELECT date_trunc('month', local_date::timestamp)::date AS month, {groups},
             {", ".join(f"sum({column})" for column in sums)}
-        FROM {name}_rollups GROUP BY 1, 2, 3, 4 ORDER BY 2, 3, 4
+        FROM {day_table} GROUP BY month, {groups}
         """
     )
 
 
 def upgrade() -> None:
-    create_month_table("period", "period", ["order_count", "revenue"])
-    create_month_table("category", "category_id", LINE_SUMS)
+    create_month_table("month_rollups", "day_rollups", [], DAY_SUMS)
+    create_month_table("period_month_rollups", "period_rollups", ["period"], ORDER_SUMS)
+    create_month_table("category_month_rollups", "category_rollups", ["category_id"], LINE_SUMS)
 
     op.add_column("refund_lines", sa.Column("tax_mode", sa.String(32)))
     op.add_column("refund_lines", sa.Column("tax_rate", sa.Numeric(6, 3)))
@@ -45,3 +52,4 @@ def downgrade() -> None:
     op.drop_column("refund_lines", "tax_mode")
     op.drop_table("category_month_rollups")
     op.drop_table("period_month_rollups")
+    op.drop_table("month_rollups")
