@@ -11,11 +11,28 @@ A currency change locks coupons after the brand, which no transaction that holds
 import time
 from collections.abc import Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
 import psycopg
 from psycopg.errors import UniqueViolation
 from pydantic_core import from_json
-from sqlalchemy import URL, ColumnElement, Engine, Executable, Row, event, func, make_url, select
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    Engine,
+    Executable,
+    Row,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    event,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError, IntegrityError
 from sqlalchemy.ext.asyncio import (
@@ -93,6 +110,15 @@ async def fetch_rows(
     """Run `query` without the ORM layer, which is faster and does not flush."""
     connection = await session.connection()
     return (await connection.execute(query, parameters)).all()
+
+
+def match_ids(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Return the condition that `column` is in the list parameter `parameter_name`.
+
+    The subquery hides the list's length, for which PostgreSQL would plan each execution again.
+    """
+    ids = select(bindparam(parameter_name, type_=ARRAY(Uuid))).scalar_subquery()
+    return column == any_(cast(ids, ARRAY(Uuid)))
 
 
 def build_advisory_key(lock_name: str) -> ColumnElement[int]:

@@ -2,6 +2,7 @@
 
 from asyncio import Semaphore
 from collections.abc import AsyncIterator
+from contextlib import aclosing
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
@@ -47,7 +48,8 @@ class PublicContext:
 
 async def open_public_context(request: Request) -> AsyncIterator[PublicContext]:
     resources: Resources = request.app.state.resources
-    async with resources.session_factory() as session:
+    # The session's own context manager closes it in a new task, which delays the response.
+    async with aclosing(resources.session_factory()) as session:
         yield PublicContext(resources, session, resources.clock())
         await session.commit()
 

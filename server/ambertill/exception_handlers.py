@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any, get_args
 
+import psycopg
 from fastapi import FastAPI, Request, Response
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
@@ -96,6 +97,7 @@ def register_exception_handlers(app: FastAPI) -> None:
         return build_json_response(status, {"code": status.name.lower(), "message": error.detail})
 
     @app.exception_handler(OperationalError)
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> Response:
         logger.warning("Database unavailable: %s", error)

@@ -53,6 +53,8 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
         lifespan=run_lifespan,
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorRead, "description": "An error"}},
+        # Spans would hold query strings, like the access log.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         docs_url=None,
         redoc_url=None,
     )

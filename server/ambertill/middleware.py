@@ -40,9 +40,9 @@ class RequestLogMiddleware:
             if message["type"] == "http.response.start":
                 status_code = message["status"]
                 headers = MutableHeaders(scope=message)
-                headers["X-Request-Id"] = request_id
-                headers["X-Server-Time"] = self.clock().isoformat(timespec="milliseconds")
-                headers["X-Content-Type-Options"] = "nosniff"
+                headers.append("X-Request-Id", request_id)
+                headers.append("X-Server-Time", self.clock().isoformat(timespec="milliseconds"))
+                headers.append("X-Content-Type-Options", "nosniff")
                 headers.setdefault("Cache-Control", "no-store")
             await send(message)
 

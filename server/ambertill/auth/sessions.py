@@ -10,13 +10,14 @@ from sqlalchemy import and_, bindparam, delete, func, select, update
 from ambertill.auth.caller import Caller, Membership
 from ambertill.auth.permissions import get_permissions
 from ambertill.config import Settings
-from ambertill.database import AnyRow, fetch_rows
+from ambertill.database import AnyRow
 from ambertill.dependencies import PublicContext, Resources
 from ambertill.errors import UnauthorizedError
 from ambertill.models.accounts import User, UserSession
 from ambertill.models.base import generate_id
 from ambertill.models.staff import Role, StaffMember, StaffStatus
 from ambertill.models.stores import Store
+from ambertill.prepared_query import PreparedQuery
 
 TOKEN_ALGORITHM = "HS256"
 # The session row decides when a token stops working. The token's own expiry is only an outer
@@ -27,7 +28,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 
 # One row for each brand where the user is active staff, or one row with no staff columns.
-SELECT_CALLER = (
+SELECT_CALLER = PreparedQuery(
     select(
         UserSession.expires_at,
         UserSession.user_id,
@@ -96,7 +97,7 @@ async def load_caller(context: PublicContext, token: str) -> Caller:
     secret_key = context.resources.settings.secret_key.get_secret_value()
     session_id = decode_session_id(secret_key, token)
     parameters = {"session_id": session_id, "now": context.now}
-    rows = await fetch_rows(context.session, SELECT_CALLER, parameters)
+    rows = await SELECT_CALLER.fetch_rows(context.session, parameters)
     if not rows:
         raise UnauthorizedError("unauthorized", "The session has ended")
 

@@ -3,17 +3,16 @@
 from uuid import UUID
 
 from sqlalchemy import exists, select
-from sqlalchemy.orm import load_only
 
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
 from ambertill.clock import get_local_date, get_local_minute
 from ambertill.errors import ConflictError, InvalidFieldError
-from ambertill.idempotency import INSERT_RECORD, build_record, discard_key, get_first_result_id
+from ambertill.idempotency import build_record, discard_key, get_first_result_id
 from ambertill.members.points import calculate_points, get_points_multiplier
 from ambertill.models.members import Member
 from ambertill.models.orders import IS_OPEN, Order, OrderEventKind, OrderStatus, OrderType
-from ambertill.models.stores import DiningTable, Store
+from ambertill.models.stores import DiningTable
 from ambertill.orders.changes import build_event
 from ambertill.orders.coupon_use import use_coupon_issue
 from ambertill.orders.drafts import OrderDraft
@@ -26,33 +25,16 @@ from ambertill.orders.numbering import (
 from ambertill.orders.pricing import calculate_discount, calculate_order_totals
 from ambertill.orders.reading import hide_costs_unless_permitted, read_order
 from ambertill.orders.schemas import CheckoutDiscardRequest, OrderCreate, OrderRead
+from ambertill.orders.store_state import StoreState, claim_key_and_lock_store
 from ambertill.orders.tenders import add_tenders
 from ambertill.orders.writing import write_order
-from ambertill.stores.locking import SELECT_LOCKED_STORE
-
-STORE_COLUMNS = load_only(
-    Store.brand_id,
-    Store.timezone,
-    Store.payment_methods,
-    Store.tax_mode,
-    Store.tax_rate,
-    Store.category_tax_rates,
-    Store.pickup_date,
-    Store.next_daily_sequence,
-    Store.open_shift_id,
-    Store.revision,
-    raiseload=True,
-)
-IS_KEY_CLAIMED = select(INSERT_RECORD.cte("claim")).exists()
-# Like `claim_key` and then `lock_store`, in one round trip. It returns no row for a repeated key.
-CLAIM_KEY_AND_LOCK_STORE = SELECT_LOCKED_STORE.where(IS_KEY_CLAIMED).options(STORE_COLUMNS)
 
 
 async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -> OrderRead:
     session = context.session
     membership = context.caller.authorize_store(body.store_id, Permission.CHECK_OUT)
     record = build_record(context, body.store_id, idempotency_key, body)
-    store = await session.scalar(CLAIM_KEY_AND_LOCK_STORE, {**record, "store_id": body.store_id})
+    store = await claim_key_and_lock_store(session, body.store_id, record)
     if store is None:
         return await read_order(session, await get_first_result_id(context, record), membership)
 
@@ -80,7 +62,7 @@ async def discard_checkout(context: Context, body: CheckoutDiscardRequest) -> Or
 
 
 async def create_draft(
-    context: Context, store: Store, body: OrderCreate, order_id: UUID
+    context: Context, store: StoreState, body: OrderCreate, order_id: UUID
 ) -> OrderDraft:
     local_date = get_local_date(context.now, store.timezone)
     daily_sequence = await get_next_daily_sequence(context.session, store, local_date)

@@ -5,14 +5,14 @@ from typing import NamedTuple
 from uuid import UUID
 
 from cachetools import FIFOCache
-from sqlalchemy import select
+from sqlalchemy import Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
 from ambertill.models.members import Member
 from ambertill.models.orders import Order
-from ambertill.orders.reading import SELECT_DOCUMENTS_BY_ID, read_orders, serialize_order
+from ambertill.orders.reading import read_orders, serialize_order
 
 MAX_CACHE_BYTES = 8 * 1024 * 1024
 
@@ -20,13 +20,16 @@ MAX_CACHE_BYTES = 8 * 1024 * 1024
 class OrderVersion(NamedTuple):
     """Everything that an order's JSON depends on, so that a cached copy is never stale."""
 
-    id: UUID
+    # Text, because hashing a UUID takes longer than the rest of a cache lookup.
+    id: str
     revision: int | None
     member_name: str | None
 
 
 SELECT_ORDER_VERSIONS = select(
-    Order.id, Order.revision, select(Member.name).where(Member.id == Order.member_id).label("name")
+    cast(Order.id, Text),
+    Order.revision,
+    select(Member.name).where(Member.id == Order.member_id).label("member_name"),
 )
 
 # The second part says whether the JSON has the cost fields.
@@ -41,13 +44,10 @@ async def get_documents(
     """Return the JSON of each authorized order, at the given version or a later one."""
     has_costs = membership.has_permission(Permission.VIEW_PROFIT)
     documents = {version.id: cache.get((version, has_costs)) for version in versions}
-    if missing_ids := [order_id for order_id, document in documents.items() if document is None]:
-        orders = await read_orders(
-            session, SELECT_DOCUMENTS_BY_ID, membership, order_ids=missing_ids
-        )
-        for order in orders:
-            document = documents[order.id] = serialize_order(order)
-            version = OrderVersion(order.id, order.revision, order.member_name)
+    if missing_ids := [UUID(key) for key, document in documents.items() if document is None]:
+        for order in await read_orders(session, missing_ids, membership):
+            version = OrderVersion(str(order.id), order.revision, order.member_name)
+            document = documents[version.id] = serialize_order(order)
             if len(document) <= MAX_CACHE_BYTES:
                 cache[version, has_costs] = document
     return [document for document in documents.values() if document]

@@ -6,10 +6,10 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.database import AnyRow, fetch_rows
+from ambertill.database import AnyRow, match_ids
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
 from ambertill.menu.schemas import OptionRead
 from ambertill.models.base import generate_id
@@ -18,30 +18,33 @@ from ambertill.models.stores import Store, TaxMode
 from ambertill.orders.drafts import LineDraft, OrderDraft
 from ambertill.orders.pricing import calculate_unit_price
 from ambertill.orders.schemas import OptionSelection, OrderLineCreate
+from ambertill.orders.store_state import StoreState
+from ambertill.prepared_query import PreparedQuery
 
 IS_SOLD_OUT = exists().where(
     SoldOutMark.menu_item_id == MenuItem.id,
     SoldOutMark.store_id == bindparam("store_id"),
     SoldOutMark.local_date == bindparam("local_date"),
 )
-SELECT_ITEMS = select(
-    MenuItem.id,
-    MenuItem.category_id,
-    MenuItem.name,
-    MenuItem.price,
-    MenuItem.cost,
-    MenuItem.options,
-    MenuItem.option_groups,
-    (MenuItem.listed & MenuItem.deleted_at.is_(None) & ~IS_SOLD_OUT).label("is_available"),
-).where(MenuItem.brand_id == bindparam("brand_id"), MenuItem.id == any_(bindparam("item_ids")))
+SELECT_ITEMS = PreparedQuery(
+    select(
+        MenuItem.id,
+        MenuItem.category_id,
+        MenuItem.name,
+        MenuItem.price,
+        MenuItem.cost,
+        MenuItem.options,
+        MenuItem.option_groups,
+        (MenuItem.listed & MenuItem.deleted_at.is_(None) & ~IS_SOLD_OUT).label("is_available"),
+    ).where(MenuItem.brand_id == bindparam("brand_id"), match_ids(MenuItem.id, "item_ids"))
+)
 
 
 async def load_available_items(
-    session: AsyncSession, store: Store, local_date: date, item_ids: set[UUID]
+    session: AsyncSession, store: StoreState, local_date: date, item_ids: set[UUID]
 ) -> dict[UUID, AnyRow]:
-    rows = await fetch_rows(
+    rows = await SELECT_ITEMS.fetch_rows(
         session,
-        SELECT_ITEMS,
         {
             "brand_id": store.brand_id,
             "store_id": store.id,
@@ -87,14 +90,17 @@ def select_options(
     return [OptionRead(**option) for option in options]
 
 
-def get_tax_rate(store: Store, category_id: UUID) -> Decimal:
+def get_tax_rate(store: Store | StoreState, category_id: UUID) -> Decimal:
     if store.tax_mode is TaxMode.NONE:
         return Decimal(0)
     return Decimal(store.category_tax_rates.get(str(category_id), store.tax_rate))
 
 
 async def add_lines(
-    session: AsyncSession, store: Store, order: OrderDraft, cart_lines: Sequence[OrderLineCreate]
+    session: AsyncSession,
+    store: StoreState,
+    order: OrderDraft,
+    cart_lines: Sequence[OrderLineCreate],
 ) -> None:
     """Add the lines and their cost to `order`, without their shares of the discount and the tax."""
     item_ids = {cart_line.menu_item_id for cart_line in cart_lines}

@@ -1,17 +1,18 @@
 """Lists a store's orders: a page of history, the active ones, or the changes since a revision."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic_core import to_json
-from sqlalchemy import Executable, and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.context import Context
 from ambertill.auth.permissions import Permission
 from ambertill.clock import get_local_date
-from ambertill.database import fetch_rows
+from ambertill.database import AnyRow, fetch_rows
 from ambertill.errors import InvalidFieldError
 from ambertill.models.brands import Brand
 from ambertill.models.orders import IS_OPEN, Order
@@ -21,17 +22,20 @@ from ambertill.orders.filters import Condition, build_filter_conditions
 from ambertill.orders.reading import read_order_page, serialize_order
 from ambertill.orders.schemas import OrderPage, OrderQuery
 from ambertill.pagination import MAX_PAGE_SIZE
+from ambertill.prepared_query import PreparedQuery
 
 READY_WINDOW = timedelta(minutes=10)
 
-SELECT_STORE_STATE = (
+SELECT_STORE_STATE = PreparedQuery(
     select(Store.revision, Store.timezone, Brand.catalog_revision)
     .join(Brand)
     .where(Store.id == bindparam("store_id"))
 )
 SELECT_VERSION_PAGE = SELECT_ORDER_VERSIONS.order_by(Order.revision).limit(MAX_PAGE_SIZE + 1)
-SELECT_CHANGES = SELECT_VERSION_PAGE.where(
-    Order.store_id == bindparam("store_id"), Order.revision > bindparam("since")
+SELECT_CHANGES = PreparedQuery(
+    SELECT_VERSION_PAGE.where(
+        Order.store_id == bindparam("store_id"), Order.revision > bindparam("since")
+    )
 )
 
 
@@ -48,15 +52,13 @@ def build_active_condition(now: datetime) -> Condition:
     return or_(IS_OPEN, is_ready)
 
 
-async def select_by_revision(
+async def build_selection(
     session: AsyncSession,
-    statement: Executable,
-    parameters: dict[str, object],
+    rows: Sequence[AnyRow],
     membership: Membership,
     store_revision: int,
 ) -> Selection:
-    """Run `statement`, which narrows `SELECT_VERSION_PAGE` to one store."""
-    rows = await fetch_rows(session, statement, parameters)
+    """`rows` are those of `SELECT_VERSION_PAGE`, narrowed to one store."""
     versions = [OrderVersion(*row) for row in rows[:MAX_PAGE_SIZE]]
     documents = await get_documents(session, versions, membership)
     last_revision = max((version.revision or 0 for version in versions), default=0)
@@ -78,14 +80,14 @@ async def select_orders(
     session = context.session
     if query.since is not None:
         parameters = {"store_id": query.store_id, "since": query.since}
-        return await select_by_revision(
-            session, SELECT_CHANGES, parameters, membership, store_revision
-        )
+        rows = await SELECT_CHANGES.fetch_rows(session, parameters)
+        return await build_selection(session, rows, membership, store_revision)
 
     conditions = [Order.store_id == query.store_id, *filters]
     if query.active:
         statement = SELECT_VERSION_PAGE.where(*conditions, build_active_condition(context.now))
-        return await select_by_revision(session, statement, {}, membership, store_revision)
+        rows = await fetch_rows(session, statement)
+        return await build_selection(session, rows, membership, store_revision)
     page = await read_order_page(session, conditions, query, membership)
     documents = [serialize_order(order) for order in page.items]
     return Selection(documents, store_revision, page.next_cursor is not None, page.next_cursor)
@@ -98,7 +100,7 @@ async def list_orders(context: Context, query: OrderQuery) -> bytes:
         await context.get_in_brand(DiningTable, query.table_id, membership.brand_id)
 
     # The revision is read before the rows, so a change between the two reads is not lost.
-    [store] = await fetch_rows(context.session, SELECT_STORE_STATE, {"store_id": query.store_id})
+    [store] = await SELECT_STORE_STATE.fetch_rows(context.session, {"store_id": query.store_id})
     selection = await select_orders(context, query, membership, store.revision)
     page = OrderPage(
         items=[],

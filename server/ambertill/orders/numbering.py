@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.models.orders import Order
-from ambertill.models.stores import Store
+from ambertill.orders.store_state import StoreState
 
 MAX_PICKUP_NUMBER = 999
 
@@ -19,7 +19,9 @@ def get_pickup_number(daily_sequence: int) -> int:
     return (daily_sequence - 1) % MAX_PICKUP_NUMBER + 1
 
 
-async def get_next_daily_sequence(session: AsyncSession, store: Store, local_date: date) -> int:
+async def get_next_daily_sequence(
+    session: AsyncSession, store: StoreState, local_date: date
+) -> int:
     """The caller holds the store lock, and advances the sequence when it writes the order."""
     if store.pickup_date == local_date:
         return store.next_daily_sequence

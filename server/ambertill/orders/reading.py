@@ -9,15 +9,16 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Text, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
-from ambertill.database import fetch_rows
+from ambertill.database import fetch_rows, match_ids
 from ambertill.models.orders import Order
 from ambertill.orders.schemas import OrderRead
 from ambertill.pagination import PageQuery, decode_cursor, split_page
+from ambertill.prepared_query import PreparedQuery
 from ambertill.schemas import Page
 
 CURSOR_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
@@ -43,7 +44,9 @@ ORDER_DOCUMENT = """(
     ) AS document
 )"""
 SELECT_ORDER_DOCUMENTS = select(literal_column(ORDER_DOCUMENT, Text)).select_from(Order.__table__)
-SELECT_DOCUMENTS_BY_ID = SELECT_ORDER_DOCUMENTS.where(Order.id == any_(bindparam("order_ids")))
+SELECT_DOCUMENTS_BY_ID = PreparedQuery(
+    SELECT_ORDER_DOCUMENTS.where(match_ids(Order.id, "order_ids"))
+)
 
 
 def hide_costs_unless_permitted(order: OrderRead, membership: Membership) -> OrderRead:
@@ -58,20 +61,21 @@ def serialize_order(order: OrderRead) -> bytes:
     return to_json(order, by_alias=True)
 
 
+def parse_order(document: str, membership: Membership) -> OrderRead:
+    order = OrderRead.model_validate_json(document, by_alias=False, by_name=True)
+    return hide_costs_unless_permitted(order, membership)
+
+
 async def read_orders(
-    session: AsyncSession, statement: Select[str], membership: Membership, **parameters: object
+    session: AsyncSession, order_ids: Sequence[UUID], membership: Membership
 ) -> list[OrderRead]:
-    """Run `statement`, which narrows `SELECT_ORDER_DOCUMENTS` to authorized orders."""
-    return [
-        hide_costs_unless_permitted(
-            OrderRead.model_validate_json(document, by_alias=False, by_name=True), membership
-        )
-        for (document,) in await fetch_rows(session, statement, parameters)
-    ]
+    """Return the authorized orders `order_ids`, in any sequence."""
+    rows = await SELECT_DOCUMENTS_BY_ID.fetch_rows(session, {"order_ids": order_ids})
+    return [parse_order(document, membership) for (document,) in rows]
 
 
 async def read_order(session: AsyncSession, order_id: UUID, membership: Membership) -> OrderRead:
-    [order] = await read_orders(session, SELECT_DOCUMENTS_BY_ID, membership, order_ids=[order_id])
+    [order] = await read_orders(session, [order_id], membership)
     return order
 
 
@@ -90,6 +94,8 @@ async def read_order_page(
             tuple_(Order.created_at, Order.id) < decode_cursor(query.cursor, CURSOR_KEY)
         )
     statement = SELECT_ORDER_DOCUMENTS.where(Order.id.in_(ids)).order_by(*newest_first)
-    rows = await read_orders(session, statement, membership)
+    rows = [
+        parse_order(document, membership) for (document,) in await fetch_rows(session, statement)
+    ]
     orders, cursor = split_page(rows, query.limit, lambda order: (order.created_at, order.id))
     return Page(items=list(orders), next_cursor=cursor)

@@ -7,9 +7,10 @@ from ambertill.models.base import generate_id
 from ambertill.models.stores import PaymentMethod, Store
 from ambertill.orders.drafts import OrderDraft, TenderDraft
 from ambertill.orders.schemas import TenderCreate
+from ambertill.orders.store_state import StoreState
 
 
-def check_method_enabled(store: Store, method: PaymentMethod, field_path: str) -> None:
+def check_method_enabled(store: Store | StoreState, method: PaymentMethod, field_path: str) -> None:
     if method not in store.payment_methods:
         message = f"Payment method {method} is not enabled in this store"
         raise InvalidFieldError(field_path, "payment_method_disabled", message)
@@ -26,7 +27,7 @@ def calculate_change(payment: TenderCreate, field_path: str) -> int:
     return change
 
 
-def add_tenders(store: Store, order: OrderDraft, payments: Sequence[TenderCreate]) -> None:
+def add_tenders(store: StoreState, order: OrderDraft, payments: Sequence[TenderCreate]) -> None:
     amount_paid = sum(payment.amount for payment in payments)
     if amount_paid != order.amount_due:
         message = f"Tenders sum to {amount_paid}, but amountDue is {order.amount_due}"

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ambertill.models.base import Base
 from ambertill.models.orders import Order, OrderEvent, OrderLine, Tender
 from ambertill.orders.drafts import OrderDraft
+from ambertill.prepared_query import PreparedStatement
 
 
 def build_insert(model: type[Base], json_array: str) -> str:
@@ -16,28 +17,35 @@ def build_insert(model: type[Base], json_array: str) -> str:
         INSERT INTO {table} ({columns})
         SELECT {columns}
         FROM jsonb_populate_recordset(NULL::{table}, (SELECT {json_array} FROM draft))
-        RETURNING *
     """
 
 
-WRITE_ORDER = text(
-    f"""
+WRITE_ORDER = PreparedStatement(
+    text(
+        f"""
     WITH draft AS (SELECT CAST(:document AS jsonb) AS document),
         new_order AS ({build_insert(Order, "jsonb_build_array(document)")}),
         new_lines AS ({build_insert(OrderLine, "document -> 'lines'")}),
         new_tenders AS ({build_insert(Tender, "document -> 'tenders'")}),
         new_events AS ({build_insert(OrderEvent, "document -> 'timeline'")})
     UPDATE stores
-    SET revision = new_order.revision,
-        pickup_date = new_order.local_date,
-        next_daily_sequence = new_order.daily_sequence + 1
-    FROM new_order WHERE stores.id = new_order.store_id
+    SET revision = :revision, pickup_date = :pickup_date, next_daily_sequence = :next_daily_sequence
+    WHERE id = :store_id
     """
+    )
 )
 
 
 async def write_order(session: AsyncSession, order: OrderDraft) -> None:
     """Insert `order`, and advance its store's revision and daily sequence past it."""
     document = order.model_dump_json(polymorphic_serialization=True, exclude_computed_fields=True)
-    connection = await session.connection()
-    await connection.execute(WRITE_ORDER, {"document": document})
+    await WRITE_ORDER.execute(
+        session,
+        {
+            "document": document,
+            "store_id": order.store_id,
+            "revision": order.revision,
+            "pickup_date": order.local_date,
+            "next_daily_sequence": order.daily_sequence + 1,
+        },
+    )

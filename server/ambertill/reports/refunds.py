@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from sqlalchemy import and_, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.database import fetch_rows
 from ambertill.models.refunds import Refund
+from ambertill.prepared_query import PreparedQuery
 from ambertill.reports.scope import ReportScope
 from ambertill.reports.sources import SumRow, build_sum
 
@@ -15,7 +15,7 @@ REFUND_FILTER = and_(
     Refund.store_id == any_(bindparam("store_ids")),
     Refund.local_date.between(bindparam("start_date"), bindparam("end_date")),
 )
-SELECT_REFUNDS_BY_METHOD = (
+SELECT_REFUNDS_BY_METHOD = PreparedQuery(
     select(
         Refund.method,
         func.count().label("refund_count"),
@@ -38,4 +38,4 @@ def build_refund_parameters(scope: ReportScope) -> dict[str, object]:
 
 
 async def load_refunds_by_method(session: AsyncSession, scope: ReportScope) -> Sequence[SumRow]:
-    return await fetch_rows(session, SELECT_REFUNDS_BY_METHOD, build_refund_parameters(scope))
+    return await SELECT_REFUNDS_BY_METHOD.fetch_rows(session, build_refund_parameters(scope))

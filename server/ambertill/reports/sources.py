@@ -28,6 +28,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.database import AnyRow, fetch_rows
 from ambertill.models.rollups import ItemRollup, Rollup
+from ambertill.prepared_query import PreparedQuery
 from ambertill.reports.scope import ONE_DAY, ReportScope
 from ambertill.rollups.definitions import DEFINITIONS, MONTH_MODELS
 from ambertill.rollups.service import compute_rollup_rows
@@ -86,18 +87,18 @@ def select_sums(rows: FromClause, group_by: Sequence[str], sums: Sequence[str]) 
 
 
 @cache
-def select_stored_sums(
+def prepare_stored_sums(
     model: type[Rollup], group_by: tuple[str, ...], sums: tuple[str, ...]
-) -> RowQuery:
+) -> PreparedQuery:
     """Where `model` has month rows, read them for whole months and day rows around them."""
     if model not in MONTH_MODELS or "local_date" in group_by:
-        return select_sums(select_range(model.__table__).subquery(), group_by, sums)
+        return PreparedQuery(select_sums(select_range(model.__table__).subquery(), group_by, sums))
     rows = union_all(
         select_range(model.__table__, "start_date", "months_start"),
         select_range(MONTH_MODELS[model].__table__, "months_start", "months_stop"),
         select_range(model.__table__, "months_stop", "stop_date"),
     )
-    return select_sums(rows.subquery(), group_by, sums)
+    return PreparedQuery(select_sums(rows.subquery(), group_by, sums))
 
 
 async def load_sums(
@@ -109,11 +110,12 @@ async def load_sums(
 ) -> Sequence[SumRow]:
     """Return the `sums` columns of `model` (by default, all) for each value of `group_by`."""
     sum_names = tuple(sums or DEFINITIONS[model].sums)
+    parameters = build_parameters(scope, model, "scope_id" in group_by)
     if is_stored(scope, model):
-        query = select_stored_sums(model, tuple(group_by), sum_names)
-    else:
-        query = select_sums(select_day_rows(scope, model).subquery(), group_by, sum_names)
-    return await fetch_rows(session, query, build_parameters(scope, model, "scope_id" in group_by))
+        stored_sums = prepare_stored_sums(model, tuple(group_by), sum_names)
+        return await stored_sums.fetch_rows(session, parameters)
+    query = select_sums(select_day_rows(scope, model).subquery(), group_by, sum_names)
+    return await fetch_rows(session, query, parameters)
 
 
 async def load_item_sums(

@@ -1,26 +1,22 @@
 from datetime import date
 from decimal import Decimal
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
+from psycopg import AsyncCursor
 
 from ambertill.models.menu import SoldOutMark
 from tests.support.cafe import Cafe
 from tests.support.responses import read_error, read_field_errors, read_json
 
 
-def count_checkout_statements(server, cafe, items):
-    statements = []
-    engine = server.resources.session_factory.kw["bind"].sync_engine
-
-    def record_statement(connection, cursor, statement, parameters, context, is_many):
-        statements.extend(parameters if isinstance(parameters, list) else [statement])
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    cafe.check_out(items)
-    event.remove(engine, "before_cursor_execute", record_statement)
-    return len(statements)
+def count_checkout_statements(cafe, items):
+    with patch.object(
+        AsyncCursor, "execute", autospec=True, side_effect=AsyncCursor.execute
+    ) as spy:
+        cafe.check_out(items)
+    return spy.call_count
 
 
 def test_checkout_creates_a_pending_order(cafe):
@@ -148,9 +144,7 @@ def test_the_statement_count_does_not_grow_with_the_lines(server, cafe):
     items = [(cafe.add_item(f"Item {index}", price=100), 1) for index in range(30)]
     cafe.check_out()
 
-    assert count_checkout_statements(server, cafe, items) == count_checkout_statements(
-        server, cafe, items[:1]
-    )
+    assert count_checkout_statements(cafe, items) == count_checkout_statements(cafe, items[:1]) > 0
 
 
 def test_costs_are_omitted_without_profit_access(cafe):
