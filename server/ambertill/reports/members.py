@@ -89,10 +89,11 @@ def select_counts_and_spenders(order_filter: ColumnElement[bool], start_date: da
         .group_by(Order.member_id)
         .cte("member_sales")
     )
-    top_revenues = (
-        select(sales.c.revenue)
-        .order_by(sales.c.revenue.desc().nulls_last())
-        .limit(TOP_SPENDER_COUNT)
+    top_sales = (
+        select(sales)
+        .where(sales.c.order_count > 0)
+        .order_by(sales.c.revenue.desc())
+        .fetch(TOP_SPENDER_COUNT, with_ties=True)
         .subquery()
     )
     counts = select(
@@ -102,9 +103,10 @@ def select_counts_and_spenders(order_filter: ColumnElement[bool], start_date: da
         func.count().filter(sales.c.previous_order_count > 1).label("previous_repeat_count"),
     ).subquery()
     spenders = (
-        select(Member.id, Member.name, Member.folded_name, sales.c.order_count, sales.c.revenue)
-        .join_from(sales, Member, Member.id == sales.c.member_id)
-        .where(sales.c.revenue >= select(func.min(top_revenues.c.revenue)).scalar_subquery())
+        select(
+            Member.id, Member.name, Member.folded_name, top_sales.c.order_count, top_sales.c.revenue
+        )
+        .join_from(top_sales, Member, Member.id == top_sales.c.member_id)
         .subquery()
     )
     return (
