@@ -34,4 +34,6 @@ module.exports = {
 	projects: ["ios", "android"].map(createProject),
 	// A file's first test also transforms and loads the screens that it opens.
 	testTimeout: 120_000,
+	// Freeing a worker's heap takes longer than the default of 500 ms.
+	workerGracefulExitTimeout: 5000,
 };

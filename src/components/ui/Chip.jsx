@@ -34,7 +34,7 @@ export default function Chip({
 		>
 			<View style={[styles.pill, fill && styles.fillPill, selected && styles.selected]}>
 				{icon && <Icon name={icon} size={16} color={color} />}
-				<Text weight="semibold" size={14} color={color} numberOfLines={1} style={styles.label}>
+				<Text weight="semibold" size={14} color={color} style={styles.label}>
 					{label}
 				</Text>
 				{trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -43,7 +43,7 @@ export default function Chip({
 	);
 }
 
-const createStyles = ({ colors, radius, sizes }) => ({
+const createStyles = ({ colors, sizes }) => ({
 	target: {
 		minHeight: sizes.touchTarget,
 		minWidth: sizes.touchTarget,
@@ -57,7 +57,8 @@ const createStyles = ({ colors, radius, sizes }) => ({
 		justifyContent: "center",
 		gap: 6,
 		paddingHorizontal: 14,
-		borderRadius: radius.pill,
+		paddingVertical: 2,
+		borderRadius: sizes.touchTarget / 2,
 		backgroundColor: colors.elevated,
 	},
 	fillTarget: { flexGrow: 1, maxWidth: "100%" },

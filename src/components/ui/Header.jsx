@@ -44,7 +44,7 @@ export default function Header({ title, subtitle, icon, actions, onBack }) {
 					{title}
 				</Text>
 				{subtitle ? (
-					<Text variant="caption" tone="secondary" numberOfLines={2}>
+					<Text variant="caption" tone="secondary">
 						{subtitle}
 					</Text>
 				) : null}
