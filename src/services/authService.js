@@ -19,7 +19,17 @@ export function signOut(token) {
 	});
 }
 
-/** @returns {Promise<Schemas["AccountRead"]>} */
-export function fetchCurrentUser() {
-	return apiClient.get("/auth/me");
+/** Each sale changes these fields, and a changed account re-renders every open screen. */
+function omitPickupCounter({ pickupDate, nextPickupNumber, ...store }) {
+	return store;
+}
+
+/** @returns {Promise<Schemas["AccountRead"]>} The stores have no pickup counter. */
+export async function fetchCurrentUser() {
+	const account = await apiClient.get("/auth/me");
+	const memberships = account.memberships.map((membership) => ({
+		...membership,
+		stores: membership.stores.map(omitPickupCounter),
+	}));
+	return { ...account, memberships };
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -33,7 +33,7 @@ function calculatePanelWidth(windowWidth) {
  * The menu and the cart of POS. It does not subscribe to the cart's lines, so a tap re-renders one
  * tile and the cart, not the grid. In a short window, the cart panel holds the order type.
  */
-export default function Counter({ menu, onRefresh }) {
+function Counter({ menu, onRefresh }) {
 	const { width, isShort, isTablet } = useLayout();
 	const insets = useSafeAreaInsets();
 	const { isSubmitting } = useCheckoutStatus();
@@ -99,5 +99,7 @@ export default function Counter({ menu, onRefresh }) {
 		</Screen>
 	);
 }
+
+export default memo(Counter);
 
 const styles = StyleSheet.create({ body: { flex: 1 }, locked: { pointerEvents: "none" } });
