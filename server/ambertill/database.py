@@ -36,6 +36,7 @@ from sqlalchemy import (
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError, IntegrityError
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
@@ -104,11 +105,20 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
+async def get_connection(session: AsyncSession) -> AsyncConnection:
+    """Like `session.connection()`, but faster once the transaction has its connection."""
+    connection: AsyncConnection | None = session.info.get("connection")
+    # The session closes the connection with the transaction, and begins a savepoint lazily.
+    if connection is None or connection.closed or session.in_nested_transaction():
+        connection = session.info["connection"] = await session.connection()
+    return connection
+
+
 async def fetch_rows(
     session: AsyncSession, query: Executable, parameters: Mapping[str, Any] | None = None
 ) -> Sequence[AnyRow]:
     """Run `query` without the ORM layer, which is faster and does not flush."""
-    connection = await session.connection()
+    connection = await get_connection(session)
     return (await connection.execute(query, parameters)).all()
 
 

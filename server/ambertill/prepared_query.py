@@ -11,6 +11,8 @@ from psycopg import AsyncCursor
 from sqlalchemy import Enum, Select, TextClause, make_url
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ambertill.database import get_connection
+
 DIALECT = make_url("postgresql+psycopg://").get_dialect()()
 # A cursor is kept with its connection, for its type adapters. That also keeps its last result.
 MAX_KEPT_ROW_COUNT = 20
@@ -30,7 +32,7 @@ class PreparedStatement:
     async def execute(
         self, session: AsyncSession, parameters: Mapping[str, Any]
     ) -> AsyncCursor[tuple[Any, ...]]:
-        connection = await session.connection()
+        connection = await get_connection(session)
         cursor: AsyncCursor[tuple[Any, ...]] | None = connection.info.pop(self, None)
         if cursor is None:
             driver_connection: Any = (await connection.get_raw_connection()).driver_connection

@@ -1,11 +1,11 @@
 import psycopg
 import pytest
-from sqlalchemy import Text, bindparam, literal_column, select, update
+from sqlalchemy import Text, bindparam, func, literal_column, select, text, update
 
 from ambertill.database import fetch_rows
 from ambertill.models.staff import Role, StaffMember
 from ambertill.models.stores import Store
-from ambertill.prepared_query import PreparedQuery
+from ambertill.prepared_query import PreparedQuery, PreparedStatement
 
 SELECT_STORE = select(Store.__table__).where(Store.id == bindparam("store_id"))
 SELECT_TEXT = select(bindparam("text", type_=Text))
@@ -53,9 +53,9 @@ def test_a_percent_sign_in_the_sql_is_not_a_placeholder(server):
 
 
 def test_a_parameter_stays_text(server):
-    text = "'; DROP TABLE orders; -- %(text)s"
+    note = "'; DROP TABLE orders; -- %(text)s"
 
-    assert fetch_prepared_rows(server, SELECT_TEXT, text=text) == [(text,)]
+    assert fetch_prepared_rows(server, SELECT_TEXT, text=note) == [(note,)]
 
 
 def test_a_missing_parameter_is_an_error(server):
@@ -71,3 +71,34 @@ def test_a_query_sees_the_uncommitted_changes_of_its_session(server, cafe):
     [row] = run_in_session(server, rename_and_fetch)
 
     assert row.name == "Pier"
+
+
+def test_a_query_after_a_commit_runs_in_the_next_transaction(server):
+    query = PreparedQuery(select(func.txid_current()))
+
+    async def fetch_transaction_ids(session):
+        await query.fetch_rows(session, {})
+        await session.commit()
+        [(prepared_id,)] = await query.fetch_rows(session, {})
+        return prepared_id, await session.scalar(select(func.txid_current()))
+
+    prepared_id, session_id = run_in_session(server, fetch_transaction_ids)
+
+    assert prepared_id == session_id
+
+
+def test_a_savepoint_undoes_a_prepared_statement(server, cafe):
+    query = PreparedQuery(SELECT_STORE)
+    rename = PreparedStatement(text("UPDATE stores SET name = 'Pier' WHERE id = :store_id"))
+    parameters = {"store_id": cafe.store.id}
+
+    async def rename_and_undo(session):
+        await query.fetch_rows(session, parameters)
+        savepoint = await session.begin_nested()
+        await rename.execute(session, parameters)
+        await savepoint.rollback()
+        return await query.fetch_rows(session, parameters)
+
+    [row] = run_in_session(server, rename_and_undo)
+
+    assert row.name == cafe.store.name
