@@ -6,8 +6,8 @@ from concurrent.futures import ThreadPoolExecutor
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
-# OWASP's parameters. A thread keeps its 19 MiB after a hash, so each worker has only one.
-hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+# One of OWASP's settings. A thread keeps its 9 MiB after a hash, so each worker has only one.
+hasher = PasswordHasher(time_cost=4, memory_cost=9 * 1024, parallelism=1)
 executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 

@@ -14,7 +14,7 @@ from ambertill.models.members import Member
 from ambertill.models.orders import Order
 from ambertill.orders.reading import read_orders, serialize_order
 
-MAX_CACHE_BYTES = 8 * 1024 * 1024
+MAX_CACHE_BYTES = 4 * 1024 * 1024
 
 
 class OrderVersion(NamedTuple):
