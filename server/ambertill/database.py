@@ -122,7 +122,9 @@ async def fetch_rows(
     return (await connection.execute(query, parameters)).all()
 
 
-def match_ids(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+def build_id_condition(
+    column: SQLColumnExpression[UUID], parameter_name: str
+) -> ColumnElement[bool]:
     """Return the condition that `column` is in the list parameter `parameter_name`.
 
     The subquery hides the list's length, for which PostgreSQL would plan each execution again.

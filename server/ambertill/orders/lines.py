@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ambertill.database import AnyRow, match_ids
+from ambertill.database import AnyRow, build_id_condition
 from ambertill.errors import ConflictError, InvalidFieldError, NotFoundError
 from ambertill.menu.schemas import OptionRead
 from ambertill.models.base import generate_id
@@ -36,7 +36,7 @@ SELECT_ITEMS = PreparedQuery(
         MenuItem.options,
         MenuItem.option_groups,
         (MenuItem.listed & MenuItem.deleted_at.is_(None) & ~IS_SOLD_OUT).label("is_available"),
-    ).where(MenuItem.brand_id == bindparam("brand_id"), match_ids(MenuItem.id, "item_ids"))
+    ).where(MenuItem.brand_id == bindparam("brand_id"), build_id_condition(MenuItem.id, "item_ids"))
 )
 
 

@@ -26,7 +26,7 @@ from ambertill.prepared_query import PreparedQuery
 
 READY_WINDOW = timedelta(minutes=10)
 
-SELECT_STORE_STATE = PreparedQuery(
+SELECT_REVISIONS = PreparedQuery(
     select(Store.revision, Store.timezone, Brand.catalog_revision)
     .join(Brand)
     .where(Store.id == bindparam("store_id"))
@@ -100,7 +100,7 @@ async def list_orders(context: Context, query: OrderQuery) -> bytes:
         await context.get_in_brand(DiningTable, query.table_id, membership.brand_id)
 
     # The revision is read before the rows, so a change between the two reads is not lost.
-    [store] = await SELECT_STORE_STATE.fetch_rows(context.session, {"store_id": query.store_id})
+    [store] = await SELECT_REVISIONS.fetch_rows(context.session, {"store_id": query.store_id})
     selection = await select_orders(context, query, membership, store.revision)
     page = OrderPage(
         items=[],

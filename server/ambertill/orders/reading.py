@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
-from ambertill.database import fetch_rows, match_ids
+from ambertill.database import build_id_condition, fetch_rows
 from ambertill.models.orders import Order
 from ambertill.orders.schemas import OrderRead
 from ambertill.pagination import PageQuery, decode_cursor, split_page
@@ -45,7 +45,7 @@ ORDER_DOCUMENT = """(
 )"""
 SELECT_ORDER_DOCUMENTS = select(literal_column(ORDER_DOCUMENT, Text)).select_from(Order.__table__)
 SELECT_DOCUMENTS_BY_ID = PreparedQuery(
-    SELECT_ORDER_DOCUMENTS.where(match_ids(Order.id, "order_ids"))
+    SELECT_ORDER_DOCUMENTS.where(build_id_condition(Order.id, "order_ids"))
 )
 
 

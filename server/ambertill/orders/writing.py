@@ -20,9 +20,7 @@ def build_insert(model: type[Base], json_array: str) -> str:
     """
 
 
-WRITE_ORDER = PreparedStatement(
-    text(
-        f"""
+WRITE_ORDER_SQL = f"""
     WITH draft AS (SELECT CAST(:document AS jsonb) AS document),
         new_order AS ({build_insert(Order, "jsonb_build_array(document)")}),
         new_lines AS ({build_insert(OrderLine, "document -> 'lines'")}),
@@ -31,9 +29,8 @@ WRITE_ORDER = PreparedStatement(
     UPDATE stores
     SET revision = :revision, pickup_date = :pickup_date, next_daily_sequence = :next_daily_sequence
     WHERE id = :store_id
-    """
-    )
-)
+"""
+WRITE_ORDER = PreparedStatement(text(WRITE_ORDER_SQL))
 
 
 async def write_order(session: AsyncSession, order: OrderDraft) -> None:

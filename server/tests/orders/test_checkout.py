@@ -11,12 +11,15 @@ from tests.support.cafe import Cafe
 from tests.support.responses import read_error, read_field_errors, read_json
 
 
+def spy_on_cursor(method_name):
+    method = getattr(AsyncCursor, method_name)
+    return patch.object(AsyncCursor, method_name, autospec=True, side_effect=method)
+
+
 def count_checkout_statements(cafe, items):
-    with patch.object(
-        AsyncCursor, "execute", autospec=True, side_effect=AsyncCursor.execute
-    ) as spy:
+    with spy_on_cursor("execute") as execute, spy_on_cursor("executemany") as execute_many:
         cafe.check_out(items)
-    return spy.call_count
+    return execute.call_count + sum(len(call.args[2]) for call in execute_many.call_args_list)
 
 
 def test_checkout_creates_a_pending_order(cafe):
@@ -140,7 +143,7 @@ def test_the_largest_order_keeps_its_exact_total(cafe):
     assert cafe.sell([(banquet, 999)] * 200)["total"] == 9_999_999 * 999 * 200
 
 
-def test_the_statement_count_does_not_grow_with_the_lines(server, cafe):
+def test_the_statement_count_does_not_grow_with_the_lines(cafe):
     items = [(cafe.add_item(f"Item {index}", price=100), 1) for index in range(30)]
     cafe.check_out()
 
