@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from ambertill.auth.context import ContextDep
 from ambertill.auth.permissions import Permission
@@ -65,12 +65,13 @@ async def get_member_analytics(context: ContextDep, member_id: UUID) -> MemberAn
     return await analytics.load_member_analytics(context, member)
 
 
-@router.get("/members/{member_id}/orders")
+@router.get("/members/{member_id}/orders", response_model=Page[OrderRead])
 async def list_member_orders(
     context: ContextDep, member_id: UUID, query: Annotated[PageQuery, Query()]
-) -> Page[OrderRead]:
+) -> Response:
     member, membership = await context.get_authorized(Member, member_id, Permission.LOOK_UP_MEMBERS)
-    return await order_history.list_member_orders(context.session, member, membership, query)
+    page = await order_history.list_member_orders(context.session, member, membership, query)
+    return Response(page, media_type="application/json")
 
 
 @router.get("/members/{member_id}/points-entries")

@@ -50,7 +50,7 @@ async def check_out(context: Context, body: OrderCreate, idempotency_key: str) -
 
     add_tenders(store, order, body.tenders)
     order.timeline.append(build_event(context, order, order.revision, OrderEventKind.CREATED))
-    await write_order(session, order)
+    order.taxes = await write_order(session, order)
     return hide_costs_unless_permitted(order, membership)
 
 
@@ -87,6 +87,7 @@ async def create_draft(
         tenders=[],
         refunds=[],
         timeline=[],
+        taxes=[],
     )
 
 

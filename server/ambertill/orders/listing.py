@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from pydantic_core import to_json
 from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,9 +16,10 @@ from ambertill.errors import InvalidFieldError
 from ambertill.models.brands import Brand
 from ambertill.models.orders import IS_OPEN, Order
 from ambertill.models.stores import DiningTable, Store
-from ambertill.orders.document_cache import SELECT_ORDER_VERSIONS, OrderVersion, get_documents
+from ambertill.orders.document_cache import get_documents
 from ambertill.orders.filters import Condition, build_filter_conditions
-from ambertill.orders.reading import read_order_page, serialize_order
+from ambertill.orders.paging import read_order_page, serialize_page
+from ambertill.orders.reading import SELECT_ORDER_VERSIONS, OrderVersion
 from ambertill.orders.schemas import OrderPage, OrderQuery
 from ambertill.pagination import MAX_PAGE_SIZE
 from ambertill.prepared_query import PreparedQuery
@@ -88,9 +88,8 @@ async def select_orders(
         statement = SELECT_VERSION_PAGE.where(*conditions, build_active_condition(context.now))
         rows = await fetch_rows(session, statement)
         return await build_selection(session, rows, membership, store_revision)
-    page = await read_order_page(session, conditions, query, membership)
-    documents = [serialize_order(order) for order in page.items]
-    return Selection(documents, store_revision, page.next_cursor is not None, page.next_cursor)
+    documents, next_cursor = await read_order_page(session, [and_(*conditions)], query, membership)
+    return Selection(documents, store_revision, next_cursor is not None, next_cursor)
 
 
 async def list_orders(context: Context, query: OrderQuery) -> bytes:
@@ -110,5 +109,4 @@ async def list_orders(context: Context, query: OrderQuery) -> bytes:
         catalog_revision=store.catalog_revision,
         local_date=get_local_date(context.now, store.timezone),
     )
-    other_fields = to_json(page, by_alias=True, exclude={"items"}).removeprefix(b"{")
-    return b'{"items":[%b],%b' % (b",".join(selection.documents), other_fields)
+    return serialize_page(page, selection.documents)

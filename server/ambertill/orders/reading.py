@@ -1,101 +1,62 @@
-"""Reads whole orders for a response.
-
-PostgreSQL assembles each order into one JSON document. That takes one round trip and one
-snapshot, and a fraction of the time that building ORM objects for the same rows does.
-"""
+"""Reads whole orders for a response, with their costs only for a role that may see them."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
-from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Text, literal_column, select, tuple_
+from sqlalchemy import Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.auth.caller import Membership
 from ambertill.auth.permissions import Permission
-from ambertill.database import build_id_condition, fetch_rows
+from ambertill.database import build_id_condition
 from ambertill.models.orders import Order
+from ambertill.orders.documents import MEMBER_NAME, build_order_document
 from ambertill.orders.schemas import OrderRead
-from ambertill.pagination import PageQuery, decode_cursor, split_page
 from ambertill.prepared_query import PreparedQuery
-from ambertill.schemas import Page
 
-CURSOR_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
+# The fields of an order and of its lines that need `Permission.VIEW_PROFIT`.
+COST_FIELDS = frozenset({"cost_total", "unit_cost", "cost"})
 
-ORDER_DOCUMENT = """(
-    SELECT row_to_json(document)::text FROM (
-        SELECT orders.*,
-            orders.import_id IS NOT NULL AS imported,
-            (SELECT name FROM members WHERE id = orders.member_id) AS member_name,
-            ARRAY(
-                SELECT l FROM order_lines l WHERE order_id = orders.id ORDER BY position
-            ) AS lines,
-            ARRAY(SELECT t FROM tenders t WHERE order_id = orders.id ORDER BY id) AS tenders,
-            ARRAY(
-                SELECT e FROM order_events e WHERE order_id = orders.id ORDER BY revision
-            ) AS timeline,
-            ARRAY(
-                SELECT to_jsonb(r) || jsonb_build_object(
-                    'lines', ARRAY(SELECT l FROM refund_lines l WHERE refund_id = r.id ORDER BY id)
-                )
-                FROM refunds r WHERE order_id = orders.id ORDER BY id
-            ) AS refunds
-    ) AS document
-)"""
-SELECT_ORDER_DOCUMENTS = select(literal_column(ORDER_DOCUMENT, Text)).select_from(Order.__table__)
-SELECT_DOCUMENTS_BY_ID = PreparedQuery(
-    SELECT_ORDER_DOCUMENTS.where(build_id_condition(Order.id, "order_ids"))
+
+class OrderVersion(NamedTuple):
+    """Everything that an order's JSON depends on, so that a cached copy is never stale.
+
+    An erasure redacts old orders without a new revision, but it also clears `member_name`.
+    """
+
+    # Text, because hashing a UUID takes longer than the rest of a cache lookup.
+    id: str
+    revision: int | None
+    member_name: str | None
+
+
+SELECT_ORDER_VERSIONS = select(
+    cast(Order.id, Text), Order.revision, MEMBER_NAME.label("member_name")
 )
+SELECT_BY_ID = SELECT_ORDER_VERSIONS.where(build_id_condition(Order.id, "order_ids"))
+SELECT_WITH_COSTS = PreparedQuery(SELECT_BY_ID.add_columns(build_order_document(frozenset())))
+SELECT_WITHOUT_COSTS = PreparedQuery(SELECT_BY_ID.add_columns(build_order_document(COST_FIELDS)))
 
 
 def hide_costs_unless_permitted(order: OrderRead, membership: Membership) -> OrderRead:
     if not membership.has_permission(Permission.VIEW_PROFIT):
-        order.cost_total = None
-        for line in order.lines:
-            line.unit_cost = line.cost = None
+        for part in [order, *order.lines]:
+            for name in COST_FIELDS & type(part).model_fields.keys():
+                setattr(part, name, None)
     return order
 
 
-def serialize_order(order: OrderRead) -> bytes:
-    return to_json(order, by_alias=True)
-
-
-def parse_order(document: str, membership: Membership) -> OrderRead:
-    order = OrderRead.model_validate_json(document, by_alias=False, by_name=True)
-    return hide_costs_unless_permitted(order, membership)
-
-
-async def read_orders(
+async def read_documents(
     session: AsyncSession, order_ids: Sequence[UUID], membership: Membership
-) -> list[OrderRead]:
-    """Return the authorized orders `order_ids`, in any sequence."""
-    rows = await SELECT_DOCUMENTS_BY_ID.fetch_rows(session, {"order_ids": order_ids})
-    return [parse_order(document, membership) for (document,) in rows]
+) -> dict[OrderVersion, bytes]:
+    """Return the JSON of the authorized orders `order_ids`, by the version that it shows."""
+    has_costs = membership.has_permission(Permission.VIEW_PROFIT)
+    query = SELECT_WITH_COSTS if has_costs else SELECT_WITHOUT_COSTS
+    rows = await query.fetch_rows(session, {"order_ids": order_ids})
+    return {OrderVersion(*version): document.encode() for *version, document in rows}
 
 
 async def read_order(session: AsyncSession, order_id: UUID, membership: Membership) -> OrderRead:
-    [order] = await read_orders(session, [order_id], membership)
-    return order
-
-
-async def read_order_page(
-    session: AsyncSession,
-    conditions: Sequence[ColumnElement[bool]],
-    query: PageQuery,
-    membership: Membership,
-) -> Page[OrderRead]:
-    """Return one page of the orders that meet `conditions`, newest first."""
-    newest_first = (Order.created_at.desc(), Order.id.desc())
-    # The ids are selected apart, so that the search reads only the covering index.
-    ids = select(Order.id).where(*conditions).order_by(*newest_first).limit(query.limit + 1)
-    if query.cursor:
-        ids = ids.where(
-            tuple_(Order.created_at, Order.id) < decode_cursor(query.cursor, CURSOR_KEY)
-        )
-    statement = SELECT_ORDER_DOCUMENTS.where(Order.id.in_(ids)).order_by(*newest_first)
-    rows = [
-        parse_order(document, membership) for (document,) in await fetch_rows(session, statement)
-    ]
-    orders, cursor = split_page(rows, query.limit, lambda order: (order.created_at, order.id))
-    return Page(items=list(orders), next_cursor=cursor)
+    [document] = (await read_documents(session, [order_id], membership)).values()
+    return OrderRead.model_validate_json(document)

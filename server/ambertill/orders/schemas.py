@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from ambertill.idempotency import IdempotencyKey
 from ambertill.menu.schemas import OptionRead
@@ -174,18 +174,7 @@ class OrderRead(Schema):
     tenders: list[TenderRead]
     refunds: list[RefundRead]
     timeline: list[OrderEventRead]
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def taxes(self) -> list[TaxRead]:
-        taxes = []
-        for rate in sorted({line.tax_rate for line in self.lines if line.tax_rate}):
-            lines = [line for line in self.lines if line.tax_rate == rate]
-            tax = sum(line.tax for line in lines)
-            included_tax = tax if self.tax_mode is TaxMode.INCLUSIVE else 0
-            taxable_amount = sum(line.total for line in lines) - included_tax
-            taxes.append(TaxRead(rate=rate, taxable_amount=taxable_amount, tax=tax))
-        return taxes
+    taxes: list[TaxRead]
 
 
 class OrderPage(Page[OrderRead]):

@@ -5,7 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ambertill.models.base import Base
 from ambertill.models.orders import Order, OrderEvent, OrderLine, Tender
+from ambertill.orders.documents import build_taxes_sql
 from ambertill.orders.drafts import OrderDraft
+from ambertill.orders.schemas import TaxRead
 from ambertill.prepared_query import PreparedStatement
 
 
@@ -17,6 +19,7 @@ def build_insert(model: type[Base], json_array: str) -> str:
         INSERT INTO {table} ({columns})
         SELECT {columns}
         FROM jsonb_populate_recordset(NULL::{table}, (SELECT {json_array} FROM draft))
+        RETURNING *
     """
 
 
@@ -29,14 +32,15 @@ WRITE_ORDER_SQL = f"""
     UPDATE stores
     SET revision = :revision, pickup_date = :pickup_date, next_daily_sequence = :next_daily_sequence
     WHERE id = :store_id
+    RETURNING (SELECT to_json({build_taxes_sql("new_order", "new_lines")}) FROM new_order)
 """
 WRITE_ORDER = PreparedStatement(text(WRITE_ORDER_SQL))
 
 
-async def write_order(session: AsyncSession, order: OrderDraft) -> None:
-    """Insert `order`, and advance its store's revision and daily sequence past it."""
-    document = order.model_dump_json(polymorphic_serialization=True, exclude_computed_fields=True)
-    await WRITE_ORDER.execute(
+async def write_order(session: AsyncSession, order: OrderDraft) -> list[TaxRead]:
+    """Insert `order`, advance its store's revision and daily sequence, and return its taxes."""
+    document = order.model_dump_json(polymorphic_serialization=True)
+    cursor = await WRITE_ORDER.execute(
         session,
         {
             "document": document,
@@ -46,3 +50,5 @@ async def write_order(session: AsyncSession, order: OrderDraft) -> None:
             "next_daily_sequence": order.daily_sequence + 1,
         },
     )
+    [(taxes,)] = await cursor.fetchall()
+    return [TaxRead.model_validate(tax) for tax in taxes]

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import Text, cast, select
 
+from ambertill.members import erasure
 from ambertill.models.base import Base
 from tests.support.imports import import_file, post_commit, preview_file
 from tests.support.loyalty import (
@@ -125,6 +126,20 @@ def test_polling_devices_receive_their_cached_past_orders_without_the_name(cafe,
 
     [changed_order] = cafe.list_orders(since=order["revision"])["items"]
     assert (changed_order["id"], changed_order["memberName"]) == (order["id"], None)
+
+
+def test_an_old_order_that_was_listed_before_is_listed_without_the_name(cafe, clock, monkeypatch):
+    monkeypatch.setattr(erasure, "CACHED_ORDER_COUNT", 0)
+    line = {"menuItemId": cafe.latte.id, "qty": 2, "note": "For Ana Ruiz"}
+    member = cafe.add_member("Ana Ruiz")
+    cafe.sell(memberId=member.id, lines=[line], type="pickup", customerName="Ruiz")
+    clock.advance(hours=1)
+    cafe.list_orders()
+
+    post_erasure(cafe, member)
+
+    [order] = cafe.list_orders()["items"]
+    assert "Ruiz" not in str(order)
 
 
 def test_an_earlier_import_preview_cannot_restore_the_member(cafe):
