@@ -1,3 +1,5 @@
+import { normalizeSearchText } from "./text";
+
 /** Each value is a query parameter of `GET /orders`; null means any. */
 export const NO_FILTERS = { status: null, type: null, from: null, to: null, tableId: null };
 
@@ -27,7 +29,7 @@ function matchesSearch(order, search) {
 	const names = [order.memberName, order.customerName];
 	return (
 		order.number.startsWith(search) ||
-		names.some((name) => name?.toLowerCase().includes(search.toLowerCase()))
+		names.some((name) => name && normalizeSearchText(name).includes(normalizeSearchText(search)))
 	);
 }
 

@@ -29,6 +29,14 @@ describe("matchesFilters", () => {
 	])("%j gives %s", (filters, expected) => {
 		expect(matchesFilters(order, filters)).toBe(expected);
 	});
+
+	test.each([
+		["jose", { memberName: "José Peña" }],
+		["pena", { customerName: "José Peña" }],
+		["ána", { customerName: "Ana" }],
+	])("the search %s ignores accents in %j", (search, names) => {
+		expect(matchesFilters(buildOrder(names), { search })).toBe(true);
+	});
 });
 
 describe("mergeOrderList", () => {

@@ -11,7 +11,7 @@ export function getInitials(name) {
 /** Returns `text` in lower case and without diacritics, so that "cafe" matches "Café". */
 export function normalizeSearchText(text) {
 	return text
-		.normalize("NFD")
+		.normalize("NFKD")
 		.replace(/[\u0300-\u036f]/g, "")
 		.toLowerCase()
 		.trim();

@@ -5,12 +5,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, select, true, tuple_
+from sqlalchemy import ColumnElement, select, tuple_
 
 from ambertill.auth.context import Context
 from ambertill.levels.thresholds import build_level_filter, load_levels
 from ambertill.members.schemas import MemberQuery, MemberRead
-from ambertill.members.search import prepare_search
+from ambertill.members.search import build_rank_filters
 from ambertill.members.segments import (
     Segment,
     build_new_member_filter,
@@ -52,7 +52,7 @@ async def load_ranked_members(
     context: Context, conditions: list[ColumnElement[bool]], query: MemberQuery
 ) -> list[RankedMember]:
     """Return up to `limit + 1` members. A rank is read only if the better ones leave room."""
-    rank_filters = await prepare_search(context.session, query.search) if query.search else [true()]
+    rank_filters = await build_rank_filters(context.session, query.search)
     last_key = decode_cursor(query.cursor, CURSOR_KEY) if query.cursor else None
     rows: list[RankedMember] = []
     for rank, rank_filter in enumerate(rank_filters):

@@ -23,6 +23,17 @@ from ambertill.models.base import BrandRecord, Money
 FOLD_TEXT_SQL = r"lower(regexp_replace(normalize({}, NFKD), '[\u0300-\u036f]', '', 'g'))"
 
 
+def build_trigram_index(column_name: str) -> Index:
+    """Return an index for `LIKE '%text%'`. It has no pending list for a search to scan."""
+    return Index(
+        None,
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+
+
 class PointsReason(StrEnum):
     EARN = "earn"
     REDEEM = "redeem"
@@ -45,6 +56,8 @@ class Member(BrandRecord):
             postgresql_where=text("phone_digits IS NOT NULL"),
         ),
         Index(None, "brand_id", "folded_name", "id"),
+        build_trigram_index("folded_name"),
+        build_trigram_index("phone_digits"),
         Index(
             "ix_members_reversed_phone",
             "brand_id",

@@ -7,7 +7,7 @@ from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index,
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ambertill.models.base import BrandRecord, JsonObject, Money, SmallInt, StoreRecord
-from ambertill.models.members import Member
+from ambertill.models.members import FOLD_TEXT_SQL, Member
 from ambertill.models.refunds import Refund
 from ambertill.models.stores import PaymentMethod, TaxMode
 
@@ -105,19 +105,48 @@ class OrderEvent(OrderPart):
 IS_OPEN = text("status IN ('pending', 'in_progress')")
 IS_COMPLETED = text("status = 'completed'")
 IS_MEMBER_SALE = text("status = 'completed' AND member_id IS NOT NULL")
-LIST_FILTER_COLUMNS = ["status", "type", "table_id", "member_id", "customer_name", "number"]
+# The indexes that serve the list include these, so that a search reads no row of the table.
+LIST_FILTER_COLUMNS = ["status", "type", "table_id", "local_date"]
 
 
 class Order(StoreRecord):
     __tablename__ = "orders"
     __table_args__ = (
-        Index(None, "store_id", "created_at", "id", postgresql_include=LIST_FILTER_COLUMNS),
+        Index(
+            None,
+            "store_id",
+            "created_at",
+            "id",
+            postgresql_include=["member_id", "number", *LIST_FILTER_COLUMNS],
+        ),
+        Index(
+            "ix_orders_cancelled",
+            "store_id",
+            "created_at",
+            "id",
+            postgresql_include=["member_id", "number", *LIST_FILTER_COLUMNS],
+            postgresql_where=text("status = 'cancelled'"),
+        ),
+        Index(
+            "ix_orders_customer_names",
+            "store_id",
+            "created_at",
+            "id",
+            postgresql_include=["folded_customer_name", *LIST_FILTER_COLUMNS],
+            postgresql_where=text("folded_customer_name IS NOT NULL"),
+        ),
         Index(None, "store_id", "local_date", "daily_sequence", unique=True),
         Index(None, "store_id", "number"),
         Index(None, "store_id", "pickup_number", postgresql_where=text("import_id IS NULL")),
         Index(None, "store_id", "revision", postgresql_where=text("revision IS NOT NULL")),
         Index(None, "store_id", "completed_at", postgresql_where=text("revision IS NOT NULL")),
-        Index(None, "member_id", "created_at", postgresql_where=text("member_id IS NOT NULL")),
+        Index(
+            None,
+            "member_id",
+            "created_at",
+            postgresql_include=["id", "store_id", *LIST_FILTER_COLUMNS],
+            postgresql_where=text("member_id IS NOT NULL"),
+        ),
         Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
         Index(
             "ix_orders_member_sales",
@@ -167,6 +196,9 @@ class Order(StoreRecord):
     table_id: Mapped[UUID | None] = mapped_column(ForeignKey("dining_tables.id"))
     table_label: Mapped[str | None]
     customer_name: Mapped[str | None]
+    folded_customer_name: Mapped[str | None] = mapped_column(
+        Text(collation="C"), Computed(FOLD_TEXT_SQL.format("customer_name"), persisted=True)
+    )
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     coupon_issue_id: Mapped[UUID | None] = mapped_column(ForeignKey("coupon_issues.id"))
     coupon_title: Mapped[str | None]

@@ -21,6 +21,7 @@ from ambertill.orders.filters import Condition, build_filter_conditions
 from ambertill.orders.paging import read_order_page, serialize_page
 from ambertill.orders.reading import SELECT_ORDER_VERSIONS, OrderVersion
 from ambertill.orders.schemas import OrderPage, OrderQuery
+from ambertill.orders.search import build_search_alternatives
 from ambertill.pagination import MAX_PAGE_SIZE
 from ambertill.prepared_query import PreparedQuery
 
@@ -71,8 +72,8 @@ async def build_selection(
 async def select_orders(
     context: Context, query: OrderQuery, membership: Membership, store_revision: int
 ) -> Selection:
-    filters = build_filter_conditions(membership.brand_id, query)
-    if query.since is not None and (filters or query.active or query.cursor):
+    filters = build_filter_conditions(query)
+    if query.since is not None and (filters or query.search or query.active or query.cursor):
         raise InvalidFieldError("since", "invalid", "since takes no other filter")
     if query.since == store_revision:
         return Selection([], store_revision)
@@ -83,12 +84,15 @@ async def select_orders(
         rows = await SELECT_CHANGES.fetch_rows(session, parameters)
         return await build_selection(session, rows, membership, store_revision)
 
-    conditions = [Order.store_id == query.store_id, *filters]
+    alternatives = [
+        and_(Order.store_id == query.store_id, *filters, match)
+        for match in await build_search_alternatives(session, membership.brand_id, query.search)
+    ]
     if query.active:
-        statement = SELECT_VERSION_PAGE.where(*conditions, build_active_condition(context.now))
-        rows = await fetch_rows(session, statement)
+        is_selected = and_(or_(*alternatives), build_active_condition(context.now))
+        rows = await fetch_rows(session, SELECT_VERSION_PAGE.where(is_selected))
         return await build_selection(session, rows, membership, store_revision)
-    documents, next_cursor = await read_order_page(session, [and_(*conditions)], query, membership)
+    documents, next_cursor = await read_order_page(session, alternatives, query, membership)
     return Selection(documents, store_revision, next_cursor is not None, next_cursor)
 
 

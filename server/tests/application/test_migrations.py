@@ -61,3 +61,13 @@ def test_upgrading_copies_the_tax_of_refunded_lines(migrated_url):
         repeat_upgrades(migrated_url)
 
         assert server.query(select(RefundLine.tax_mode, RefundLine.tax_rate)) == [("inclusive", 10)]
+
+
+def test_upgrading_makes_customer_names_searchable_without_accents(migrated_url):
+    with open_server(migrated_url) as server:
+        cafe = Cafe(server)
+        order = cafe.check_out(type="pickup", customerName="José")
+
+        repeat_upgrades(migrated_url)
+
+        assert cafe.list_orders(search="jose")["items"] == [order]

@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from ambertill.orders import listing
 from tests.support.responses import read_field_errors
 
@@ -82,8 +84,9 @@ def test_polling_during_concurrent_checkouts_sees_every_order_once(cafe):
     assert sorted(seen_ids) == sorted(checkout.result()["id"] for checkout in checkouts)
 
 
-def test_since_takes_no_other_filter(cafe):
-    params = {"storeId": cafe.store.id, "since": 0, "status": "pending"}
+@pytest.mark.parametrize("other_filter", [{"status": "pending"}, {"search": "ana"}], ids=str)
+def test_since_takes_no_other_filter(cafe, other_filter):
+    params = {"storeId": cafe.store.id, "since": 0, **other_filter}
 
     assert read_field_errors(cafe.owner.get("/orders", params=params)) == {"since": "invalid"}
 

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from ambertill.orders import search
 from tests.support.cafe import Cafe
 from tests.support.responses import read_field_errors
 
@@ -30,7 +31,12 @@ def busy_cafe(cafe):
         ({"search": "ruiz"}, [1]),
         ({"search": "ána"}, [1]),
         ({"search": "SAM"}, [2]),
+        ({"search": "sám"}, [2]),
+        ({"search": "a"}, [2, 1]),
+        ({"search": "a", "type": "pickup"}, [2]),
+        ({"search": "ruiz", "active": True}, [1]),
         ({"search": "a%"}, []),
+        ({"search": "a\N{FULLWIDTH PERCENT SIGN}"}, []),
         ({"search": "_"}, []),
         ({"status": "cancelled"}, [3]),
         ({"type": "pickup"}, [2]),
@@ -40,6 +46,44 @@ def busy_cafe(cafe):
 )
 def test_search_and_filters_select_orders(busy_cafe, params, expected):
     assert find_pickup_numbers(busy_cafe, **params) == expected
+
+
+def test_a_customer_name_is_found_without_its_accents(cafe):
+    cafe.check_out(type="pickup", customerName="José Peña")
+
+    assert find_pickup_numbers(cafe, search="jose pena") == [1]
+
+
+def test_an_order_that_matches_by_both_names_is_listed_once(cafe):
+    cafe.check_out(memberId=cafe.add_member("Ana Ruiz").id, type="pickup", customerName="Ana")
+
+    assert find_pickup_numbers(cafe, search="ana") == [1]
+
+
+@pytest.mark.parametrize("lookup_count", [1, 2, 3, 4])
+def test_the_orders_of_every_matching_member_are_found(cafe, monkeypatch, lookup_count):
+    monkeypatch.setattr(search, "MAX_MEMBER_LOOKUP_COUNT", lookup_count)
+    for name in ["Ana Ruiz", "Ben Okafor", "Eva Ruiz", "Leo Ruiz"]:
+        cafe.check_out(memberId=cafe.add_member(name).id)
+
+    assert find_pickup_numbers(cafe, search="ruiz") == [4, 3, 1]
+
+
+def test_a_search_leaves_out_the_members_orders_in_other_stores(cafe):
+    cafe.check_out(storeId=cafe.add_store().id, memberId=cafe.add_member("Ana Ruiz").id)
+
+    assert find_pickup_numbers(cafe, search="ruiz") == []
+
+
+def test_the_pages_of_a_search_interleave_members_and_customers(cafe):
+    member = cafe.add_member("Ana Ruiz")
+    for _ in range(3):
+        cafe.check_out(memberId=member.id)
+        cafe.check_out(type="pickup", customerName="Anabel")
+
+    cursor = cafe.list_orders(search="ana", limit=2)["nextCursor"]
+
+    assert find_pickup_numbers(cafe, search="ana", limit=3, cursor=cursor) == [4, 3, 2]
 
 
 def test_a_sequence_above_999_finds_only_its_order(cafe):
