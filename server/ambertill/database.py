@@ -9,6 +9,7 @@ A currency change locks coupons after the brand, which no transaction that holds
 """
 
 import time
+import weakref
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
@@ -64,6 +65,19 @@ CONNECTION_OPTIONS = (
 )
 
 
+class ResultFreeingCursor(psycopg.AsyncCursor[Any]):
+    """Frees its result together with itself.
+
+    A query with an array leaves its result in a reference cycle of psycopg's adapters. The
+    collector does not know the result's size, so many large ones could wait for it.
+    """
+
+    async def fetchall(self) -> list[Any]:
+        if self.pgresult:
+            weakref.finalize(self, self.pgresult.clear)
+        return await super().fetchall()
+
+
 def build_driver_url(database_url: str) -> URL:
     """Turn a plain `postgresql://` URL into one that selects the psycopg driver."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
@@ -95,7 +109,11 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_use_lifo=True,
         hide_parameters=True,
         json_deserializer=from_json,
-        connect_args={"options": CONNECTION_OPTIONS, "application_name": "ambertill"},
+        connect_args={
+            "options": CONNECTION_OPTIONS,
+            "application_name": "ambertill",
+            "cursor_factory": ResultFreeingCursor,
+        },
     )
     ping_idle_connections(engine.sync_engine)
     return engine

@@ -14,8 +14,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ambertill.database import get_connection
 
 DIALECT = make_url("postgresql+psycopg://").get_dialect()()
-# A cursor is kept with its connection, for its type adapters. That also keeps its last result.
-MAX_KEPT_ROW_COUNT = 20
 
 
 class PreparedStatement:
@@ -33,13 +31,12 @@ class PreparedStatement:
         self, session: AsyncSession, parameters: Mapping[str, Any]
     ) -> AsyncCursor[tuple[Any, ...]]:
         connection = await get_connection(session)
-        cursor: AsyncCursor[tuple[Any, ...]] | None = connection.info.pop(self, None)
+        # The cursor is kept with its connection, for its type adapters.
+        cursor: AsyncCursor[tuple[Any, ...]] | None = connection.info.get(self)
         if cursor is None:
             driver_connection: Any = (await connection.get_raw_connection()).driver_connection
-            cursor = AsyncCursor(driver_connection)
+            cursor = connection.info[self] = AsyncCursor(driver_connection)
         await cursor.execute(self.sql, {**self.constants, **parameters}, prepare=True)
-        if cursor.rowcount <= MAX_KEPT_ROW_COUNT:
-            connection.info[self] = cursor
         return cursor
 
 
@@ -60,6 +57,9 @@ class PreparedQuery(PreparedStatement):
         """Return named tuples with the values that `database.fetch_rows` would give."""
         cursor = await self.execute(session, parameters)
         rows = map(self.row_class._make, await cursor.fetchall())
+        if cursor.pgresult:
+            # Otherwise each connection would hold the last result of every query.
+            cursor.pgresult.clear()
         return list(map(self._convert_enums, rows) if self.enum_classes else rows)
 
     def _convert_enums(self, row: Any) -> Any:
