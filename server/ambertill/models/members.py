@@ -24,13 +24,16 @@ FOLD_TEXT_SQL = r"lower(regexp_replace(normalize({}, NFKD), '[\u0300-\u036f]', '
 
 
 def build_trigram_index(column_name: str) -> Index:
-    """Return an index for `LIKE '%text%'`. It has no pending list for a search to scan."""
+    """Return an index for `LIKE '%text%'`.
+
+    Each search scans its pending list, so that is kept to 256 kB. With none, imports are slower.
+    """
     return Index(
         None,
         column_name,
         postgresql_using="gin",
         postgresql_ops={column_name: "gin_trgm_ops"},
-        postgresql_with={"fastupdate": "off"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
 
 

@@ -39,7 +39,7 @@ def upgrade() -> None:
             [column_name],
             postgresql_using="gin",
             postgresql_ops={column_name: "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
+            postgresql_with={"gin_pending_list_limit": 256},
         )
 
     drop_order_indexes()
