@@ -119,6 +119,7 @@ class Order(StoreRecord):
             "id",
             postgresql_include=["member_id", "number", *LIST_FILTER_COLUMNS],
         ),
+        # Few orders are cancelled, so a search among them would read the whole index above.
         Index(
             "ix_orders_cancelled",
             "store_id",
